@@ -1,0 +1,10 @@
+export interface Clock {
+  getNowMs(): number;
+  /** The phone's IANA time zone. */
+  getTimeZone(): string;
+  /**
+   * Runs `callback` once after `delayMs` and returns a function that cancels it. Android suspends
+   * timers in the background, so a deadline must also be evaluated on each fix.
+   */
+  scheduleTimeout(callback: () => void, delayMs: number): () => void;
+}
