@@ -1,0 +1,14 @@
+import type { Units } from '../units';
+
+export interface Profile {
+  /** Null until the traveller has completed the first sign-in. */
+  displayName: string | null;
+  units: Units;
+  anonymousDefault: boolean;
+}
+
+export interface User extends Profile {
+  id: string;
+  email: string | null;
+  isPro: boolean;
+}

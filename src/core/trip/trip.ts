@@ -1,0 +1,48 @@
+export interface Totals {
+  distanceM: number;
+  movingTimeS: number;
+  climbM: number;
+  maxAltM: number | null;
+}
+
+export type TripState = 'active' | 'finished';
+
+export interface Trip {
+  id: string;
+  name: string;
+  tripMode: boolean;
+  state: TripState;
+  startedAtMs: number;
+  endedAtMs: number | null;
+  dayCount: number;
+  totals: Totals;
+  /** Encoded polylines, coarse enough for a list row. */
+  thumbnailLines: string[];
+}
+
+export type DayState = 'recording' | 'paused' | 'ended';
+
+export interface ProfilePoint {
+  distanceM: number;
+  altM: number;
+}
+
+export interface Day {
+  id: string;
+  tripId: string;
+  /** The installation that started the day, and the only one that records it. */
+  installationId: string;
+  /** The day's 1-based position in its trip. */
+  dayNumber: number;
+  state: DayState;
+  startedAtMs: number;
+  endedAtMs: number | null;
+  timeZone: string;
+  startPlace: string | null;
+  endPlace: string | null;
+  note: string | null;
+  totals: Totals;
+  /** One encoded polyline per segment. */
+  lines: string[];
+  profile: ProfilePoint[];
+}

@@ -1,0 +1,45 @@
+import type { Unsubscribe } from '@adapters/common';
+import type { Fix, Position } from '@core/position';
+import type { GpsQuality } from '@core/trip/gpsQuality';
+import type { Day, Totals } from '@core/trip/trip';
+import type { StoreApi } from 'zustand/vanilla';
+
+export interface RecordingState {
+  /** The day that this phone is recording or has paused. Read its figures from `totals`. */
+  openDay: Day | null;
+  /** The active trip's day that another phone has open. */
+  otherPhoneDay: Day | null;
+  /** The active trip's latest day, if this phone ended it within the last six hours. */
+  resumableDay: Day | null;
+  /** The open day's live figures; zero when no day is open. */
+  totals: Totals;
+  altitudeM: number | null;
+  gradePercent: number | null;
+  /** The newest fix from any source, whether or not it was recorded. */
+  position: Fix | null;
+  gpsQuality: GpsQuality;
+  /** The open day's track up to `tailLine`. Its identity changes only every few minutes. */
+  stableLines: Position[][];
+  /** The newest points, starting where `stableLines` ends. */
+  tailLine: Position[];
+  /** Points could not be written to disk. They are held in memory and the write is retried. */
+  hasStorageError: boolean;
+  /** The location task could not start, so fixes arrive only while the app is open. */
+  hasTrackingError: boolean;
+}
+
+/** Actions work offline. They resolve once stored on the phone and reject if that fails. */
+export interface RecordingService {
+  store: StoreApi<RecordingState>;
+  /** Starts a day of the active trip. */
+  startDay(): Promise<void>;
+  pauseDay(): Promise<void>;
+  resumeDay(): Promise<void>;
+  endDay(): Promise<void>;
+  /** Reopens `resumableDay`. */
+  resumeEndedDay(): Promise<void>;
+  /** Ends `otherPhoneDay` and starts a new day. */
+  continueOnThisPhone(): Promise<void>;
+  /** Keeps `position` and `gpsQuality` current while no day is recording. Call it on focus. */
+  watchPosition(): Unsubscribe;
+}
