@@ -1,9 +1,5 @@
-export interface Totals {
-  distanceM: number;
-  movingTimeS: number;
-  climbM: number;
-  maxAltM: number | null;
-}
+import type { Profile } from '../track/profile';
+import type { DayTotals } from '../track/totals';
 
 export type TripState = 'active' | 'finished';
 
@@ -15,17 +11,12 @@ export interface Trip {
   startedAtMs: number;
   endedAtMs: number | null;
   dayCount: number;
-  totals: Totals;
+  totals: DayTotals;
   /** Encoded polylines, coarse enough for a list row. */
   thumbnailLines: string[];
 }
 
 export type DayState = 'recording' | 'paused' | 'ended';
-
-export interface ProfilePoint {
-  distanceM: number;
-  altM: number;
-}
 
 export interface Day {
   id: string;
@@ -41,8 +32,8 @@ export interface Day {
   startPlace: string | null;
   endPlace: string | null;
   note: string | null;
-  totals: Totals;
+  totals: DayTotals;
   /** One encoded polyline per segment. */
   lines: string[];
-  profile: ProfilePoint[];
+  profile: Profile;
 }

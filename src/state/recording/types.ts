@@ -1,7 +1,9 @@
 import type { Unsubscribe } from '@adapters/common';
-import type { Fix, Position } from '@core/position';
+import type { Line } from '@core/geometry/line';
+import type { Fix } from '@core/position';
+import type { DayTotals } from '@core/track/totals';
 import type { GpsQuality } from '@core/trip/gpsQuality';
-import type { Day, Totals } from '@core/trip/trip';
+import type { Day } from '@core/trip/trip';
 import type { StoreApi } from 'zustand/vanilla';
 
 export interface RecordingState {
@@ -12,16 +14,16 @@ export interface RecordingState {
   /** The active trip's latest day, if this phone ended it within the last six hours. */
   resumableDay: Day | null;
   /** The open day's live figures; zero when no day is open. */
-  totals: Totals;
+  totals: DayTotals;
   altitudeM: number | null;
   gradePercent: number | null;
   /** The newest fix from any source, whether or not it was recorded. */
   position: Fix | null;
   gpsQuality: GpsQuality;
   /** The open day's track up to `tailLine`. Its identity changes only every few minutes. */
-  stableLines: Position[][];
+  stableLines: Line[];
   /** The newest points, starting where `stableLines` ends. */
-  tailLine: Position[];
+  tailLine: Line;
   /** Points could not be written to disk. They are held in memory and the write is retried. */
   hasStorageError: boolean;
   /** The location task could not start, so fixes arrive only while the app is open. */
