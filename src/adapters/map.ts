@@ -1,7 +1,9 @@
+import type { MapOverlay } from '@core/map/overlay';
 import type { Position } from '@core/position';
-import type { LayerSpecification, StyleSpecification } from '@maplibre/maplibre-gl-style-spec';
-import type { GeoJSON } from 'geojson';
+import type { StyleSpecification } from '@maplibre/maplibre-gl-style-spec';
 import type { ComponentType, ReactElement } from 'react';
+
+export type { MapOverlay };
 
 export interface MapPadding {
   top: number;
@@ -18,13 +20,6 @@ export type MapCamera = { padding: MapPadding } & (
   /** Without `zoom`, the map keeps its current zoom. */
   | { center: Position; zoom?: number }
 );
-
-/** A GeoJSON source and its layers. `data` is sent to the map only when its identity changes. */
-export interface MapOverlay {
-  id: string;
-  data: GeoJSON;
-  layers: LayerSpecification[];
-}
 
 export interface MapMarker {
   id: string;
