@@ -55,7 +55,15 @@ function createLayerConfig(layer) {
 }
 
 module.exports = defineConfig([
-  globalIgnores(['build/', 'server/', 'android/', 'ios/', '**/.expo/', '**/*.generated.ts']),
+  globalIgnores([
+    'build/',
+    'server/',
+    'android/',
+    'ios/',
+    '**/.expo/',
+    'dev/browser/public/vendor/',
+    '**/*.generated.ts',
+  ]),
   expoConfig,
   prettierConfig,
   {
