@@ -1,0 +1,60 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Avatar } from './Avatar';
+import { Button, type ButtonAction } from './Button';
+import type { IconName } from './Icon';
+import { EmptyStateIllustration } from './illustrations/EmptyStateIllustration';
+import { Text } from './Text';
+import type { Tone } from './theme';
+import { spacing } from './tokens';
+
+interface EmptyStateProps {
+  title: string;
+  message: string;
+  /** Replaces the illustration. */
+  icon?: IconName;
+  tone?: Tone;
+  action?: ButtonAction;
+  secondaryAction?: ButtonAction;
+}
+
+export function EmptyState({
+  title,
+  message,
+  icon,
+  tone,
+  action,
+  secondaryAction,
+}: EmptyStateProps): ReactElement {
+  return (
+    <View style={styles.container}>
+      {icon ? <Avatar icon={icon} tone={tone} size={88} /> : <EmptyStateIllustration />}
+      <View style={styles.group}>
+        <Text role="heading" variant="headline" align="center">
+          {title}
+        </Text>
+        <Text color="textMuted" align="center">
+          {message}
+        </Text>
+      </View>
+      {(action ?? secondaryAction) && (
+        <View style={styles.group}>
+          {action && <Button {...action} />}
+          {secondaryAction && <Button {...secondaryAction} variant="text" size="medium" />}
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xl,
+    padding: spacing.lg,
+  },
+  group: { width: '100%', maxWidth: 360, gap: spacing.sm },
+});

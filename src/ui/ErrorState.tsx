@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react';
+
+import { EmptyState } from './EmptyState';
+
+interface ErrorStateProps {
+  title: string;
+  message: string;
+  isOffline?: boolean;
+  onRetry: () => void;
+}
+
+export function ErrorState({
+  title,
+  message,
+  isOffline = false,
+  onRetry,
+}: ErrorStateProps): ReactElement {
+  return (
+    <EmptyState
+      title={title}
+      message={message}
+      icon={isOffline ? 'cloud-off-outline' : 'alert-outline'}
+      tone={isOffline ? 'neutral' : 'warning'}
+      action={{ label: 'Try again', icon: 'refresh', onPress: onRetry }}
+    />
+  );
+}

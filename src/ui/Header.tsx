@@ -1,0 +1,48 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+import { spacing } from './tokens';
+
+export interface HeaderProps {
+  title?: string;
+  /** Makes the header compact, with a back arrow. */
+  onBack?: () => void;
+  /** Makes the header compact, with a close cross. */
+  onClose?: () => void;
+  actions?: ReactNode;
+}
+
+export function Header({ title, onBack, onClose, actions }: HeaderProps): ReactElement {
+  const isCompact = onBack !== undefined || onClose !== undefined;
+  return (
+    <View
+      style={[styles.header, !isCompact && styles.large, { marginTop: useSafeAreaInsets().top }]}
+    >
+      {onBack && <IconButton icon="arrow-left" label="Back" onPress={onBack} />}
+      {onClose && <IconButton icon="close" label="Close" onPress={onClose} />}
+      <View style={styles.title}>
+        {title !== undefined && (
+          <Text role="heading" variant={isCompact ? 'title' : 'display'} numberOfLines={1}>
+            {title}
+          </Text>
+        )}
+      </View>
+      {actions}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    minHeight: 56,
+    paddingHorizontal: spacing.xs,
+  },
+  large: { minHeight: 60, paddingLeft: spacing.lg },
+  title: { flex: 1 },
+});

@@ -1,0 +1,52 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { IconButton } from './IconButton';
+import { Stat, type StatPart } from './Stat';
+import { useColors } from './theme';
+import { radii } from './tokens';
+
+interface StepperProps {
+  /** Read by screen readers after "Increase" and "Decrease". */
+  label: string;
+  /** The selectable values, in ascending order. */
+  steps: readonly number[];
+  value: number;
+  formatValue: (value: number) => StatPart | readonly StatPart[];
+  onChange: (value: number) => void;
+}
+
+export function Stepper({
+  label,
+  steps,
+  value,
+  formatValue,
+  onChange,
+}: StepperProps): ReactElement {
+  const previousValue = steps.filter((step) => step < value).pop();
+  const nextValue = steps.find((step) => step > value);
+  return (
+    <View style={[styles.stepper, { backgroundColor: useColors().background }]}>
+      <IconButton
+        icon="minus"
+        label={`Decrease ${label}`}
+        isDisabled={previousValue === undefined}
+        onPress={() => onChange(previousValue ?? value)}
+      />
+      <View aria-live="polite" style={styles.value}>
+        <Stat parts={formatValue(value)} size="small" align="center" />
+      </View>
+      <IconButton
+        icon="plus"
+        label={`Increase ${label}`}
+        isDisabled={nextValue === undefined}
+        onPress={() => onChange(nextValue ?? value)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  stepper: { flexDirection: 'row', alignItems: 'center', borderRadius: radii.pill },
+  value: { minWidth: 60 },
+});

@@ -1,0 +1,82 @@
+import { type ReactElement, useEffect } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+
+import { Text } from '../Text';
+import { useColors } from '../theme';
+import { radii, shadows, spacing, touchTarget } from '../tokens';
+import { Touchable } from '../Touchable';
+import { useOverlayStore } from './overlayStore';
+
+export const SNACKBAR_DURATION_MS = 5000;
+const ACTION_SNACKBAR_DURATION_MS = 10_000;
+
+/** Shown at the top, so that it never covers the recording controls or a form's button. */
+export function Snackbar(): ReactElement | null {
+  const colors = useColors();
+  const top = useSafeAreaInsets().top + spacing.xs;
+  const store = useOverlayStore();
+  const snackbar = useStore(store, (state) => state.snackbar);
+  const setSnackbar = useStore(store, (state) => state.setSnackbar);
+
+  useEffect(() => {
+    if (!snackbar) return undefined;
+    AccessibilityInfo.announceForAccessibility(snackbar.message);
+    const durationMs = snackbar.action ? ACTION_SNACKBAR_DURATION_MS : SNACKBAR_DURATION_MS;
+    const timeoutId = setTimeout(() => setSnackbar(null), durationMs);
+    return () => clearTimeout(timeoutId);
+  }, [snackbar, setSnackbar]);
+
+  if (!snackbar) return null;
+  const { message, action } = snackbar;
+  return (
+    <View
+      role="status"
+      style={[
+        styles.snackbar,
+        { top, backgroundColor: colors.primary },
+        !action && styles.passThrough,
+      ]}
+    >
+      <Text variant="secondary" weight={500} color="onPrimary" style={styles.message}>
+        {message}
+      </Text>
+      {action && (
+        <Touchable
+          style={styles.action}
+          onPress={() => {
+            setSnackbar(null);
+            action.onPress();
+          }}
+        >
+          <Text variant="bodyStrong" color="accentOnPrimary" align="center">
+            {action.label}
+          </Text>
+        </Touchable>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  snackbar: {
+    position: 'absolute',
+    left: spacing.md,
+    right: spacing.md,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: 52,
+    paddingHorizontal: spacing.lg,
+    borderRadius: radii.lg,
+    boxShadow: shadows.floating,
+  },
+  passThrough: { pointerEvents: 'none' },
+  message: { flex: 1, paddingVertical: spacing.md },
+  action: {
+    minHeight: touchTarget.minimum,
+    minWidth: touchTarget.minimum,
+    justifyContent: 'center',
+  },
+});
