@@ -24,6 +24,7 @@ const sharedOptions = {
   moduleNameMapper,
   modulePathIgnorePatterns: ['<rootDir>/server/', '<rootDir>/build/'],
   transformIgnorePatterns: [`node_modules/(?!(${untranspiledPackages.join('|')}))`],
+  transform: { '\\.mjs$': 'babel-jest' },
   clearMocks: true,
 };
 
@@ -44,6 +45,7 @@ module.exports = {
       ...sharedOptions,
       displayName: 'node',
       testEnvironment: 'node',
+      transform: { '\\.m?[jt]sx?$': 'babel-jest' },
       testMatch: ['<rootDir>/(src|dev|web|test)/**/*.test.ts'],
       testPathIgnorePatterns: ['<rootDir>/src/device/'],
     },
