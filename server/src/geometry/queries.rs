@@ -1,0 +1,123 @@
+//! These queries are not scoped to an owner: the caller has checked access to the trip or day.
+
+use std::collections::HashMap;
+
+use sqlx::PgExecutor;
+use uuid::Uuid;
+
+use super::{DayGeometry, Profile, Resolution};
+
+pub async fn list_stale_day_ids(
+    executor: impl PgExecutor<'_>,
+    trip_id: Uuid,
+) -> sqlx::Result<Vec<Uuid>> {
+    sqlx::query_scalar!(
+        "SELECT id FROM days WHERE trip_id = $1 AND geometry_point_count < stored_point_count",
+        trip_id
+    )
+    .fetch_all(executor)
+    .await
+}
+
+pub(super) async fn is_day_stale(
+    executor: impl PgExecutor<'_>,
+    day_id: Uuid,
+) -> sqlx::Result<bool> {
+    let row = sqlx::query!(
+        "SELECT id FROM days WHERE id = $1 AND geometry_point_count < stored_point_count",
+        day_id
+    )
+    .fetch_optional(executor)
+    .await?;
+    Ok(row.is_some())
+}
+
+/// Returns false if the day was deleted, or refreshed from at least as many points, meanwhile.
+pub(super) async fn mark_day_refreshed(
+    executor: impl PgExecutor<'_>,
+    day_id: Uuid,
+    point_count: i32,
+    start_place: Option<String>,
+    end_place: Option<String>,
+) -> sqlx::Result<bool> {
+    let result = sqlx::query!(
+        "UPDATE days
+         SET geometry_point_count = $2, gazetteer_start_place = $3, gazetteer_end_place = $4
+         WHERE id = $1 AND geometry_point_count < $2",
+        day_id,
+        point_count,
+        start_place,
+        end_place,
+    )
+    .execute(executor)
+    .await?;
+    Ok(result.rows_affected() > 0)
+}
+
+pub(super) async fn upsert_geometry(
+    executor: impl PgExecutor<'_>,
+    day_id: Uuid,
+    resolution: Resolution,
+    geometry: &DayGeometry,
+) -> sqlx::Result<()> {
+    sqlx::query!(
+        "INSERT INTO day_geometries (day_id, resolution, lines, profile_distances_m, profile_altitudes_m)
+         VALUES ($1, $2, $3, $4, $5)
+         ON CONFLICT (day_id, resolution) DO UPDATE
+         SET lines = $3, profile_distances_m = $4, profile_altitudes_m = $5",
+        day_id,
+        resolution as Resolution,
+        &geometry.lines,
+        &geometry.profile.distances_m,
+        &geometry.profile.altitudes_m,
+    )
+    .execute(executor)
+    .await?;
+    Ok(())
+}
+
+/// Returns the stored geometries by day id. A day without points has none.
+pub async fn find_geometries(
+    executor: impl PgExecutor<'_>,
+    day_ids: &[Uuid],
+    resolution: Resolution,
+) -> sqlx::Result<HashMap<Uuid, DayGeometry>> {
+    let entries = sqlx::query!(
+        "SELECT day_id, lines, profile_distances_m, profile_altitudes_m
+         FROM day_geometries WHERE day_id = ANY($1) AND resolution = $2",
+        day_ids,
+        resolution as Resolution,
+    )
+    .map(|row| {
+        let profile = Profile {
+            distances_m: row.profile_distances_m,
+            altitudes_m: row.profile_altitudes_m,
+        };
+        (
+            row.day_id,
+            DayGeometry {
+                lines: row.lines,
+                profile,
+            },
+        )
+    })
+    .fetch_all(executor)
+    .await?;
+    Ok(entries.into_iter().collect())
+}
+
+pub(super) async fn list_trip_lines(
+    executor: impl PgExecutor<'_>,
+    trip_id: Uuid,
+    resolution: Resolution,
+) -> sqlx::Result<Vec<String>> {
+    let lines_per_day = sqlx::query_scalar!(
+        "SELECT lines FROM days JOIN day_geometries ON day_id = days.id
+         WHERE trip_id = $1 AND resolution = $2 ORDER BY started_at, id",
+        trip_id,
+        resolution as Resolution,
+    )
+    .fetch_all(executor)
+    .await?;
+    Ok(lines_per_day.concat())
+}

@@ -1,0 +1,79 @@
+use std::path::PathBuf;
+use std::sync::Arc;
+
+use clap::{Parser, Subcommand};
+use daymark_server::auth::TokenSigner;
+use daymark_server::clock::SystemClock;
+use daymark_server::config::{DatabaseConfig, ServicesConfig, Settings};
+use daymark_server::database::{connect_pool, run_migrations};
+use daymark_server::mail::SmtpMailer;
+use daymark_server::state::AppState;
+use daymark_server::{app, places, process};
+
+/// Daymark's server
+#[derive(Parser)]
+#[command(name = "daymark-server", version)]
+enum Command {
+    /// Apply pending migrations, then serve the API
+    Serve(Box<ServeConfig>),
+    /// Apply pending migrations
+    Migrate(DatabaseConfig),
+    /// Print the API description as JSON
+    Openapi,
+    /// Manage the gazetteer
+    #[command(subcommand)]
+    Places(PlacesCommand),
+}
+
+#[derive(Subcommand)]
+enum PlacesCommand {
+    /// Add or update places from a geonames.org dump, such as cities500.txt
+    Import {
+        file: PathBuf,
+        #[command(flatten)]
+        database: DatabaseConfig,
+    },
+}
+
+#[derive(clap::Args)]
+struct ServeConfig {
+    #[command(flatten)]
+    database: DatabaseConfig,
+    #[command(flatten)]
+    settings: Settings,
+    #[command(flatten)]
+    services: ServicesConfig,
+}
+
+#[tokio::main]
+async fn main() -> anyhow::Result<()> {
+    process::init_tracing();
+    match Command::parse() {
+        Command::Serve(config) => serve_api(*config).await?,
+        Command::Migrate(database) => run_migrations(&connect_pool(&database).await?).await?,
+        Command::Openapi => println!("{}", app::build_openapi().to_pretty_json()?),
+        Command::Places(PlacesCommand::Import { file, database }) => {
+            let place_count = places::import_places(&connect_pool(&database).await?, &file).await?;
+            println!("imported {place_count} places");
+        }
+    }
+    Ok(())
+}
+
+async fn serve_api(config: ServeConfig) -> anyhow::Result<()> {
+    let ServeConfig {
+        database,
+        settings,
+        services,
+    } = config;
+    let state = AppState {
+        token_signer: Arc::new(TokenSigner::new(services.get_session_secret()?)?),
+        mailer: Arc::new(SmtpMailer::new(&services.smtp_url, services.mail_from)?),
+        clock: Arc::new(SystemClock),
+        settings: Arc::new(settings),
+        pool: connect_pool(&database).await?,
+    };
+    run_migrations(&state.pool).await?;
+    let listen_address = state.settings.listen_address;
+    process::serve_until_signal(app::build_router(state), listen_address).await
+}

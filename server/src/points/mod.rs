@@ -1,0 +1,17 @@
+//! A day's track points.
+
+mod handlers;
+pub mod queries;
+mod ranges;
+mod types;
+
+use utoipa_axum::{router::OpenApiRouter, routes};
+
+use crate::state::AppState;
+
+pub use ranges::MAX_SEQUENCE;
+pub use types::{Fix, RejectedPoint, TrackPoint};
+
+pub fn router() -> OpenApiRouter<AppState> {
+    OpenApiRouter::new().routes(routes!(handlers::upload_points, handlers::list_points))
+}

@@ -1,0 +1,112 @@
+use axum::Json;
+use axum::extract::State;
+use uuid::Uuid;
+
+use super::summary::summarize_trip;
+use super::types::{NewTrip, Trip, TripDetail, TripList, TripListItem, TripPatch};
+use super::{TRIP, queries, require_trip};
+use crate::auth::AuthUser;
+use crate::days::{self, DAY};
+use crate::error::{ApiError, ApiResult};
+use crate::geometry::{self, Resolution};
+use crate::http::{ValidJson, ValidPath};
+use crate::state::AppState;
+use crate::tombstones::{self, Deletion};
+
+/// Lists the account's trips, and the ids of those that it deleted.
+#[utoipa::path(get, path = "/trips", responses((status = OK, body = TripList)))]
+pub async fn list_trips(
+    State(state): State<AppState>,
+    user: AuthUser,
+) -> ApiResult<Json<TripList>> {
+    let mut trips = Vec::new();
+    for trip in queries::list_trips(&state.pool, user.id).await? {
+        let days = days::load_days(&state.pool, trip.id).await?;
+        trips.push(TripListItem {
+            thumbnail_lines: geometry::load_thumbnail_lines(&state.pool, trip.id).await?,
+            summary: summarize_trip(trip, &days)?,
+        });
+    }
+    let deleted_trip_ids = tombstones::list_deleted_ids(&state.pool, TRIP, user.id).await?;
+    Ok(Json(TripList {
+        trips,
+        deleted_trip_ids,
+    }))
+}
+
+/// Returns a trip with its days. The more days it has, the coarser their lines and profiles are.
+#[utoipa::path(get, path = "/trips/{id}", params(("id" = Uuid, Path)), responses((status = OK, body = TripDetail)))]
+pub async fn get_trip(
+    State(state): State<AppState>,
+    user: AuthUser,
+    ValidPath(id): ValidPath<Uuid>,
+) -> ApiResult<Json<TripDetail>> {
+    let trip = require_trip(&state.pool, user.id, id).await?;
+    let days = days::load_days(&state.pool, id).await?;
+    let resolution = Resolution::for_day_count(days.len());
+    Ok(Json(TripDetail {
+        summary: summarize_trip(trip, &days)?,
+        days: days::attach_geometries(&state.pool, days, resolution).await?,
+    }))
+}
+
+/// Creates the trip if it does not exist, and otherwise changes nothing.
+#[utoipa::path(
+    put, path = "/trips/{id}", params(("id" = Uuid, Path)), request_body = NewTrip,
+    responses((status = OK, body = Trip)),
+)]
+pub async fn create_trip(
+    State(state): State<AppState>,
+    user: AuthUser,
+    ValidPath(id): ValidPath<Uuid>,
+    ValidJson(new_trip): ValidJson<NewTrip>,
+) -> ApiResult<Json<Trip>> {
+    let mut transaction = state.pool.begin().await?;
+    queries::insert_trip(&mut *transaction, user.id, id, &new_trip, state.clock.now()).await?;
+    tombstones::require_not_deleted(&mut *transaction, TRIP, user.id, id).await?;
+    transaction.commit().await?;
+    Ok(Json(require_trip(&state.pool, user.id, id).await?))
+}
+
+/// Changes the given fields, except those that have a newer change.
+#[utoipa::path(
+    patch, path = "/trips/{id}", params(("id" = Uuid, Path)), request_body = TripPatch,
+    responses((status = OK, body = Trip)),
+)]
+pub async fn update_trip(
+    State(state): State<AppState>,
+    user: AuthUser,
+    ValidPath(id): ValidPath<Uuid>,
+    ValidJson(patch): ValidJson<TripPatch>,
+) -> ApiResult<Json<Trip>> {
+    if patch.state.is_none() && patch.ended_at.is_some() {
+        return Err(ApiError::invalid_field("state", "is required with endedAt"));
+    }
+    let mut transaction = state.pool.begin().await?;
+    queries::update_trip_settings(&mut *transaction, user.id, id, &patch).await?;
+    if let Some(trip_state) = patch.state {
+        queries::update_trip_state(&mut *transaction, user.id, id, trip_state, &patch).await?;
+    }
+    transaction.commit().await?;
+    Ok(Json(require_trip(&state.pool, user.id, id).await?))
+}
+
+/// Deletes the trip with its days and points. Repeating it succeeds.
+#[utoipa::path(delete, path = "/trips/{id}", params(("id" = Uuid, Path)), responses((status = OK, body = Deletion)))]
+pub async fn delete_trip(
+    State(state): State<AppState>,
+    user: AuthUser,
+    ValidPath(id): ValidPath<Uuid>,
+) -> ApiResult<Json<Deletion>> {
+    let mut transaction = state.pool.begin().await?;
+    if queries::lock_trip(&mut transaction, user.id, id).await? {
+        let day_ids = days::queries::list_day_ids(&mut *transaction, id).await?;
+        tombstones::insert_tombstones(&mut *transaction, DAY, user.id, &day_ids).await?;
+        tombstones::insert_tombstones(&mut *transaction, TRIP, user.id, &[id]).await?;
+        queries::delete_trip(&mut *transaction, user.id, id).await?;
+    }
+    transaction.commit().await?;
+    Ok(Json(
+        tombstones::confirm_deletion(&state.pool, TRIP, user.id, id).await?,
+    ))
+}

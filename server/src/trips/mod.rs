@@ -1,0 +1,38 @@
+//! Trips. A trip's totals are the sums of its days' totals.
+
+mod handlers;
+pub mod queries;
+mod summary;
+mod types;
+
+use sqlx::PgPool;
+use utoipa_axum::{router::OpenApiRouter, routes};
+use uuid::Uuid;
+
+use crate::error::ApiResult;
+use crate::state::AppState;
+use crate::tombstones::{EntityKind, explain_missing_entity};
+
+pub use summary::sum_totals;
+pub use types::{Trip, TripState, TripTotals};
+
+pub const TRIP: EntityKind = EntityKind("trip");
+
+pub fn router() -> OpenApiRouter<AppState> {
+    OpenApiRouter::new()
+        .routes(routes!(handlers::list_trips))
+        .routes(routes!(
+            handlers::get_trip,
+            handlers::create_trip,
+            handlers::update_trip,
+            handlers::delete_trip,
+        ))
+}
+
+/// Returns the trip if `user_id` owns it. Fails with 410 if they deleted it, else with 404.
+pub async fn require_trip(pool: &PgPool, user_id: Uuid, id: Uuid) -> ApiResult<Trip> {
+    match queries::find_trip(pool, user_id, id).await? {
+        Some(trip) => Ok(trip),
+        None => Err(explain_missing_entity(pool, TRIP, user_id, id).await),
+    }
+}

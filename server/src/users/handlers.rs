@@ -1,0 +1,28 @@
+use axum::Json;
+use axum::extract::State;
+
+use super::queries;
+use super::types::{User, UserPatch};
+use crate::auth::AuthUser;
+use crate::error::ApiResult;
+use crate::http::ValidJson;
+use crate::state::AppState;
+
+/// Returns the signed-in account.
+#[utoipa::path(get, path = "/me", responses((status = OK, body = User)))]
+pub async fn get_me(State(state): State<AppState>, user: AuthUser) -> ApiResult<Json<User>> {
+    Ok(Json(
+        queries::get_user(&state.pool, user.id, state.clock.now()).await?,
+    ))
+}
+
+/// Changes the given fields, except those that have a newer change.
+#[utoipa::path(patch, path = "/me", request_body = UserPatch, responses((status = OK, body = User)))]
+pub async fn update_me(
+    State(state): State<AppState>,
+    user: AuthUser,
+    ValidJson(patch): ValidJson<UserPatch>,
+) -> ApiResult<Json<User>> {
+    queries::update_user(&state.pool, user.id, &patch).await?;
+    get_me(State(state), user).await
+}
