@@ -46,6 +46,11 @@ export function formatDayDate(timeMs: number, timeZone: string): string {
   return getWallClock(timeMs, timeZone).format('ddd D MMM');
 }
 
+/** "12 Oct" */
+export function formatShortDate(timeMs: number, timeZone: string): string {
+  return getWallClock(timeMs, timeZone).format('D MMM');
+}
+
 /** "12 Oct 2026" */
 export function formatDate(timeMs: number, timeZone: string): string {
   return getWallClock(timeMs, timeZone).format('D MMM YYYY');

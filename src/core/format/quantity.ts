@@ -8,8 +8,8 @@ export interface Quantity {
   unit: string;
 }
 
-const METRES_PER_UNIT = { km: 1000, mi: 1609.344, m: 1, ft: 0.3048 };
-const SHORT_UNITS = { km: 'm', mi: 'ft' } as const;
+export const METRES_PER_UNIT = { km: 1000, mi: 1609.344, m: 1, ft: 0.3048 };
+export const SHORT_UNITS = { km: 'm', mi: 'ft' } as const;
 const MISSING_QUANTITY: Quantity = { value: '–', unit: '' };
 
 const INTEGER_FORMAT = new Intl.NumberFormat('en-GB', { maximumFractionDigits: 0 });

@@ -2,8 +2,21 @@ import { Geodesic } from 'geographiclib-geodesic';
 
 import type { Position } from '@core/position';
 
+const ECCENTRICITY_SQUARED = Geodesic.WGS84.f * (2 - Geodesic.WGS84.f);
+const RADIANS_PER_DEGREE = Math.PI / 180;
+
+/** Within this span, the ellipsoid's tangent plane agrees with the geodesic to under 1 mm. */
+const MAX_PLANAR_SPAN_DEG = 0.01;
+
 /** The shortest distance between two positions on the WGS84 ellipsoid. */
 export function computeDistanceM(from: Position, to: Position): number {
+  const latSpan = to.lat - from.lat;
+  const lonSpan = to.lon - from.lon;
+  // Nearly every step of a track is this short, and the general solution is far slower on Hermes.
+  if (Math.abs(latSpan) < MAX_PLANAR_SPAN_DEG && Math.abs(lonSpan) < MAX_PLANAR_SPAN_DEG) {
+    const { latM, lonM } = computeDegreeLengths(from.lat + latSpan / 2);
+    return Math.hypot(latSpan * latM, lonSpan * lonM);
+  }
   const { s12 } = Geodesic.WGS84.Inverse(from.lat, from.lon, to.lat, to.lon, Geodesic.DISTANCE);
   return s12 ?? NaN;
 }
@@ -32,9 +45,6 @@ export interface DegreeLengths {
   latM: number;
   lonM: number;
 }
-
-const ECCENTRICITY_SQUARED = Geodesic.WGS84.f * (2 - Geodesic.WGS84.f);
-const RADIANS_PER_DEGREE = Math.PI / 180;
 
 /** The length of one degree of latitude and of longitude at `lat`, for local planar geometry. */
 export function computeDegreeLengths(lat: number): DegreeLengths {

@@ -1,0 +1,31 @@
+import { computeDistanceM } from '@core/geometry/geodesic';
+import type { Position } from '@core/position';
+
+const ANNOUNCEMENT_DISTANCE_M = 2_000;
+
+export interface ClosurePosition extends Position {
+  id: string;
+  expiresAtMs: number;
+}
+
+export interface ClosureAnnouncement<Closure> {
+  closure: Closure;
+  distanceM: number;
+}
+
+/**
+ * The unexpired closures within 2 km in a straight line, nearest first, except `announcedIds`.
+ * The caller stores the ids of those that it announces.
+ */
+export function findClosuresToAnnounce<Closure extends ClosurePosition>(
+  closures: readonly Closure[],
+  announcedIds: readonly string[],
+  position: Position,
+  nowMs: number,
+): ClosureAnnouncement<Closure>[] {
+  return closures
+    .filter(({ id, expiresAtMs }) => expiresAtMs > nowMs && !announcedIds.includes(id))
+    .map((closure) => ({ closure, distanceM: computeDistanceM(position, closure) }))
+    .filter(({ distanceM }) => distanceM <= ANNOUNCEMENT_DISTANCE_M)
+    .sort((first, second) => first.distanceM - second.distanceM);
+}
