@@ -1,0 +1,1 @@
+export { RecordingChecklistScreen as default } from '@features/record/RecordingChecklistScreen';

@@ -1,0 +1,17 @@
+import { ListGroup } from '@ui/ListGroup';
+import { ListRow } from '@ui/ListRow';
+import { Section } from '@ui/Section';
+import type { ReactElement } from 'react';
+
+import { useSignOut } from './useSignOut';
+
+export function AccountSection(): ReactElement {
+  const requestSignOut = useSignOut();
+  return (
+    <Section label="Account">
+      <ListGroup>
+        <ListRow icon="logout" title="Sign out" hasChevron={false} onPress={requestSignOut} />
+      </ListGroup>
+    </Section>
+  );
+}

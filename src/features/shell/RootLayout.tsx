@@ -1,0 +1,69 @@
+import { useRefusalSnackbar } from '@features/sync/useRefusalSnackbar';
+import { useColors, useIsDark } from '@ui/theme';
+import { UiProvider } from '@ui/UiProvider';
+import { DefaultTheme, router, Stack, type Theme, ThemeProvider } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { type ReactElement, useEffect, useMemo } from 'react';
+
+import { useIsAppReady } from './useIsAppReady';
+import { useSessionStatus } from './useSession';
+
+export function RootLayout(): ReactElement | null {
+  const navigationTheme = useNavigationTheme();
+  if (!useIsAppReady()) return null;
+  return (
+    <ThemeProvider value={navigationTheme}>
+      <UiProvider>
+        <StatusBar style="auto" />
+        <RootStack />
+      </UiProvider>
+    </ThemeProvider>
+  );
+}
+
+function RootStack(): ReactElement {
+  const status = useSessionStatus();
+  useRefusalSnackbar();
+
+  // Sign-in opens above the app instead of replacing it: signing in needs signal, and the
+  // traveller must be able to record without it.
+  useEffect(() => {
+    if (status === 'expired') router.navigate('/sign-in');
+  }, [status]);
+
+  return (
+    <Stack screenOptions={{ headerShown: false }}>
+      <Stack.Protected guard={status === 'signedIn' || status === 'expired'}>
+        <Stack.Screen name="(tabs)" />
+        <Stack.Screen name="trips/new" />
+        <Stack.Screen name="trips/[tripId]/index" />
+        <Stack.Screen name="days/[dayId]" />
+        <Stack.Screen name="recording-checklist" />
+        <Stack.Screen name="settings" />
+      </Stack.Protected>
+      <Stack.Protected guard={status !== 'signedIn'}>
+        <Stack.Screen name="sign-in" options={{ animation: 'fade' }} />
+      </Stack.Protected>
+    </Stack>
+  );
+}
+
+function useNavigationTheme(): Theme {
+  const colors = useColors();
+  const isDark = useIsDark();
+  return useMemo(
+    () => ({
+      ...DefaultTheme,
+      dark: isDark,
+      colors: {
+        primary: colors.accent,
+        background: colors.background,
+        card: colors.surface,
+        text: colors.text,
+        border: colors.divider,
+        notification: colors.accent,
+      },
+    }),
+    [colors, isDark],
+  );
+}

@@ -1,0 +1,24 @@
+import type { IconName } from '@ui/Icon';
+
+export interface Tab {
+  /** The file's name in app/(tabs). */
+  routeName: string;
+  label: string;
+  icon: IconName;
+  selectedIcon: IconName;
+}
+
+export const TABS: readonly Tab[] = [
+  {
+    routeName: 'index',
+    label: 'Trips',
+    icon: 'bag-personal-outline',
+    selectedIcon: 'bag-personal',
+  },
+  {
+    routeName: 'record',
+    label: 'Record',
+    icon: 'record-circle-outline',
+    selectedIcon: 'record-circle',
+  },
+];

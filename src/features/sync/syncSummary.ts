@@ -1,0 +1,70 @@
+import { formatCountWithNoun } from '@core/format/quantity';
+import type { SyncState } from '@state/sync/types';
+import type { IconName } from '@ui/Icon';
+
+export interface SyncSummary {
+  kind: 'saved' | 'uploading' | 'offline' | 'expired' | 'refused';
+  icon: IconName;
+  tone: 'accent' | 'neutral' | 'warning';
+  label: string;
+  detail: string;
+}
+
+/** "1,204 track points and 2 changes", or an empty string when nothing is waiting. */
+function formatPendingItems({ pendingPointCount, pendingCommandCount }: SyncState): string {
+  return [
+    pendingPointCount > 0 && formatCountWithNoun(pendingPointCount, 'track point'),
+    pendingCommandCount > 0 && formatCountWithNoun(pendingCommandCount, 'change'),
+  ]
+    .filter(Boolean)
+    .join(' and ');
+}
+
+/** The state that matters most to the traveller: first those that need their action. */
+export function summarizeSync(state: SyncState, isSessionExpired: boolean): SyncSummary {
+  const pendingItems = formatPendingItems(state);
+  if (isSessionExpired) {
+    return {
+      kind: 'expired',
+      icon: 'cloud-lock-outline',
+      tone: 'warning',
+      label: 'Sign in to upload',
+      detail: 'What you record stays on this phone until you sign in again.',
+    };
+  }
+  if (state.refusals.length > 0) {
+    return {
+      kind: 'refused',
+      icon: 'cloud-alert',
+      tone: 'warning',
+      label: `${formatCountWithNoun(state.refusals.length, 'upload')} failed`,
+      detail: 'See below for what was not saved to your account.',
+    };
+  }
+  switch (state.status) {
+    case 'offline':
+      return {
+        kind: 'offline',
+        icon: 'cloud-off-outline',
+        tone: 'neutral',
+        label: 'Offline, saved on this phone',
+        detail: `${pendingItems || 'Anything new'} will upload when you have signal.`,
+      };
+    case 'uploading':
+      return {
+        kind: 'uploading',
+        icon: 'cloud-upload-outline',
+        tone: 'neutral',
+        label: 'Uploading',
+        detail: `${pendingItems || 'A little'} to go.`,
+      };
+    case 'saved':
+      return {
+        kind: 'saved',
+        icon: 'cloud-check-outline',
+        tone: 'accent',
+        label: 'All saved',
+        detail: 'Your trips are backed up to your account.',
+      };
+  }
+}
