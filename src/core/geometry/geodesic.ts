@@ -3,7 +3,7 @@ import { Geodesic } from 'geographiclib-geodesic';
 import type { Position } from '@core/position';
 
 const ECCENTRICITY_SQUARED = Geodesic.WGS84.f * (2 - Geodesic.WGS84.f);
-const RADIANS_PER_DEGREE = Math.PI / 180;
+export const RADIANS_PER_DEGREE = Math.PI / 180;
 
 /** Within this span, the ellipsoid's tangent plane agrees with the geodesic to under 1 mm. */
 const MAX_PLANAR_SPAN_DEG = 0.01;

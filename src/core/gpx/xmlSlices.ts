@@ -2,7 +2,7 @@ import { XMLParser } from 'fast-xml-parser';
 
 import { GpxError } from './gpxError';
 
-/** In characters. One slice takes about 20 ms to parse on a phone. */
+/** In characters. A slice takes tens of milliseconds to parse without a JIT compiler. */
 const SLICE_LENGTH = 32_768;
 const MAX_DEPTH = 32;
 
@@ -46,14 +46,14 @@ const parser = new XMLParser({
  * after each slice but the last. One parser call on a whole file would block for seconds.
  */
 export function* visitXmlSlices(xml: string, visitor: XmlVisitor): Generator<number> {
-  let openPath: string | null = '';
+  let openPath = '';
   for (let start = 0; start < xml.length;) {
     if (start > 0) yield start / xml.length;
     const end = findSliceEnd(xml, start);
     const reopenedTags = openPath.replace(/\/([^/]+)/g, `<$1 ${REOPENED_ATTRIBUTE}="">`);
     const nodes = parseSlice(`${reopenedTags}${xml.slice(start, end)}<${END_MARKER}/>`);
-    openPath = visitNodes(nodes, '', visitor);
-    if (openPath === null) break;
+    openPath = findOpenPath(nodes);
+    visitNodes(nodes, '', visitor);
     start = end;
   }
   if (openPath !== '') throw new GpxError('malformed');
@@ -67,25 +67,31 @@ function parseSlice(slice: string): XmlNode[] {
   }
 }
 
-/** Returns the path of the end marker's parent, or null if `nodes` do not contain the marker. */
-function visitNodes(nodes: XmlNode[], parentPath: string, visitor: XmlVisitor): string | null {
-  let openPath: string | null = null;
+function getElementName(node: XmlNode): string {
+  return Object.keys(node)[0] ?? '';
+}
+
+/** The path of the end marker's parent. A tag that was cut short swallows the marker. */
+function findOpenPath(nodes: XmlNode[]): string {
+  const lastNode = nodes[nodes.length - 1];
+  if (!lastNode || lastNode['#text'] !== undefined) throw new GpxError('malformed');
+  const name = getElementName(lastNode);
+  return name === END_MARKER ? '' : `/${name}${findOpenPath(lastNode[name] as XmlNode[])}`;
+}
+
+function visitNodes(nodes: XmlNode[], parentPath: string, visitor: XmlVisitor): void {
   for (const node of nodes) {
     if (node['#text'] !== undefined) {
       visitor.visitText(parentPath, node['#text']);
       continue;
     }
-    const name = Object.keys(node)[0] ?? '';
-    if (name === END_MARKER) {
-      openPath = parentPath;
-      continue;
-    }
+    const name = getElementName(node);
     const path = `${parentPath}/${name}`;
     const attributes = node[':@'] ?? {};
-    if (attributes[REOPENED_ATTRIBUTE] === undefined) visitor.visitElement(path, attributes);
-    openPath = visitNodes(node[name] as XmlNode[], path, visitor);
+    const isFromFile = name !== END_MARKER && attributes[REOPENED_ATTRIBUTE] === undefined;
+    if (isFromFile) visitor.visitElement(path, attributes);
+    visitNodes(node[name] as XmlNode[], path, visitor);
   }
-  return openPath;
 }
 
 /** An index just before a start tag or after an end tag, outside comments and CDATA sections. */

@@ -4,7 +4,12 @@ import { isAccurateFix } from '@core/track/fixFilter';
 import { advanceOffRoute, INITIAL_OFF_ROUTE_STATE, type OffRouteState } from './offRoute';
 import type { RouteIndex } from './routeIndex';
 import { matchRoute, type RouteMatch } from './routeMatch';
-import { advanceRouteProgress, getDistanceLeftM, type RouteProgress } from './routeProgress';
+import {
+  advanceRouteProgress,
+  getDistanceLeftM,
+  getExpectedAlongM,
+  type RouteProgress,
+} from './routeProgress';
 
 /** Serialisable. Reset `offRoute` at the start of each day, and both when the route changes. */
 export interface FollowState {
@@ -28,7 +33,7 @@ export const INITIAL_FOLLOW_STATE: FollowState = {
 /** Takes every fix, including those that the recorder drops. Returns null for an inaccurate one. */
 export function followRoute(index: RouteIndex, state: FollowState, fix: Fix): FollowResult | null {
   if (!isAccurateFix(fix)) return null;
-  const match = matchRoute(index, fix, state.progress?.alongM);
+  const match = matchRoute(index, fix, getExpectedAlongM(state.progress));
   const progress = advanceRouteProgress(state.progress, match.alongM, index.lengthM);
   const offRoute = advanceOffRoute(state.offRoute, match.distanceM, fix.timeMs);
   return {

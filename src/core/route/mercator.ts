@@ -1,4 +1,5 @@
-const RADIANS_PER_DEGREE = Math.PI / 180;
+import { RADIANS_PER_DEGREE } from '@core/geometry/geodesic';
+
 /** The projection is infinite at the poles. */
 const MAX_LAT = 89.999;
 

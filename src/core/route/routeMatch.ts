@@ -25,9 +25,9 @@ type Projection = RouteVertex & { offset: number };
 
 /**
  * Where the route passes `position` more than once (a loop, a crossing, out and back), `alongM`
- * is that of the pass nearest to `previousAlongM`.
+ * is that of the pass nearest to `expectedAlongM`.
  */
-export function matchRoute(index: RouteIndex, position: Position, previousAlongM = 0): RouteMatch {
+export function matchRoute(index: RouteIndex, position: Position, expectedAlongM = 0): RouteMatch {
   const { tree } = index;
   const x = unwrapLongitude(position.lon, (tree.minX + tree.maxX) / 2);
   const y = projectLatitude(position.lat);
@@ -36,7 +36,7 @@ export function matchRoute(index: RouteIndex, position: Position, previousAlongM
   const getOffset = ({ offset }: Projection): number => offset;
   const getCostM = ({ offset, alongM }: Projection): number =>
     offset * metresPerUnit +
-    Math.min(MAX_JUMP_PENALTY_M, JUMP_PENALTY_PER_M * Math.abs(alongM - previousAlongM));
+    Math.min(MAX_JUMP_PENALTY_M, JUMP_PENALTY_PER_M * Math.abs(alongM - expectedAlongM));
 
   // The nearest box need not hold the nearest segment, but it bounds the search radius.
   const initial = findMinimum(projectOntoRuns(index, tree.neighbors(x, y, 1), x, y), getOffset);
@@ -53,23 +53,22 @@ export function matchRoute(index: RouteIndex, position: Position, previousAlongM
   };
 }
 
-/** The nearest point of each run. */
+/** The nearest point of each segment in the given runs. */
 function projectOntoRuns(
   { runs }: RouteIndex,
   runIndices: readonly number[],
   x: number,
   y: number,
 ): Projection[] {
-  return runIndices.map((runIndex) => {
-    let nearest: Projection = { x, y, alongM: 0, offset: Infinity };
+  const projections: Projection[] = [];
+  for (const runIndex of runIndices) {
     let start: RouteVertex | undefined;
     for (const end of runs[runIndex] ?? []) {
-      const projection = start && projectOntoSegment(start, end, x, y);
-      if (projection && projection.offset < nearest.offset) nearest = projection;
+      if (start) projections.push(projectOntoSegment(start, end, x, y));
       start = end;
     }
-    return nearest;
-  });
+  }
+  return projections;
 }
 
 function projectOntoSegment(
