@@ -1,0 +1,5 @@
+<!doctype html>
+<title>Signing in</title>
+<script>
+  new BroadcastChannel('daymark-authorization').postMessage(location.search);
+</script>

@@ -1,0 +1,11 @@
+import type { ApiSession } from './apiSession';
+import { loadFinishedTrips } from './finishedTrips';
+import { loadLangtangTrip } from './langtangTrip';
+
+/** One loader for each kind of data, in dependency order. Each leaves existing data unchanged. */
+const LOADERS: ((session: ApiSession) => Promise<void>)[] = [loadFinishedTrips, loadLangtangTrip];
+
+/** Fills the account through the API. */
+export async function loadDemoData(session: ApiSession): Promise<void> {
+  for (const load of LOADERS) await load(session);
+}

@@ -1,0 +1,6 @@
+// Expo compiles only this file, so the TypeScript that it imports needs a loader.
+import 'tsx/cjs';
+
+import { createAppConfig } from '../../app.config';
+
+export default createAppConfig('../..');

@@ -1,0 +1,3 @@
+const { createMetroConfig } = require('../launcher/metroConfig');
+
+module.exports = createMetroConfig(__dirname);

@@ -1,0 +1,160 @@
+import path from 'node:path';
+
+import type { NotificationAction } from '@adapters/notifications';
+import { expect, type BrowserContext, type Page } from '@playwright/test';
+
+import { TOKEN_KEY } from '../../dev/browser/pageContract';
+import { BUILD_DIRECTORY } from '../../dev/launcher/paths';
+import { SIMULATOR_STATE_KEY } from '../../dev/simulator/createSimulator';
+import type { StackAddresses } from '../../dev/simulator/developmentConfiguration';
+import type { PlaybackTrack } from '../../dev/simulator/playbackTrack';
+import type { SimulatedPermissions, SimulatorState } from '../../dev/simulator/simulatorState';
+
+/** Each batch of fixes redraws the map, which is slow without a GPU. */
+const TRAVEL_BATCH_DURATION_S = 1800;
+
+const GRANTED_PERMISSIONS: SimulatedPermissions = {
+  foreground: 'granted',
+  background: 'granted',
+  camera: 'granted',
+  notifications: 'granted',
+  isPrecise: true,
+  areServicesEnabled: true,
+};
+
+export interface LaunchOptions {
+  /** Starts signed in with this session. */
+  account?: { token: string };
+  path?: string;
+  /** Every permission is granted unless it is named here. */
+  permissions?: Partial<SimulatedPermissions>;
+  state?: Partial<SimulatorState>;
+}
+
+/** One browser context running the app, and the controls of its simulator. */
+export class Phone {
+  constructor(
+    readonly page: Page,
+    private readonly addresses: StackAddresses,
+  ) {}
+
+  get context(): BrowserContext {
+    return this.page.context();
+  }
+
+  /** Installs and opens the app. Call it once; `restartApp` opens it again. */
+  async launchApp({ account, path = '/', permissions, state }: LaunchOptions = {}) {
+    const simulatorState = { permissions: { ...GRANTED_PERMISSIONS, ...permissions }, ...state };
+    const storedItems = {
+      [SIMULATOR_STATE_KEY]: JSON.stringify(simulatorState),
+      ...(account && { [TOKEN_KEY]: account.token }),
+    };
+    await this.page.addInitScript(
+      ({ addresses, storedItems }) => {
+        window.daymarkAddresses = addresses;
+        if (localStorage.length === 0) Object.assign(localStorage, storedItems);
+      },
+      { addresses: this.addresses, storedItems },
+    );
+    await this.restartApp(path);
+  }
+
+  /** Kills the app and opens it at `path`. Its storage and the simulator's state remain. */
+  async restartApp(path = '/') {
+    await this.page.goto(path);
+    await this.page.waitForFunction(() => window.daymarkSimulator !== undefined);
+  }
+
+  getState() {
+    return this.page.evaluate(() => window.daymarkSimulator!.store.getState());
+  }
+
+  /** Sets the network, GPS signal, battery, lock, distance off the route and so on. */
+  setState(changes: Partial<SimulatorState>) {
+    return this.page.evaluate((value) => window.daymarkSimulator!.store.setState(value), changes);
+  }
+
+  setPermissions(changes: Partial<SimulatedPermissions>) {
+    return this.page.evaluate((value) => window.daymarkSimulator!.setPermissions(value), changes);
+  }
+
+  /** Puts the phone at the start of `track`. */
+  loadTrack(track: PlaybackTrack) {
+    const load = (json: string) => window.daymarkSimulator!.loadTrack(JSON.parse(json));
+    return this.page.evaluate(load, JSON.stringify(track));
+  }
+
+  /** Travels for `durationS`, by default to the end of the track. */
+  moveAlongTrack(durationS = Infinity, batchDurationS = TRAVEL_BATCH_DURATION_S) {
+    return this.page.evaluate(
+      ([duration, batchDuration]) =>
+        window.daymarkSimulator!.moveAlongTrack(duration, batchDuration),
+      [durationS, batchDurationS],
+    );
+  }
+
+  standStill(durationS: number, batchDurationS?: number) {
+    return this.page.evaluate(
+      ([duration, batchDuration]) => window.daymarkSimulator!.standStill(duration, batchDuration),
+      [durationS, batchDurationS] as const,
+    );
+  }
+
+  /** Advances the clocks of this phone and the server, with no fixes in between. */
+  advanceClock(durationS: number) {
+    return this.page.evaluate((value) => window.daymarkSimulator!.advanceClock(value), durationS);
+  }
+
+  getNowMs() {
+    return this.page.evaluate(() => window.daymarkSimulator!.clock.getNowMs());
+  }
+
+  /** The tray's `shown`, `scheduled` and `history` lists. */
+  getNotifications() {
+    return this.page.evaluate(() => window.daymarkSimulator!.tray.store.getState());
+  }
+
+  pressNotification(id: string, action: NotificationAction = 'open') {
+    return this.page.evaluate(
+      (press) => window.daymarkSimulator!.tray.pressNotification(press.id, press.action),
+      { id, action },
+    );
+  }
+
+  /** `lockScreenContent`, `copiedText` and `sharedText`. */
+  getSystemOutput() {
+    return this.page.evaluate(() => window.daymarkSimulator!.output.getState());
+  }
+
+  /** Answers the camera, photo picker or document picker that `openPicker` opens. */
+  async chooseFiles(openPicker: () => Promise<void>, files: Parameters<Page['setInputFiles']>[1]) {
+    const [chooser] = await Promise.all([this.page.waitForEvent('filechooser'), openPicker()]);
+    await chooser.setFiles(files);
+  }
+
+  captureScreen(name: string) {
+    return capturePage(this.page, name);
+  }
+}
+
+/** Waits until fonts have loaded and every visible map has been drawn. */
+export async function waitUntilDrawn(page: Page) {
+  await page.evaluate(async () => {
+    await document.fonts.ready;
+    // React commits after one frame, and the map starts loading in the effect that follows.
+    await new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve)));
+  });
+  const busyMaps = page.locator('.maplibregl-map[aria-busy="true"]:visible');
+  await expect(busyMaps).toHaveCount(0, { timeout: 90_000 });
+}
+
+/** Writes build/screenshots/NAME-light.png and NAME-dark.png. */
+export async function capturePage(page: Page, name: string) {
+  for (const colorScheme of ['light', 'dark'] as const) {
+    await page.emulateMedia({ colorScheme });
+    await waitUntilDrawn(page);
+    const file = path.join(BUILD_DIRECTORY, 'screenshots', `${name}-${colorScheme}.png`);
+    await page.screenshot({ path: file, animations: 'disabled' });
+  }
+  await page.emulateMedia({ colorScheme: 'light' });
+}
