@@ -1,0 +1,81 @@
+use clap::Parser;
+use daymark_dev::{FakeClock, Fakes};
+use daymark_server::config::Settings;
+use daymark_server::state::AppState;
+use serde_json::json;
+
+use super::fixtures::START_TIME;
+use super::{Client, TestDatabase};
+
+pub struct TestApp {
+    pub state: AppState,
+    pub fakes: Fakes,
+    pub database: TestDatabase,
+    /// A client without a session.
+    pub anonymous: Client,
+}
+
+impl TestApp {
+    /// Starts with the release's default settings, and a clock frozen at `START_TIME`.
+    pub async fn start() -> Self {
+        let database = TestDatabase::create().await;
+        let fakes = Fakes::new(FakeClock::frozen_at(START_TIME.parse().unwrap()));
+        let settings = Settings::parse_from(["test", "--public-url=https://daymark.example"]);
+        let state = fakes.create_state(database.pool.clone(), settings).unwrap();
+        let anonymous = Client::new(daymark_dev::build_router(state.clone(), fakes.clone()));
+        Self {
+            state,
+            fakes,
+            database,
+            anonymous,
+        }
+    }
+
+    /// Starts with one account signed in.
+    pub async fn start_signed_in() -> (Self, Client) {
+        let app = Self::start().await;
+        let client = app.sign_in("owner@example.com").await;
+        (app, client)
+    }
+
+    /// Opens a new session, as another phone would.
+    pub async fn sign_in(&self, email: &str) -> Client {
+        let code = self.request_code(email).await;
+        let body = json!({ "email": email, "code": code });
+        let sign_in = self
+            .anonymous
+            .post("/auth/email/verify", body)
+            .await
+            .expect_ok();
+        self.anonymous
+            .with_token(sign_in["token"].as_str().unwrap())
+    }
+
+    pub async fn request_code(&self, email: &str) -> String {
+        self.anonymous
+            .post("/auth/email/start", json!({ "email": email }))
+            .await
+            .expect_ok();
+        extract_code(
+            &self
+                .fakes
+                .mailer
+                .list_emails(Some(email.trim()))
+                .last()
+                .unwrap()
+                .subject,
+        )
+    }
+
+    pub async fn count_rows(&self, table: &'static str) -> i64 {
+        let statement = sqlx::AssertSqlSafe(format!("SELECT count(*) FROM {table}"));
+        sqlx::query_scalar(statement)
+            .fetch_one(&self.state.pool)
+            .await
+            .unwrap()
+    }
+}
+
+pub fn extract_code(subject: &str) -> String {
+    subject.chars().filter(char::is_ascii_digit).collect()
+}
