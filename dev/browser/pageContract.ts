@@ -2,6 +2,7 @@
 import type { StackAddresses } from '../simulator/developmentConfiguration';
 import type { BrowserSimulator } from './browserSimulator';
 
+export const APP_KEY_PREFIX = 'app/';
 export const TOKEN_KEY = 'keychain/token';
 export const SIMULATOR_READY_EVENT = 'daymark-simulator-ready';
 export const PHONE_SIZE = { width: 390, height: 844 };

@@ -17,9 +17,9 @@ import {
 } from '../../dev/launcher/services';
 
 const EXPORT_DIRECTORY = path.join(BUILD_DIRECTORY, 'browser');
-export const TEST_PLACES_FILE = path.join(BUILD_DIRECTORY, 'test-places.txt');
 /** Importing all of GeoNames for each worker is slow, and tests travel only in these countries. */
 const TEST_COUNTRY_CODES = ['ES', 'NP'];
+export const TEST_PLACES_FILE = path.join(BUILD_DIRECTORY, `places-${TEST_COUNTRY_CODES.join('-')}.txt`);
 const COUNTRY_COLUMN_INDEX = 8;
 
 /** Builds and serves whatever the E2E_* variables do not already supply, and sets them for workers. */
@@ -50,6 +50,7 @@ function exportBrowserApp() {
 }
 
 async function writeTestPlaces() {
+  if (existsSync(TEST_PLACES_FILE)) return;
   const rows = (await readFile(PLACES_FILE, 'utf8'))
     .split('\n')
     .filter((row) => TEST_COUNTRY_CODES.includes(row.split('\t')[COUNTRY_COLUMN_INDEX]));

@@ -3,12 +3,13 @@ import path from 'node:path';
 import type { NotificationAction } from '@adapters/notifications';
 import { expect, type BrowserContext, type Page } from '@playwright/test';
 
-import { TOKEN_KEY } from '../../dev/browser/pageContract';
+import type { ApiSession } from '../../dev/demo/apiSession';
 import { BUILD_DIRECTORY } from '../../dev/launcher/paths';
 import { SIMULATOR_STATE_KEY } from '../../dev/simulator/createSimulator';
 import type { StackAddresses } from '../../dev/simulator/developmentConfiguration';
 import type { PlaybackTrack } from '../../dev/simulator/playbackTrack';
 import type { SimulatedPermissions, SimulatorState } from '../../dev/simulator/simulatorState';
+import { createSessionItems } from './storedSession';
 
 /** Each batch of fixes redraws the map, which is slow without a GPU. */
 const TRAVEL_BATCH_DURATION_S = 1800;
@@ -24,7 +25,7 @@ const GRANTED_PERMISSIONS: SimulatedPermissions = {
 
 export interface LaunchOptions {
   /** Starts signed in with this session. */
-  account?: { token: string };
+  account?: Pick<ApiSession, 'user' | 'token'>;
   path?: string;
   /** Every permission is granted unless it is named here. */
   permissions?: Partial<SimulatedPermissions>;
@@ -47,7 +48,7 @@ export class Phone {
     const simulatorState = { permissions: { ...GRANTED_PERMISSIONS, ...permissions }, ...state };
     const storedItems = {
       [SIMULATOR_STATE_KEY]: JSON.stringify(simulatorState),
-      ...(account && { [TOKEN_KEY]: account.token }),
+      ...(account && (await createSessionItems(account))),
     };
     await this.page.addInitScript(
       ({ addresses, storedItems }) => {

@@ -6,6 +6,7 @@ import {
 } from '../../simulator/developmentConfiguration';
 import { createFakeBilling } from '../../simulator/fakeBilling';
 import type { BrowserSimulator } from '../browserSimulator';
+import { APP_KEY_PREFIX } from '../pageContract';
 import { authorizationService } from './authorization';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
 import { BrowserMapView } from './BrowserMapView';
@@ -35,7 +36,7 @@ export function createBrowserAdapters(
     documents: createDocumentService(simulator.incomingDocuments),
     files: fileStorage,
     httpTransport,
-    keyValues: createKeyValueStorage('app/'),
+    keyValues: createKeyValueStorage(APP_KEY_PREFIX),
     location: simulator.location,
     lockScreen: {
       showContent: async (lockScreenContent) => output.setState({ lockScreenContent }),

@@ -46,7 +46,7 @@ interface ChoiceProps<Value> {
   onChange: (value: Value) => void;
 }
 
-export function Choice<Value>(props: ChoiceProps<Value>): ReactElement {
+export function Choice<Value extends string | number>(props: ChoiceProps<Value>): ReactElement {
   return (
     <div className="row" role="group" aria-label={props.label}>
       {props.label}

@@ -1,0 +1,13 @@
+import { spawnSync } from 'node:child_process';
+
+import { ROOT_DIRECTORY } from './paths';
+import { copyMapWorker, EXPO_CLI, EXPO_ENVIRONMENT } from './services';
+
+// Metro alone, for browser tests run with E2E_APP_URL: they start their own servers.
+copyMapWorker();
+const { status } = spawnSync(
+  process.execPath,
+  [EXPO_CLI, 'start', 'dev/browser', '--web', ...process.argv.slice(2)],
+  { cwd: ROOT_DIRECTORY, env: { ...process.env, ...EXPO_ENVIRONMENT }, stdio: 'inherit' },
+);
+process.exitCode = status ?? 1;
