@@ -1,7 +1,7 @@
 import type { PermissionStatus, Unsubscribe } from './common';
 
 export interface LocalNotification {
-  /** A notification replaces the shown or scheduled one that has the same `id`. */
+  /** Replaces the scheduled notification with this `id` at once, and the shown one on appearing. */
   id: string;
   title: string;
   body: string;

@@ -1,0 +1,30 @@
+import { execFileSync } from 'node:child_process';
+import path from 'node:path';
+
+export const ROOT_DIRECTORY = path.resolve(__dirname, '../..');
+
+/** Valid settings for a release build that is inspected and never run. */
+export const RELEASE_VARIABLES = {
+  EXPO_PUBLIC_API_URL: 'https://api.daymark.example',
+  EXPO_PUBLIC_MAPBOX_TOKEN: 'pk.example',
+};
+
+/** Runs the Expo CLI offline and without `.env` files. A failure throws with its stderr. */
+export function runExpo(
+  cliArguments: string[],
+  projectDirectory: string,
+  variables: Record<string, string>,
+): void {
+  execFileSync(process.execPath, [require.resolve('expo/bin/cli'), ...cliArguments], {
+    cwd: projectDirectory,
+    stdio: 'pipe',
+    env: {
+      ...process.env,
+      CI: '1',
+      EXPO_NO_DOTENV: '1',
+      EXPO_NO_TELEMETRY: '1',
+      EXPO_OFFLINE: '1',
+      ...variables,
+    },
+  });
+}

@@ -1,0 +1,5 @@
+import { createDeviceAdapters } from '@device/createDeviceAdapters';
+
+import { registerApp } from './src/registerApp';
+
+registerApp(createDeviceAdapters());
