@@ -90,10 +90,12 @@ describe('distance left', () => {
     expect(getDistanceLeftM(outward.slice(50, 100).toReversed())).toBeCloseTo(1000, 0);
   });
 
-  it('keeps its direction through a short backtrack', () => {
-    expect(
-      getDistanceLeftM([...outward.slice(0, 51), ...outward.slice(45, 50).toReversed()]),
-    ).toBeCloseTo(4100, 0);
+  it.each([
+    ['keeps its direction through a 1 km backtrack', 3000, 2000],
+    ['reverses after a 2.2 km backtrack', 1800, 1800],
+  ])('%s', (_, endM, expectedM) => {
+    const fixes = [...outward.slice(0, 201), ...outward.slice(endM / 20, 200).toReversed()];
+    expect(getDistanceLeftM(fixes)).toBeCloseTo(expectedM, 0);
   });
 
   const side = Array.from({ length: 50 }, (_, index) => index * 20);

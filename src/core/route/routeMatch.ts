@@ -2,8 +2,10 @@ import { unwrapLongitude, wrapLongitude } from '@core/geometry/antimeridian';
 import { computeBearingDeg, computeDegreeLengths, computeDistanceM } from '@core/geometry/geodesic';
 import type { Position } from '@core/position';
 
+import { findMinimum } from './findMinimum';
 import { projectLatitude, unprojectLatitude } from './mercator';
-import type { RouteIndex, RouteVertex } from './routeIndex';
+import type { RouteIndex } from './routeIndex';
+import type { RouteVertex } from './routeVertex';
 
 /** How much farther than the nearest pass another may be and still be taken as the current one. */
 const MAX_JUMP_PENALTY_M = 30;
@@ -21,7 +23,7 @@ export interface RouteMatch {
 }
 
 /** A point on the route, and its distance from the query in projected units. */
-type Projection = RouteVertex & { offset: number };
+type Projection = Omit<RouteVertex, 'lineIndex'> & { offset: number };
 
 /**
  * Where the route passes `position` more than once (a loop, a crossing, out and back), `alongM`
@@ -85,11 +87,4 @@ function projectOntoSegment(
   const y = start.y + fraction * spanY;
   const alongM = start.alongM + fraction * (end.alongM - start.alongM);
   return { x, y, alongM, offset: Math.hypot(x - queryX, y - queryY) };
-}
-
-function findMinimum(
-  projections: readonly Projection[],
-  getCost: (projection: Projection) => number,
-): Projection {
-  return projections.reduce((best, next) => (getCost(next) < getCost(best) ? next : best));
 }

@@ -1,5 +1,9 @@
-/** Travel along the route, against the current direction, that reverses the direction. */
-const REVERSAL_DISTANCE_M = 200;
+/**
+ * The direction reverses on going back as far as the traveller has come, within these limits. A
+ * wrong first guess is then corrected early, and a walk back to a hostel changes nothing.
+ */
+const MIN_REVERSAL_M = 200;
+const MAX_REVERSAL_M = 2_000;
 /** A larger change between two fixes is a move to another part of the route, not travel. */
 const MAX_STEP_M = 1_000;
 const LOOKAHEAD_M = 25;
@@ -9,7 +13,8 @@ export interface RouteProgress {
   alongM: number;
   /** Whether the traveller is heading for the route's start. */
   isReversed: boolean;
-  /** The farthest `alongM` reached in the current direction. */
+  /** The first and the farthest `alongM` in the current direction. */
+  originAlongM: number;
   extremeAlongM: number;
 }
 
@@ -18,23 +23,26 @@ export function advanceRouteProgress(
   alongM: number,
   routeLengthM: number,
 ): RouteProgress {
-  if (!progress) {
-    const isAtEnd = alongM > Math.max(routeLengthM / 2, routeLengthM - MAX_STEP_M);
-    return { alongM, isReversed: isAtEnd, extremeAlongM: alongM };
-  }
-  const { isReversed, extremeAlongM } = progress;
+  const restart = (isReversed: boolean): RouteProgress => ({
+    alongM,
+    isReversed,
+    originAlongM: alongM,
+    extremeAlongM: alongM,
+  });
+  if (!progress) return restart(alongM > Math.max(routeLengthM / 2, routeLengthM - MAX_STEP_M));
+
+  const { isReversed, originAlongM, extremeAlongM } = progress;
   const stepM = Math.abs(alongM - progress.alongM);
-  if (stepM > Math.max(routeLengthM / 2, routeLengthM - REVERSAL_DISTANCE_M)) {
-    // From one end straight to the other: the traveller has crossed the start of a loop.
-    return { alongM, isReversed: alongM > progress.alongM, extremeAlongM: alongM };
-  }
+  // From one end straight to the other: the traveller has crossed the start of a loop.
+  const isWrapped = stepM > Math.max(routeLengthM / 2, routeLengthM - MIN_REVERSAL_M);
+  if (isWrapped) return restart(alongM > progress.alongM);
+  if (stepM > MAX_STEP_M) return restart(isReversed);
+
   const backtrackM = isReversed ? alongM - extremeAlongM : extremeAlongM - alongM;
-  if (backtrackM <= 0 || stepM > MAX_STEP_M) {
-    return { alongM, isReversed, extremeAlongM: alongM };
-  }
-  return backtrackM >= REVERSAL_DISTANCE_M
-    ? { alongM, isReversed: !isReversed, extremeAlongM: alongM }
-    : { ...progress, alongM };
+  if (backtrackM <= 0) return { ...progress, alongM, extremeAlongM: alongM };
+  const travelledM = Math.abs(extremeAlongM - originAlongM);
+  const reversalM = Math.max(MIN_REVERSAL_M, Math.min(MAX_REVERSAL_M, travelledM));
+  return backtrackM >= reversalM ? restart(!isReversed) : { ...progress, alongM };
 }
 
 /** Slightly ahead, so that at the turn of an out-and-back route the return leg is preferred. */
