@@ -1,2 +1,1 @@
-export const TILE_ATTRIBUTION =
-  '© OpenStreetMap © Mapbox © GeoNames · Relief outside Langtang is synthetic';
+export const TILE_ATTRIBUTION = '© OpenStreetMap © GeoNames · Some relief synthetic';
