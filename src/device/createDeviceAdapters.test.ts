@@ -8,6 +8,7 @@ jest.mock('@react-native-async-storage/async-storage', () => ({}));
 jest.mock('@react-native-community/datetimepicker', () => ({}));
 jest.mock('@react-native-community/netinfo', () => ({ configure: jest.fn() }));
 jest.mock('axios', () => ({ getAdapter: jest.fn() }));
+jest.mock('expo-intent-launcher', () => ({}));
 jest.mock('expo-media-library', () => ({}));
 jest.mock('expo-notifications', () =>
   jest.requireActual('../../test/device/mockNotifications').createNotificationsMock(),
