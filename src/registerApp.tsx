@@ -6,7 +6,7 @@ import { registerRootComponent } from 'expo';
 import { ExpoRoot, SplashScreen } from 'expo-router';
 import type { ReactElement } from 'react';
 
-const routeContext = require.context('../app', true, /\.tsx$/);
+const routeContext = require.context('../app', true, /\.tsx?$/);
 
 /**
  * Starts the app on `adapters`. The services are created outside React, because the operating
