@@ -19,7 +19,7 @@ CREATE TABLE trips (
 CREATE INDEX ON trips (owner_id);
 
 -- Every point upload updates its day. The fill factor keeps those updates heap-only, provided that
--- no index covers a column that an upload writes.
+-- no index covers a column that an upload writes. Generated columns would slow every upload too.
 CREATE TABLE days (
     id uuid PRIMARY KEY,
     trip_id uuid NOT NULL REFERENCES trips ON DELETE CASCADE,
@@ -63,23 +63,21 @@ CREATE TABLE days (
     gazetteer_start_place text,
     gazetteer_end_place text,
 
-    start_place text GENERATED ALWAYS AS (
-        CASE WHEN start_place_changed_at_ms > 0 THEN edited_start_place
-             ELSE gazetteer_start_place END
-    ) STORED,
-    end_place text GENERATED ALWAYS AS (
-        CASE WHEN end_place_changed_at_ms > 0 THEN edited_end_place
-             WHEN ended_at IS NOT NULL THEN gazetteer_end_place END
-    ) STORED,
-    -- A day that another installation ended has no final_point_count.
-    is_fully_uploaded boolean NOT NULL GENERATED ALWAYS AS (
-        ended_at IS NOT NULL
-        AND stored_point_count + cardinality(rejected_sequences)
-            >= coalesce(final_point_count, totals_point_count)
-    ) STORED,
     CHECK ((state = 'ended') = (ended_at IS NOT NULL))
 ) WITH (fillfactor = 70);
 CREATE INDEX ON days (trip_id, started_at);
+
+-- A day that another installation ended has no final_point_count.
+CREATE FUNCTION is_fully_uploaded(day days) RETURNS boolean LANGUAGE sql IMMUTABLE
+RETURN day.ended_at IS NOT NULL
+    AND day.stored_point_count + cardinality(day.rejected_sequences)
+        >= coalesce(day.final_point_count, day.totals_point_count);
+
+-- Whether an uploaded fix replaces the stored one. A stored fix beyond horizon_ms came from a wrong
+-- clock, and yields to a plausible one.
+CREATE FUNCTION is_current_fix(uploaded_ms bigint, stored_ms bigint, horizon_ms bigint)
+RETURNS boolean LANGUAGE sql IMMUTABLE
+RETURN uploaded_ms >= coalesce(stored_ms, 0) OR (stored_ms > horizon_ms AND uploaded_ms <= horizon_ms);
 
 -- There is no foreign key, whose check would run once per inserted row. An upload locks its day
 -- instead, and the trigger below cascades deletions.

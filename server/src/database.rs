@@ -32,5 +32,8 @@ pub async fn connect_pool(config: &DatabaseConfig) -> anyhow::Result<PgPool> {
 pub static MIGRATOR: sqlx::migrate::Migrator = sqlx::migrate!();
 
 pub async fn run_migrations(pool: &PgPool) -> anyhow::Result<()> {
-    MIGRATOR.run(pool).await.context("migration failed")
+    MIGRATOR.run(pool).await.context("migration failed")?;
+    apalis_postgres::PostgresStorage::setup(pool)
+        .await
+        .context("job queue migration failed")
 }

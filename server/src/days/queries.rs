@@ -10,9 +10,13 @@ pub(super) async fn list_days(
 ) -> sqlx::Result<Vec<Day>> {
     sqlx::query!(
         r#"SELECT id, row_number() OVER (ORDER BY started_at, id) AS "index!", installation_id,
-                  state AS "state: DayState", started_at, ended_at, time_zone, note, start_place,
-                  end_place, totals_point_count, distance_m, moving_time_s, climb_m, max_alt_m,
-                  stored_point_count, is_fully_uploaded
+                  state AS "state: DayState", started_at, ended_at, time_zone, note,
+                  CASE WHEN start_place_changed_at_ms > 0 THEN edited_start_place
+                       ELSE gazetteer_start_place END AS start_place,
+                  CASE WHEN end_place_changed_at_ms > 0 THEN edited_end_place
+                       WHEN state = 'ended' THEN gazetteer_end_place END AS end_place,
+                  totals_point_count, distance_m, moving_time_s, climb_m, max_alt_m,
+                  stored_point_count, is_fully_uploaded(days) AS "is_fully_uploaded!"
            FROM days WHERE trip_id = $1 ORDER BY started_at, id"#,
         trip_id,
     )

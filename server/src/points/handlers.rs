@@ -2,7 +2,7 @@ use axum::Json;
 use axum::extract::State;
 use uuid::Uuid;
 
-use super::queries;
+use super::queries::{self, BatchOutcome};
 use super::ranges::SEQUENCE_RANGE;
 use super::types::{
     MAX_PAGE_SIZE, PointBatch, PointBatchAcknowledgement, PointPage, PointPageQuery,
@@ -34,13 +34,7 @@ pub async fn upload_points(
         .unwrap_or(0);
     let rejected_points = batch.remove_invalid_values();
 
-    let now = state.clock.now();
-    let Some(outcome) =
-        queries::store_batch(&state.pool, claims.session_id, day_id, &batch, now).await?
-    else {
-        let user = AuthUser::from_claims(&state, &claims).await?;
-        return Err(explain_missing_entity(&state.pool, DAY, user.id, day_id).await);
-    };
+    let outcome = store_batch(&state, &claims, day_id, batch).await?;
     if !rejected_points.is_empty() {
         let sequences = rejected_points.iter().map(|point| point.sequence);
         let sequences: Vec<i32> = sequences
@@ -57,6 +51,28 @@ pub async fn upload_points(
         rejected_points,
         has_unread_messages: outcome.has_unread_messages,
     }))
+}
+
+/// The usual batch takes one statement. One that is repeated, reordered or refused takes more.
+async fn store_batch(
+    state: &AppState,
+    claims: &SessionClaims,
+    day_id: Uuid,
+    mut batch: PointBatch,
+) -> ApiResult<BatchOutcome> {
+    let (pool, now) = (&state.pool, state.clock.now());
+    if let Some(outcome) =
+        queries::append_batch(pool, claims.session_id, day_id, &batch, now).await?
+    {
+        return Ok(outcome);
+    }
+    let user = AuthUser::from_claims(state, claims).await?;
+    queries::insert_missing_points(pool, user.id, day_id, &batch.points).await?;
+    batch.points.clear();
+    match queries::append_batch(pool, claims.session_id, day_id, &batch, now).await? {
+        Some(outcome) => Ok(outcome),
+        None => Err(explain_missing_entity(pool, DAY, user.id, day_id).await),
+    }
 }
 
 /// Returns a page of the day's points, in order of sequence.

@@ -2,7 +2,7 @@ use chrono::{DateTime, TimeDelta, Utc};
 use sqlx::PgExecutor;
 use uuid::Uuid;
 
-use super::types::{PointBatch, TrackPoint};
+use super::types::{Fix, PointBatch, TrackPoint};
 
 const MAX_CLOCK_SKEW: TimeDelta = TimeDelta::days(1);
 
@@ -11,9 +11,9 @@ pub(super) struct BatchOutcome {
     pub is_fully_uploaded: bool,
 }
 
-/// Returns `None` unless the session is valid and its account owns the day.
-/// The points must be in order and unique by sequence.
-pub(super) async fn store_batch(
+/// Returns `None` unless the session is valid, its account owns the day, and every point is above
+/// the stored ones. The points must be in order and unique by sequence.
+pub(super) async fn append_batch(
     executor: impl PgExecutor<'_>,
     session_id: Uuid,
     day_id: Uuid,
@@ -28,7 +28,7 @@ pub(super) async fn store_batch(
     } = batch;
     sqlx::query_file_as!(
         BatchOutcome,
-        "src/points/store_batch.sql",
+        "src/points/append_batch.sql",
         session_id,
         day_id,
         now,
@@ -48,12 +48,48 @@ pub(super) async fn store_batch(
         latest_fix.map(|fix| fix.lon),
         latest_fix.and_then(|fix| fix.alt_m),
         latest_fix.map(|fix| fix.accuracy_m),
-        latest_fix.map(|fix| fix.time_ms),
+        latest_fix.map(Fix::round_time_ms),
         *battery_percent,
         (now + MAX_CLOCK_SKEW).timestamp_millis(),
     )
     .fetch_optional(executor)
     .await
+}
+
+/// Inserts those of `points` that are not stored yet, if `owner_id` owns the day.
+pub(super) async fn insert_missing_points(
+    executor: impl PgExecutor<'_>,
+    owner_id: Uuid,
+    day_id: Uuid,
+    points: &[TrackPoint],
+) -> sqlx::Result<()> {
+    sqlx::query!(
+        "WITH day AS (SELECT id FROM days WHERE owner_id = $1 AND id = $2 FOR NO KEY UPDATE),
+         inserted AS (
+             INSERT INTO track_points
+                 (day_id, sequence, segment_index, time_ms, lat, lon, accuracy_m, alt_m)
+             SELECT * FROM day, unnest($3::int[], $4::int[], $5::float8[], $6::float8[],
+                                       $7::float8[], $8::float8[], $9::float8[])
+             ON CONFLICT DO NOTHING
+             RETURNING sequence
+         )
+         UPDATE days SET
+             stored_point_count = stored_point_count + (SELECT count(*) FROM inserted),
+             highest_sequence = greatest(highest_sequence, (SELECT max(sequence) FROM inserted))
+         WHERE id = (SELECT id FROM day)",
+        owner_id,
+        day_id,
+        &collect_column(points, |point| point.sequence),
+        &collect_column(points, |point| point.segment_index),
+        &collect_column(points, |point| point.time_ms),
+        &collect_column(points, |point| point.lat),
+        &collect_column(points, |point| point.lon),
+        &collect_column(points, |point| point.accuracy_m),
+        &collect_column(points, |point| point.alt_m) as &[Option<f64>],
+    )
+    .execute(executor)
+    .await?;
+    Ok(())
 }
 
 fn collect_column<T>(points: &[TrackPoint], get_value: impl Fn(&TrackPoint) -> T) -> Vec<T> {

@@ -34,6 +34,16 @@ pub struct Fix {
     pub accuracy_m: f64,
 }
 
+impl Fix {
+    #[expect(
+        clippy::cast_possible_truncation,
+        reason = "a time in range fits in an i64"
+    )]
+    pub fn round_time_ms(self) -> i64 {
+        self.time_ms.round() as i64
+    }
+}
+
 #[derive(Deserialize, Validate, ToSchema)]
 #[serde(rename_all = "camelCase")]
 #[garde(allow_unvalidated)]
