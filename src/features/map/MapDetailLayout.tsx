@@ -1,0 +1,97 @@
+import { navigateBack } from '@features/shell/navigateBack';
+import { useColors } from '@ui/theme';
+import { radii, spacing } from '@ui/tokens';
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { FlatList, type FlatListProps, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { FullScreenMap, type MapContent } from './FullScreenMap';
+import { APP_BAR_HEIGHT, MapAppBar } from './MapAppBar';
+import type { RailAction } from './MapRail';
+import { TrackMap } from './TrackMap';
+
+const MAP_HEIGHT_RATIO = 0.4;
+const SHEET_OVERLAP = radii.xl;
+
+interface MapDetailLayoutProps<Item> {
+  title: string;
+  map: MapContent;
+  menuAction: RailAction;
+  /** The content under the map, padded and spaced. */
+  children: ReactNode;
+  /** Virtualised rows after `children`. */
+  list?: Pick<
+    FlatListProps<Item>,
+    'data' | 'renderItem' | 'keyExtractor' | 'ListEmptyComponent' | 'ListFooterComponent'
+  >;
+}
+
+/** A scrolling screen whose map collapses into the app bar, or opens to the full screen. */
+export function MapDetailLayout<Item>({
+  title,
+  map,
+  menuAction,
+  children,
+  list = { data: [], renderItem: null },
+}: MapDetailLayoutProps<Item>): ReactElement {
+  const backgroundColor = useColors().background;
+  const insets = useSafeAreaInsets();
+  const [isCollapsed, setIsCollapsed] = useState(false);
+  const [isMapOpen, setIsMapOpen] = useState(false);
+  const mapHeight = Math.round(useWindowDimensions().height * MAP_HEIGHT_RATIO);
+  const barHeight = insets.top + APP_BAR_HEIGHT;
+  const expandAction: RailAction = {
+    icon: 'arrow-expand',
+    label: 'Full-screen map',
+    onPress: () => setIsMapOpen(true),
+  };
+  return (
+    <View style={[styles.fill, { backgroundColor }]}>
+      <View aria-hidden={isMapOpen} style={styles.fill}>
+        <FlatList
+          {...list}
+          initialNumToRender={4}
+          windowSize={7}
+          scrollEventThrottle={16}
+          onScroll={({ nativeEvent }) =>
+            setIsCollapsed(nativeEvent.contentOffset.y > mapHeight - barHeight)
+          }
+          contentContainerStyle={{ paddingBottom: insets.bottom + spacing.xl }}
+          ListHeaderComponent={
+            <>
+              <View style={{ height: mapHeight + SHEET_OVERLAP }}>
+                <TrackMap
+                  {...map}
+                  mode="preview"
+                  topInset={barHeight - spacing.lg}
+                  bottomInset={SHEET_OVERLAP}
+                />
+              </View>
+              <View style={[styles.sheet, { backgroundColor }]}>{children}</View>
+            </>
+          }
+        />
+        <MapAppBar
+          title={title}
+          isCollapsed={isCollapsed}
+          actions={isCollapsed ? [menuAction] : [expandAction, menuAction]}
+          onBack={navigateBack}
+        />
+      </View>
+      {isMapOpen && <FullScreenMap content={map} onClose={() => setIsMapOpen(false)} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  sheet: {
+    gap: spacing.lg,
+    marginTop: -SHEET_OVERLAP,
+    padding: spacing.lg,
+    paddingTop: spacing.lg + spacing.xs,
+    paddingBottom: spacing.sm,
+    borderTopLeftRadius: radii.xl,
+    borderTopRightRadius: radii.xl,
+  },
+});

@@ -1,0 +1,99 @@
+import type { MapMarker } from '@adapters/map';
+import type { MapOverlay } from '@core/map/overlay';
+import { getDayColor } from '@core/map/trackOverlays';
+import type { Position } from '@core/position';
+import type { Day } from '@core/trip/trip';
+import { useServices } from '@features/shell/ServicesContext';
+import { mapColors, spacing } from '@ui/tokens';
+import { type ReactElement, useState } from 'react';
+import { useStore } from 'zustand';
+
+import { BaseMap } from './BaseMap';
+import { BlankMap } from './BlankMap';
+import { MapRail, type RailAction } from './MapRail';
+import { createPositionMarker } from './markers';
+import { useMapCamera } from './useMapCamera';
+import { useTrackBounds } from './useTrackBounds';
+import { useTrackGeometry } from './useTrackGeometry';
+import { useTrackMarkers } from './useTrackMarkers';
+import { useTrackOverlays } from './useTrackOverlays';
+
+export interface TrackMapProps {
+  days: readonly Day[];
+  /**
+   * `preview` shows the whole track and takes no gestures. `explore` starts there and has the
+   * control rail. `follow` has the rail and keeps the traveller's position in the centre.
+   */
+  mode: 'preview' | 'explore' | 'follow';
+  /** The heights that other content covers. */
+  topInset?: number;
+  bottomInset?: number;
+  /** Drawn under the track. */
+  overlays?: readonly MapOverlay[];
+  /** Drawn over the day ends and under the position. */
+  markers?: readonly MapMarker[];
+  railActions?: readonly RailAction[];
+  onPress?: (position: Position) => void;
+}
+
+/** The map of a trip or a day. It fills its parent and draws this phone's open day live. */
+export function TrackMap({
+  days,
+  mode,
+  topInset = 0,
+  bottomInset = 0,
+  overlays = [],
+  markers = [],
+  railActions = [],
+  onPress,
+}: TrackMapProps): ReactElement {
+  const isFollowMode = mode === 'follow';
+  const [zoom, setZoom] = useState(0);
+  const geometry = useTrackGeometry(days);
+  const { openDayNumber } = geometry;
+  const position = useStore(useServices().recording.store, (state) =>
+    isFollowMode || openDayNumber !== null ? state.position : null,
+  );
+  const openDayColor = isFollowMode ? mapColors.track : getDayColor(openDayNumber ?? 1, mapColors);
+  const trackOverlays = useTrackOverlays(geometry, openDayColor);
+  const trackMarkers = useTrackMarkers(geometry, zoom);
+  const bounds = useTrackBounds(geometry);
+  const { camera, releaseCamera, restoreCamera } = useMapCamera({
+    position: isFollowMode || !bounds ? position : null,
+    bounds,
+    topInset,
+    bottomInset,
+  });
+
+  if (mode === 'preview' && !bounds && !position) {
+    return <BlankMap top={topInset} bottom={bottomInset} />;
+  }
+
+  const followIcon = camera ? 'crosshairs-gps' : 'crosshairs';
+  const cameraAction: RailAction = {
+    icon: isFollowMode ? followIcon : 'fit-to-screen-outline',
+    label: isFollowMode ? 'Centre on my position' : 'Show the whole track',
+    onPress: () => restoreCamera(zoom),
+  };
+  return (
+    <>
+      <BaseMap
+        overlays={[...overlays, ...trackOverlays]}
+        markers={[
+          ...trackMarkers,
+          ...markers,
+          ...(position ? [createPositionMarker(position)] : []),
+        ]}
+        camera={camera}
+        isInteractive={mode !== 'preview'}
+        bottomInset={bottomInset}
+        onPress={onPress}
+        onUserMove={releaseCamera}
+        onViewportChange={(viewport) => setZoom(viewport.zoom)}
+      />
+      {mode !== 'preview' && (
+        <MapRail top={topInset + spacing.sm} cameraAction={cameraAction} actions={railActions} />
+      )}
+    </>
+  );
+}

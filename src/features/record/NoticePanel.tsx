@@ -1,0 +1,31 @@
+import { Avatar } from '@ui/Avatar';
+import { Button, type ButtonAction } from '@ui/Button';
+import type { IconName } from '@ui/Icon';
+import type { Tone } from '@ui/theme';
+import type { ReactElement } from 'react';
+
+import { PanelHeading } from './PanelHeading';
+
+interface NoticePanelProps {
+  icon: IconName;
+  tone?: Tone;
+  title: string;
+  message: string;
+  action: ButtonAction;
+}
+
+/** Says why a day cannot start here, with the one action that changes that. */
+export function NoticePanel({
+  icon,
+  tone,
+  title,
+  message,
+  action,
+}: NoticePanelProps): ReactElement {
+  return (
+    <>
+      <PanelHeading title={title} message={message} leading={<Avatar icon={icon} tone={tone} />} />
+      <Button {...action} />
+    </>
+  );
+}

@@ -1,0 +1,57 @@
+import type { Trip } from '@core/trip/trip';
+import { useServices } from '@features/shell/ServicesContext';
+import { DayStateBadge } from '@features/trips/DayStateBadge';
+import { TotalsRow } from '@features/trips/TotalsRow';
+import { formatTripProgress } from '@features/trips/tripText';
+import { useUnits } from '@features/shell/useSession';
+import { Button } from '@ui/Button';
+import { spacing } from '@ui/tokens';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { GpsStatus } from './GpsStatus';
+import { PanelHeading } from './PanelHeading';
+import { ResumeDayButton } from './ResumeDayButton';
+import { useRecording } from './useRecording';
+import { useStartDay } from './useStartDay';
+
+/** The panel between two days. It sums up a day that has just ended, and offers to resume it. */
+export function ReadyPanel({ trip }: { trip: Trip }): ReactElement {
+  const endedDay = useRecording((state) => state.resumableDay);
+  const canRecord = useStore(useServices().permissions.store, (state) => state.canRecord);
+  const startDay = useStartDay();
+  const progress = formatTripProgress(trip, useUnits());
+  const gpsStatus = canRecord && <GpsStatus />;
+  return (
+    <>
+      {endedDay ? (
+        <>
+          <PanelHeading
+            title={`Day ${endedDay.dayNumber}`}
+            badge={<DayStateBadge state="ended" />}
+            trailing={gpsStatus}
+            message={progress}
+          />
+          <TotalsRow totals={endedDay.totals} size="large" hasDividers />
+        </>
+      ) : (
+        <PanelHeading title={trip.name} message={progress} trailing={gpsStatus} />
+      )}
+      <View style={styles.buttons}>
+        {endedDay && <ResumeDayButton day={endedDay} style={styles.button} />}
+        <Button
+          label={`Start day ${trip.dayCount + 1}`}
+          icon="play"
+          onPress={startDay}
+          style={styles.button}
+        />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', gap: spacing.sm },
+  button: { flex: 1 },
+});

@@ -1,0 +1,16 @@
+import { SyncStatus } from '@features/sync/SyncStatus';
+import { spacing } from '@ui/tokens';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+export function RecordChips(): ReactElement {
+  return (
+    <View style={styles.row}>
+      <SyncStatus isProblemOnly isFloating />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm, pointerEvents: 'box-none' },
+});

@@ -1,0 +1,25 @@
+import type { RailAction } from '@features/map/MapRail';
+import { TrackMap } from '@features/map/TrackMap';
+import { useServices } from '@features/shell/ServicesContext';
+import { NO_DAYS, useTripDays } from '@features/trips/useTripDays';
+import { useFocusEffect } from 'expo-router';
+import { type ReactElement, useCallback } from 'react';
+import { useStore } from 'zustand';
+
+interface RecordMapProps {
+  topInset: number;
+  bottomInset: number;
+  fullScreenAction: RailAction;
+}
+
+export function RecordMap({ fullScreenAction, ...insets }: RecordMapProps): ReactElement {
+  const { permissions, recording, trips } = useServices();
+  const days = useTripDays(useStore(trips.store, (state) => state.activeTrip?.id));
+  const canRecord = useStore(permissions.store, (state) => state.canRecord);
+  useFocusEffect(
+    useCallback(() => (canRecord ? recording.watchPosition() : undefined), [canRecord, recording]),
+  );
+  return (
+    <TrackMap {...insets} days={days ?? NO_DAYS} mode="follow" railActions={[fullScreenAction]} />
+  );
+}

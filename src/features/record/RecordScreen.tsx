@@ -1,0 +1,58 @@
+import { RAIL_WIDTH } from '@features/map/MapRail';
+import { useHiddenTabBar } from '@features/shell/useHiddenTabBar';
+import { spacing } from '@ui/tokens';
+import { useAndroidBack } from '@ui/useAndroidBack';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { RecordChips } from './RecordChips';
+import { RecordMap } from './RecordMap';
+import { RecordPanel } from './RecordPanel';
+import { RecordWarning } from './RecordWarning';
+import { StatsPill } from './StatsPill';
+
+/** Lays out the parts and reads no recording state itself, so a fix does not re-render it. */
+export function RecordScreen(): ReactElement {
+  const insets = useSafeAreaInsets();
+  const [isFullScreen, setIsFullScreen] = useState(false);
+  const [bottomHeight, setBottomHeight] = useState(0);
+  const toggleFullScreen = (): void => setIsFullScreen(!isFullScreen);
+  useHiddenTabBar(isFullScreen);
+  useAndroidBack(isFullScreen, toggleFullScreen);
+  return (
+    <View style={styles.screen}>
+      <RecordMap
+        topInset={insets.top}
+        bottomInset={bottomHeight}
+        fullScreenAction={{
+          icon: isFullScreen ? 'arrow-collapse' : 'arrow-expand',
+          label: isFullScreen ? 'Leave full screen' : 'Full-screen map',
+          onPress: toggleFullScreen,
+        }}
+      />
+      <View style={[styles.top, { top: insets.top + spacing.sm }]}>
+        {isFullScreen ? <StatsPill onPress={toggleFullScreen} /> : <RecordChips />}
+        <RecordWarning />
+      </View>
+      <View
+        onLayout={(event) => setBottomHeight(event.nativeEvent.layout.height)}
+        style={[styles.bottom, { paddingBottom: insets.bottom }]}
+      >
+        {!isFullScreen && <RecordPanel />}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, overflow: 'hidden' },
+  top: {
+    position: 'absolute',
+    left: spacing.lg,
+    right: RAIL_WIDTH,
+    gap: spacing.sm,
+    pointerEvents: 'box-none',
+  },
+  bottom: { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'box-none' },
+});

@@ -1,0 +1,46 @@
+import { formatAltitude, formatGrade } from '@core/format/quantity';
+import { useUnits } from '@features/shell/useSession';
+import { Text } from '@ui/Text';
+import { useColors } from '@ui/theme';
+import { radii, spacing } from '@ui/tokens';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useRecording } from './useRecording';
+
+export function SecondaryFields(): ReactElement {
+  const units = useUnits();
+  const altitude = useRecording((state) => formatAltitude(state.altitudeM, units));
+  const grade = useRecording((state) => formatGrade(state.gradePercent));
+  return (
+    <View style={[styles.row, { backgroundColor: useColors().background }]}>
+      <SecondaryField label="Altitude" value={altitude} />
+      <SecondaryField label="Grade" value={grade} />
+    </View>
+  );
+}
+
+function SecondaryField({ label, value }: { label: string; value: string }): ReactElement {
+  return (
+    <View accessible role="group" aria-label={`${label} ${value}`} style={styles.field}>
+      <Text variant="secondary" color="textMuted">
+        {label}
+      </Text>
+      <Text variant="bodyStrong" weight={800}>
+        {value}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-around',
+    columnGap: spacing.sm,
+    padding: spacing.sm,
+    borderRadius: radii.md,
+  },
+  field: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.xs },
+});

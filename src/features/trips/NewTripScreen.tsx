@@ -1,0 +1,75 @@
+import { type NewTripForm, newTripFormSchema } from '@core/trip/inputSchemas';
+import { navigateBack } from '@features/shell/navigateBack';
+import { useServices } from '@features/shell/ServicesContext';
+import { useRunAction } from '@features/shell/useRunAction';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { Banner } from '@ui/Banner';
+import { Button } from '@ui/Button';
+import { FormTextField } from '@ui/FormTextField';
+import { Screen } from '@ui/Screen';
+import { Text } from '@ui/Text';
+import { useAndroidBack } from '@ui/useAndroidBack';
+import { router } from 'expo-router';
+import { type ReactElement, useState } from 'react';
+import { useForm } from 'react-hook-form';
+
+import { useDiscardConfirmation } from './useDiscardConfirmation';
+import { SINGLE_TRIP_REASON, useFinishConfirmation } from './useFinishConfirmation';
+
+export function NewTripScreen(): ReactElement {
+  const { trips } = useServices();
+  // Read once, so that the trip being created never appears here as the current one.
+  const [currentTripName] = useState(() => trips.store.getState().activeTrip?.name);
+  const runAction = useRunAction();
+  const confirmFinish = useFinishConfirmation();
+  const { control, handleSubmit, formState } = useForm<NewTripForm>({
+    resolver: zodResolver(newTripFormSchema),
+    defaultValues: { name: '', tripMode: false },
+  });
+  const closeScreen = useDiscardConfirmation(formState.isDirty, navigateBack);
+  useAndroidBack(formState.isDirty, closeScreen);
+
+  async function createTrip(form: NewTripForm): Promise<void> {
+    const { activeTrip } = trips.store.getState();
+    const question = { reason: SINGLE_TRIP_REASON, confirmLabel: 'Finish and create' };
+    if (activeTrip && !(await confirmFinish(activeTrip, question))) return;
+    await trips.createTrip(form);
+    router.dismissTo('/record');
+  }
+
+  function submitForm(): void {
+    if (!formState.isSubmitting) runAction(handleSubmit(createTrip));
+  }
+
+  return (
+    <Screen
+      title="New trip"
+      onClose={closeScreen}
+      footer={
+        <Button label="Create trip" isLoading={formState.isSubmitting} onPress={submitForm} />
+      }
+    >
+      <Text role="heading" variant="headline">
+        Where are you heading?
+      </Text>
+      <FormTextField
+        control={control}
+        name="name"
+        label="Trip name"
+        icon="bag-personal-outline"
+        placeholder="West Highland Way"
+        hint="Every day you record is added to this trip."
+        autoFocus
+        autoCapitalize="words"
+        onSubmitEditing={submitForm}
+      />
+      {currentTripName !== undefined && (
+        <Banner
+          icon="flag-checkered"
+          tone="neutral"
+          message={`“${currentTripName}” is still under way. Creating a new trip finishes it.`}
+        />
+      )}
+    </Screen>
+  );
+}
