@@ -19,7 +19,10 @@ import {
 const EXPORT_DIRECTORY = path.join(BUILD_DIRECTORY, 'browser');
 /** Importing all of GeoNames for each worker is slow, and tests travel only in these countries. */
 const TEST_COUNTRY_CODES = ['ES', 'NP'];
-export const TEST_PLACES_FILE = path.join(BUILD_DIRECTORY, `places-${TEST_COUNTRY_CODES.join('-')}.txt`);
+export const TEST_PLACES_FILE = path.join(
+  BUILD_DIRECTORY,
+  `places-${TEST_COUNTRY_CODES.join('-')}.txt`,
+);
 const COUNTRY_COLUMN_INDEX = 8;
 
 /** Builds and serves whatever the E2E_* variables do not already supply, and sets them for workers. */

@@ -1,7 +1,9 @@
 import path from 'node:path';
 
 import type { NotificationAction } from '@adapters/notifications';
-import { expect, type BrowserContext, type Page } from '@playwright/test';
+import { createCanvas, loadImage } from '@napi-rs/canvas';
+import { expect, type Page } from '@playwright/test';
+import { range } from 'd3-array';
 
 import type { ApiSession } from '../../dev/demo/apiSession';
 import { BUILD_DIRECTORY } from '../../dev/launcher/paths';
@@ -39,10 +41,6 @@ export class Phone {
     private readonly addresses: StackAddresses,
   ) {}
 
-  get context(): BrowserContext {
-    return this.page.context();
-  }
-
   /** Installs and opens the app. Call it once; `restartApp` opens it again. */
   async launchApp({ account, path = '/', permissions, state }: LaunchOptions = {}) {
     const simulatorState = { permissions: { ...GRANTED_PERMISSIONS, ...permissions }, ...state };
@@ -63,7 +61,8 @@ export class Phone {
   /** Kills the app and opens it at `path`. Its storage and the simulator's state remain. */
   async restartApp(path = '/') {
     await this.page.goto(path);
-    await this.page.waitForFunction(() => window.daymarkSimulator !== undefined);
+    // In a wide window the app runs in the workbench's iframe.
+    await this.page.waitForFunction(() => (window[0] ?? window).daymarkSimulator !== undefined);
   }
 
   getState() {
@@ -133,6 +132,16 @@ export class Phone {
     await chooser.setFiles(files);
   }
 
+  /** How many pixels of the screen have exactly the colour `#RRGGBB`, as on a map's line. */
+  async countPixels(color: string) {
+    const image = await loadImage(await this.page.screenshot());
+    const context = createCanvas(image.width, image.height).getContext('2d');
+    context.drawImage(image, 0, 0);
+    const bytes = Buffer.from(context.getImageData(0, 0, image.width, image.height).data);
+    const rgb = parseInt(color.slice(1), 16);
+    return range(0, bytes.length, 4).filter((offset) => bytes.readUIntBE(offset, 3) === rgb).length;
+  }
+
   captureScreen(name: string) {
     return capturePage(this.page, name);
   }
@@ -140,12 +149,13 @@ export class Phone {
 
 /** Waits until fonts have loaded and every visible map has been drawn. */
 export async function waitUntilDrawn(page: Page) {
-  await page.evaluate(async () => {
+  const frame = page.frames().at(-1)!;
+  await frame.evaluate(async () => {
     await document.fonts.ready;
     // React commits after one frame, and the map starts loading in the effect that follows.
     await new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve)));
   });
-  const busyMaps = page.locator('.maplibregl-map[aria-busy="true"]:visible');
+  const busyMaps = frame.locator('.maplibregl-map[aria-busy="true"]:visible');
   await expect(busyMaps).toHaveCount(0, { timeout: 90_000 });
 }
 
