@@ -1,21 +1,125 @@
 import type { Adapters } from '@adapters/adapters';
+import type { Account } from '@data/accountData';
+import type { ApiClient } from '@data/api/apiClient';
+import { reportError } from '@data/async/reportFailure';
+import { createRetryLoop, type RetryLoop } from '@data/async/retryLoop';
 
+import { createServiceContext, type ServiceContext } from './context';
+import type { AppEvents } from './events';
+import { createPermissionsService } from './permissions/permissionsService';
 import type { PermissionsService } from './permissions/types';
+import { createPreferencesService } from './preferences/preferencesService';
 import type { PreferencesService } from './preferences/types';
+import { createFixHandler } from './recording/fixHandler';
+import { createRecordingService } from './recording/recordingService';
+import { createTrackingService, type TrackingService } from './recording/trackingService';
 import type { RecordingService } from './recording/types';
+import { createContextApiClient } from './session/accountLifecycle';
+import { createSessionService } from './session/sessionService';
 import type { SessionService } from './session/types';
+import { createSyncService } from './sync/syncService';
 import type { SyncService } from './sync/types';
+import { createTripsService } from './trips/tripsService';
 import type { TripsService } from './trips/types';
 
 export interface Services {
   /** Resolves when stored data has been read and an open day has resumed. */
   ready: Promise<void>;
+  /** A client that sends no token. A signed-in request uses the account's `api`. */
+  anonymousApi: ApiClient;
+  events: AppEvents;
+  /** Null during start-up and when signed out, but not when the session has only expired. */
+  getAccount(): Account | null;
   permissions: PermissionsService;
   preferences: PreferencesService;
   recording: RecordingService;
   session: SessionService;
   sync: SyncService;
+  tracking: TrackingService;
   trips: TripsService;
 }
 
-export declare function createServices(adapters: Adapters): Services;
+/** Storage can be unreadable, as before a phone's first unlock, so `start` is retried. */
+function runStartUp(
+  { clock, crashReporter }: Adapters,
+  start: () => Promise<void>,
+): { ready: Promise<void>; loop: RetryLoop } {
+  let resolveReady: () => void;
+  const ready = new Promise<void>((resolve) => (resolveReady = resolve));
+  const loop = createRetryLoop({
+    clock,
+    async attempt() {
+      try {
+        await start();
+      } catch (error) {
+        if (!loop.hasFailed()) reportError(crashReporter, error);
+        throw error;
+      }
+      loop.stop();
+      resolveReady();
+    },
+  });
+  void loop.runNow();
+  return { ready, loop };
+}
+
+function emitSystemEvents({ adapters, events, store }: ServiceContext): void {
+  let wasConnected = true;
+  adapters.network.subscribe((isConnected) => {
+    if (isConnected === wasConnected) return;
+    wasConnected = isConnected;
+    store.setState({ isOnline: isConnected });
+    if (isConnected) void events.retryRequested.emit();
+  });
+  adapters.system.subscribeToForeground((isInForeground) => {
+    if (!isInForeground) return;
+    void events.foregroundEntered.emit();
+    void events.retryRequested.emit();
+  });
+}
+
+/** Sets the fix handler before it returns, so a launch with no screen records too. */
+export function createServices(adapters: Adapters): Services {
+  const context = createServiceContext(adapters);
+  const { events, getAccount } = context;
+  const permissions = createPermissionsService(adapters);
+  const preferences = createPreferencesService(adapters.keyValues);
+  const tracking = createTrackingService(context);
+  const trips = createTripsService(context);
+  const recording = createRecordingService(context, { permissions, tracking, trips });
+  const sync = createSyncService(context);
+  const session = createSessionService(context, sync);
+
+  const { ready, loop: startUpLoop } = runStartUp(adapters, async () => {
+    await Promise.all([preferences.loadPreferences(), permissions.refreshPermissions()]);
+    await session.restoreSession();
+    await tracking.start();
+    void events.retryRequested.emit();
+  });
+
+  function waitForStartUp(): Promise<void> {
+    void startUpLoop.runIfDue();
+    return ready;
+  }
+
+  adapters.location.setFixHandler(
+    createFixHandler(context, { waitForStartUp, recordFixes: recording.recordFixes }),
+  );
+  events.foregroundEntered.subscribe(permissions.refreshPermissions);
+  permissions.store.subscribe(() => void tracking.retryMode());
+  emitSystemEvents(context);
+
+  return {
+    ready,
+    anonymousApi: createContextApiClient(context),
+    events,
+    getAccount,
+    permissions,
+    preferences,
+    recording,
+    session,
+    sync,
+    tracking,
+    trips,
+  };
+}

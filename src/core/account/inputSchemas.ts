@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { createLineSchema } from '../trip/textSchemas';
 
 export const SIGN_IN_CODE_LENGTH = 6;
-export const MAX_DISPLAY_NAME_LENGTH = 40;
+export const MAX_DISPLAY_NAME_LENGTH = 60;
 const MAX_EMAIL_LENGTH = 254;
 
 const EMAIL_MESSAGE = 'Enter an e-mail address like name@example.com';
@@ -14,7 +14,7 @@ export const emailFormSchema = z.object({
     .trim()
     .toLowerCase()
     .max(MAX_EMAIL_LENGTH, EMAIL_MESSAGE)
-    .pipe(z.email({ pattern: z.regexes.html5Email, error: EMAIL_MESSAGE })),
+    .pipe(z.email(EMAIL_MESSAGE)),
 });
 export type EmailForm = z.infer<typeof emailFormSchema>;
 

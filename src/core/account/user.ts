@@ -11,4 +11,5 @@ export interface User extends Profile {
   id: string;
   email: string | null;
   isPro: boolean;
+  proExpiresAtMs: number | null;
 }

@@ -1,6 +1,8 @@
 import type { Profile } from '../track/profile';
 import type { DayTotals } from '../track/totals';
 
+export type TripTotals = Omit<DayTotals, 'pointCount'>;
+
 export type TripState = 'active' | 'finished';
 
 export interface Trip {
@@ -11,7 +13,7 @@ export interface Trip {
   startedAtMs: number;
   endedAtMs: number | null;
   dayCount: number;
-  totals: DayTotals;
+  totals: TripTotals;
   /** Encoded polylines, coarse enough for a list row. */
   thumbnailLines: string[];
 }
@@ -37,3 +39,5 @@ export interface Day {
   lines: string[];
   profile: Profile;
 }
+
+export type DayKey = Pick<Day, 'id' | 'tripId'>;

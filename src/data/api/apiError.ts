@@ -30,3 +30,8 @@ export function isRefusal(error: unknown): error is ApiError {
     !RETRYABLE_CLIENT_STATUSES.includes(error.status)
   );
 }
+
+/** True when the request's trip or day has been deleted, possibly on another phone. */
+export function isDeletedError(error: unknown): boolean {
+  return error instanceof ApiError && error.code === 'deleted';
+}

@@ -1,16 +1,17 @@
 import type { Unsubscribe } from '@adapters/common';
+import type { CrashReporter } from '@adapters/crashReporter';
 
-import { logFailure } from './logFailure';
+import { reportFailure } from './reportFailure';
 
 export type Listener<Event> = (event: Event) => void | Promise<void>;
 
 export interface Emitter<Event = void> {
   subscribe(listener: Listener<Event>): Unsubscribe;
-  /** Calls all listeners at once and awaits them. A failure is logged and affects no other. */
+  /** Calls all listeners at once and awaits them. A failure is reported and affects no other. */
   emit(event: Event): Promise<void>;
 }
 
-export function createEmitter<Event = void>(name: string): Emitter<Event> {
+export function createEmitter<Event = void>(crashReporter: CrashReporter): Emitter<Event> {
   const listeners = new Set<Listener<Event>>();
   return {
     subscribe(listener) {
@@ -18,9 +19,8 @@ export function createEmitter<Event = void>(name: string): Emitter<Event> {
       return () => listeners.delete(listener);
     },
     async emit(event) {
-      const callListener = async (listener: Listener<Event>): Promise<void> => listener(event);
       await Promise.all(
-        [...listeners].map((listener) => logFailure(`${name} listener`, callListener(listener))),
+        [...listeners].map((listener) => reportFailure(crashReporter, () => listener(event))),
       );
     },
   };

@@ -3,7 +3,7 @@ import type { Clock } from '@adapters/clock';
 import { hasElapsed } from './deadline';
 
 const FIRST_RETRY_DELAY_MS = 2_000;
-export const MAX_RETRY_DELAY_MS = 60_000;
+const MAX_RETRY_DELAY_MS = 60_000;
 
 function computeBackoffMs(failureCount: number): number {
   return Math.min(FIRST_RETRY_DELAY_MS * 2 ** (failureCount - 1), MAX_RETRY_DELAY_MS);

@@ -65,3 +65,13 @@ export function createKeychainDocument<Value>(tokens: TokenStorage): JsonDocumen
     remove: () => tokens.deleteToken(),
   });
 }
+
+/** Reads a document that can be fetched or computed again, treating a corrupt one as absent. */
+export async function readCache<Value>(document: JsonDocument<Value>): Promise<Value | null> {
+  try {
+    return await document.read();
+  } catch (error) {
+    if (error instanceof SyntaxError) return null;
+    throw error;
+  }
+}

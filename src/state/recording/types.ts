@@ -26,7 +26,7 @@ export interface RecordingState {
   tailLine: Line;
   /** Points could not be written to disk. They are held in memory and the write is retried. */
   hasStorageError: boolean;
-  /** The location task could not start, so fixes arrive only while the app is open. */
+  /** The location task could not start. It is tried again on each foreground. */
   hasTrackingError: boolean;
 }
 

@@ -1,4 +1,5 @@
 import type { Profile, User } from '@core/account/user';
+import type { Schemas } from '@data/api/apiTypes';
 import type { StoreApi } from 'zustand/vanilla';
 
 /**
@@ -18,6 +19,10 @@ export interface SessionService {
   requestCode(email: string): Promise<void>;
   /** Needs the network. Pass a rejection to `getErrorMessage`. */
   verifyCode(email: string, code: string): Promise<void>;
+  /** Starts the session that a sign-in endpoint returned. */
+  completeSignIn(signIn: Schemas['SignIn']): Promise<void>;
+  /** Fetches the user, as it does by itself on foreground. Rejects if the request fails. */
+  refreshUser(): Promise<void>;
   /** Applies at once and is queued for upload. */
   updateProfile(changes: Partial<Profile>): Promise<void>;
   /** The number of points and changes that the server has not acknowledged. */

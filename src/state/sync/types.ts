@@ -1,17 +1,14 @@
+import type { Refusal } from '@data/refusals';
 import type { StoreApi } from 'zustand/vanilla';
 
 /**
- * `saved`: nothing is waiting. `uploading`: items are waiting and the server answers.
+ * `saved`: nothing is waiting, except the open day's points since the last interval.
+ * `uploading`: more is waiting and the server answers.
  * `offline`: items are waiting and the last attempt failed, or the phone has no network.
  */
 export type SyncStatus = 'saved' | 'uploading' | 'offline';
 
-/** Something that the server refused for good. It is kept until the user dismisses it. */
-export interface Refusal {
-  id: string;
-  /** A sentence for the user. */
-  message: string;
-}
+export type { Refusal };
 
 export interface SyncState {
   status: SyncStatus;
@@ -19,6 +16,8 @@ export interface SyncState {
   isOnline: boolean;
   pendingCommandCount: number;
   pendingPointCount: number;
+  /** The sum of the pending counters. */
+  pendingOtherCount: number;
   refusals: Refusal[];
 }
 
@@ -27,4 +26,10 @@ export interface SyncService {
   /** Uploads everything now, ignoring the backoff and the interval. Never rejects. */
   flushUploads(): Promise<void>;
   dismissRefusal(id: string): Promise<void>;
+  /** Points upload every 10 s instead of every 60 s while any requester asks for it. */
+  requestFastUploads(requesterId: string, isRequested: boolean): void;
+  /** Counts another queue's items as waiting, so that sign-out warns and keeps them. */
+  addPendingCounter(countPendingItems: () => number): void;
+  /** Call it when the result of a pending counter has changed. */
+  refreshStatus(): void;
 }

@@ -1,5 +1,5 @@
 import type { DayForm, NewTripForm } from '@core/trip/inputSchemas';
-import type { Day, Trip } from '@core/trip/trip';
+import type { Day, DayKey, Trip } from '@core/trip/trip';
 import type { StoreApi } from 'zustand/vanilla';
 
 import type { LoadStatus } from '../loadStatus';
@@ -24,6 +24,11 @@ export interface TripsService {
   refreshTrips(): Promise<void>;
   /** Publishes the cached days, then the server's. Never rejects; see `statusByTripId`. */
   loadTrip(tripId: string): Promise<void>;
+  /**
+   * Replaces the day's lines and profile, which are coarse in a long trip, with detailed ones.
+   * Never rejects: the coarse ones stay if there is no network.
+   */
+  loadDay(day: DayKey): Promise<void>;
   /** Finishes `activeTrip`, if any, and resolves to the new trip's id. */
   createTrip(form: NewTripForm): Promise<string>;
   renameTrip(tripId: string, name: string): Promise<void>;

@@ -1,0 +1,175 @@
+import type { Adapters } from '@adapters/adapters';
+import type { TrackPoint } from '@core/track/trackPoint';
+
+import type { ApiClient } from '../api/apiClient';
+import { isDeletedError, isRefusal } from '../api/apiError';
+import type { Schemas } from '../api/apiTypes';
+import { hasElapsed } from '../async/deadline';
+import { createRetryLoop, type RetryLoop } from '../async/retryLoop';
+import type { CommandQueue } from '../commands/commandQueue';
+import type { RefusalList } from '../refusals';
+import type { LocalRemoval } from '../trips/localRemoval';
+import { slicePointsAfter } from './pointLog';
+import type { Recorder } from './recorder';
+import { countPendingPoints, type Recording } from './recording';
+import type { RecordingRepository } from './recordingRepository';
+
+const MAX_BATCH_SIZE = 1000;
+/** A full batch is about 130 kB, which takes most of a minute on a 2G connection. */
+const BATCH_TIMEOUT_MS = 90_000;
+
+/** Uploads the recordings' points, oldest day first, from each day's cursor. */
+export interface PointUploader {
+  /** The recordings that have points to upload, apart from those that the server refused. */
+  getPendingRecordings(): Recording[];
+  /** Ignores the interval and the retry delay, and tries refused days again. */
+  uploadNow(): Promise<void>;
+  loop: RetryLoop;
+}
+
+export interface PointUploaderOptions {
+  adapters: Adapters;
+  api: ApiClient;
+  commands: CommandQueue;
+  localRemoval: LocalRemoval;
+  recorder: Recorder;
+  recordings: RecordingRepository;
+  refusals: RefusalList;
+  getUploadIntervalMs(): number;
+  /** Called when a cursor or the loop's state has changed. */
+  onProgress(): void;
+  onUnreadMessages(): void;
+}
+
+export function createPointUploader(options: PointUploaderOptions): PointUploader {
+  const { adapters, api, commands, localRemoval, recorder, recordings, refusals } = options;
+  const { getUploadIntervalMs, onProgress, onUnreadMessages } = options;
+  const { clock, system } = adapters;
+  const refusedDayIds = new Set<string>();
+  /** When the open day last had nothing left to upload; null makes its next upload due. */
+  let lastUploadAtMs: number | null = null;
+  let isUploadScheduled = false;
+
+  function getPendingRecordings(): Recording[] {
+    return recorder
+      .getWrittenRecordings()
+      .filter((day) => countPendingPoints(day) > 0 && !refusedDayIds.has(day.id));
+  }
+
+  function isCreated({ id, isCreationQueued }: Recording): boolean {
+    const isCreationPending = commands
+      .getPending()
+      .some((command) => command.endpoint === 'PUT /days/{id}' && command.params.id === id);
+    return isCreationQueued && !isCreationPending;
+  }
+
+  function isDue({ state }: Recording): boolean {
+    if (state !== 'recording' || lastUploadAtMs === null) return true;
+    return hasElapsed(clock, lastUploadAtMs, getUploadIntervalMs());
+  }
+
+  /** Only the same trip's points qualify, since each trip has its own viewers. */
+  function findLatestFix(tripId: string): Schemas['Fix'] | null {
+    const point = recorder
+      .getWrittenRecordings()
+      .filter((day) => day.tripId === tripId && day.lastPoint)
+      .at(-1)?.lastPoint;
+    if (!point) return null;
+    const { lat, lon, altM, timeMs, accuracyM } = point;
+    return { lat, lon, altM, timeMs, accuracyM };
+  }
+
+  async function uploadBatch(
+    { id, tripId, totals }: Recording,
+    points: TrackPoint[],
+  ): Promise<void> {
+    const batteryPercent = await system.getBatteryPercent().catch(() => null);
+    const response = await api.send(
+      {
+        endpoint: 'POST /days/{id}/points',
+        params: { id },
+        body: { points, totals, latestFix: findLatestFix(tripId), batteryPercent },
+        acknowledgement: { field: 'dayId', value: id },
+      },
+      { timeoutMs: BATCH_TIMEOUT_MS },
+    );
+    const expectedSequence = points.at(-1)?.sequence ?? 0;
+    if (response.acknowledgedSequence !== expectedSequence) {
+      throw new Error(
+        `acknowledgedSequence must be ${expectedSequence}, got ${response.acknowledgedSequence}`,
+      );
+    }
+    if (response.rejectedPoints.length > 0) {
+      await refusals.add('A few faulty GPS readings were left out of the uploaded track.');
+    }
+    if (response.hasUnreadMessages) onUnreadMessages();
+  }
+
+  async function uploadDay(recording: Recording): Promise<void> {
+    const open = recorder.getOpen();
+    const points =
+      open?.recording.id === recording.id
+        ? open.track.getWrittenPoints()
+        : await recordings.getPointLog(recording).readPoints();
+    let cursor = recording.acknowledgedSequence;
+    while (cursor < recording.totals.pointCount && recordings.find(recording.id)) {
+      const batchSize = Math.min(MAX_BATCH_SIZE, recording.totals.pointCount - cursor);
+      const batch = slicePointsAfter(points, cursor, batchSize);
+      await uploadBatch(recording, batch);
+      // An empty batch means that a power cut removed the end of the file.
+      cursor = batch.at(-1)?.sequence ?? recording.totals.pointCount;
+      await recordings.update(recording.id, { acknowledgedSequence: cursor });
+      onProgress();
+    }
+  }
+
+  async function handleRefusal(recording: Recording, error: unknown): Promise<void> {
+    if (!recordings.find(recording.id)) return;
+    if (isDeletedError(error)) {
+      await refusals.add('A day that was still uploading has been deleted on another phone.');
+      await localRemoval.removeDay(recording);
+    } else {
+      await refusals.add('A day could not be uploaded. It is still on this phone.');
+      refusedDayIds.add(recording.id);
+    }
+  }
+
+  function findDueRecording(): Recording | undefined {
+    return getPendingRecordings().find((day) => isDue(day) && isCreated(day));
+  }
+
+  async function uploadDuePoints(): Promise<void> {
+    for (let recording = findDueRecording(); recording; recording = findDueRecording()) {
+      try {
+        await uploadDay(recording);
+      } catch (error) {
+        if (!isRefusal(error)) throw error;
+        await handleRefusal(recording, error);
+      }
+      if (recording.state === 'recording') lastUploadAtMs = clock.getNowMs();
+    }
+    scheduleIntervalUpload();
+  }
+
+  /** Sends the last points even if no further fix arrives to drive the loop. */
+  function scheduleIntervalUpload(): void {
+    if (isUploadScheduled || getPendingRecordings().every(isDue)) return;
+    isUploadScheduled = true;
+    clock.scheduleTimeout(() => {
+      isUploadScheduled = false;
+      void loop.runIfDue();
+    }, getUploadIntervalMs());
+  }
+
+  const loop = createRetryLoop({ clock, attempt: uploadDuePoints, onSettled: onProgress });
+
+  return {
+    getPendingRecordings,
+    uploadNow() {
+      refusedDayIds.clear();
+      lastUploadAtMs = null;
+      return loop.runNow();
+    },
+    loop,
+  };
+}

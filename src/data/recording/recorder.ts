@@ -1,0 +1,172 @@
+import type { Adapters } from '@adapters/adapters';
+import type { Fix } from '@core/position';
+import { EMPTY_TOTALS } from '@core/track/totals';
+import type { DayState } from '@core/trip/trip';
+
+import { createRetryLoop, type RetryLoop } from '../async/retryLoop';
+import { createSerialExecutor } from '@core/serialExecutor';
+import type { CommandQueue } from '../commands/commandQueue';
+import type { Installation } from '../installation';
+import { createDayCreationCommand, createDayStateCommand } from '../trips/tripCommands';
+import { loadOpenTrack, type OpenTrack } from './openTrack';
+import type { Recording } from './recording';
+import type { RecordingRepository } from './recordingRepository';
+
+export interface OpenRecording {
+  recording: Recording;
+  track: OpenTrack;
+}
+
+/** Records one account's open day. Operations run in call order and need no network. */
+export interface Recorder {
+  getOpen(): OpenRecording | null;
+  /** All recordings, the open one with the totals and last point that are now on disk. */
+  getWrittenRecordings(): Recording[];
+  /** Does nothing if a day is open. The day starts now, or at `minStartedAtMs` if that is later. */
+  startDay(tripId: string, minStartedAtMs: number): Promise<void>;
+  /** Does nothing if the day is in that state, is not on this phone, or another day is open. */
+  setDayState(dayId: string, state: DayState): Promise<void>;
+  /** Never rejects: points that cannot be written are held, and `writeLoop` retries. */
+  addFixes(fixes: readonly Fix[]): Promise<void>;
+  removeRecordings(shouldRemove: (recording: Recording) => boolean): Promise<void>;
+  writeLoop: RetryLoop;
+}
+
+export interface RecorderOptions {
+  adapters: Adapters;
+  commands: CommandQueue;
+  installation: Installation;
+  recordings: RecordingRepository;
+  /** Called when points were added or `writeLoop` made an attempt. */
+  onTrackChange(): void;
+  /** Awaited after a day has started, changed state or been removed. */
+  onDayChange(): Promise<void>;
+}
+
+function getProgress(track: OpenTrack): Pick<Recording, 'totals' | 'lastPoint'> {
+  return { totals: track.getWrittenTotals(), lastPoint: track.getWrittenPoints().at(-1) ?? null };
+}
+
+export async function loadRecorder(options: RecorderOptions): Promise<Recorder> {
+  const { adapters, commands, installation, recordings, onTrackChange, onDayChange } = options;
+  const { clock, system } = adapters;
+  const runSerially = createSerialExecutor();
+  let openDay: { id: string; track: OpenTrack } | null = null;
+  let hasUnqueuedChanges = true;
+
+  const loadTrack = (recording: Recording): Promise<OpenTrack> =>
+    loadOpenTrack(recording, recordings.getPointLog(recording));
+
+  function getOpen(): OpenRecording | null {
+    const recording = openDay && recordings.find(openDay.id);
+    return openDay && recording ? { recording, track: openDay.track } : null;
+  }
+
+  async function queueChanges(): Promise<void> {
+    for (const recording of recordings.getAll()) {
+      if (recording.isCreationQueued && recording.isStateQueued) continue;
+      if (!recording.isCreationQueued) await commands.enqueue(createDayCreationCommand(recording));
+      if (!recording.isStateQueued) await commands.enqueue(createDayStateCommand(recording));
+      await recordings.update(recording.id, { isCreationQueued: true, isStateQueued: true });
+    }
+    hasUnqueuedChanges = false;
+  }
+
+  const writeLoop = createRetryLoop({
+    clock,
+    attempt: () =>
+      runSerially(async () => {
+        await openDay?.track.writePoints();
+        if (hasUnqueuedChanges) await queueChanges();
+      }),
+    onSettled: onTrackChange,
+  });
+
+  async function changeDays(change: () => Promise<void>): Promise<void> {
+    await runSerially(async () => {
+      hasUnqueuedChanges = true;
+      await change();
+    });
+    await writeLoop.runNow();
+    await onDayChange();
+  }
+
+  async function startDay(tripId: string, minStartedAtMs: number): Promise<void> {
+    if (openDay) return;
+    const recording: Recording = {
+      id: system.createUuid(),
+      tripId,
+      installationId: installation.id,
+      startedAtMs: Math.max(clock.getNowMs(), minStartedAtMs),
+      timeZone: clock.getTimeZone(),
+      state: 'recording',
+      endedAtMs: null,
+      changedAtMs: 0,
+      isCreationQueued: false,
+      isStateQueued: true,
+      totals: EMPTY_TOTALS,
+      lastPoint: null,
+      acknowledgedSequence: 0,
+    };
+    const track = await loadTrack(recording);
+    await recordings.add(recording);
+    track.startSegment(clock.getNowMs());
+    openDay = { id: recording.id, track };
+  }
+
+  async function setDayState(dayId: string, state: DayState): Promise<void> {
+    const recording = recordings.find(dayId);
+    if (!recording || recording.state === state || (openDay && openDay.id !== dayId)) return;
+    const track = openDay?.track ?? (await loadTrack(recording));
+    const isEnding = state === 'ended';
+    await track.writePoints();
+    if (isEnding) await recordings.saveGeometry(recording, track.buildGeometry());
+    await recordings.update(dayId, {
+      state,
+      endedAtMs: isEnding ? Math.max(clock.getNowMs(), recording.startedAtMs) : null,
+      changedAtMs: await installation.createChangeTimeMs(),
+      isStateQueued: false,
+      ...getProgress(track),
+    });
+    track.startSegment(clock.getNowMs());
+    openDay = isEnding ? null : { id: dayId, track };
+  }
+
+  async function removeRecordings(shouldRemove: (recording: Recording) => boolean): Promise<void> {
+    for (const recording of recordings.getAll().filter(shouldRemove)) {
+      try {
+        await recordings.remove(recording);
+      } finally {
+        if (!getOpen()) openDay = null;
+      }
+    }
+  }
+
+  const interruptedRecording = recordings.getAll().find(({ state }) => state !== 'ended');
+  if (interruptedRecording) {
+    openDay = { id: interruptedRecording.id, track: await loadTrack(interruptedRecording) };
+  }
+
+  return {
+    getOpen,
+    getWrittenRecordings: () =>
+      recordings
+        .getAll()
+        .map((day) => (day.id === openDay?.id ? { ...day, ...getProgress(openDay.track) } : day)),
+    startDay: (tripId, minStartedAtMs) => changeDays(() => startDay(tripId, minStartedAtMs)),
+    setDayState: (dayId, state) => changeDays(() => setDayState(dayId, state)),
+    async addFixes(fixes) {
+      await runSerially(async () => {
+        const open = getOpen();
+        if (open?.recording.state === 'recording') fixes.forEach(open.track.addFix);
+      });
+      await writeLoop.runNow();
+    },
+    async removeRecordings(shouldRemove) {
+      if (recordings.getAll().some(shouldRemove)) {
+        await changeDays(() => removeRecordings(shouldRemove));
+      }
+    },
+    writeLoop,
+  };
+}
