@@ -7,6 +7,9 @@ use ipnet::IpNet;
 use lettre::message::Mailbox;
 use url::Url;
 
+use crate::media::MediaSettings;
+use crate::pages::PageSettings;
+
 const MIN_SESSION_SECRET_BYTES: usize = 32;
 
 #[derive(Args)]
@@ -47,6 +50,12 @@ pub struct Settings {
     /// Sign-in codes that one client may request in an hour
     #[arg(long, env, default_value_t = 30)]
     pub sign_in_sends_per_client: u32,
+
+    #[command(flatten)]
+    pub media: MediaSettings,
+
+    #[command(flatten)]
+    pub pages: PageSettings,
 }
 
 /// The secrets and outside services of the release binary.

@@ -9,10 +9,25 @@ use crate::support::{Access, AccessRule, Client, TestApp};
 /// the entity, and `sessions`, which signs the owner out, stays last.
 async fn collect_rules(app: &TestApp, owner: &Client) -> Vec<AccessRule> {
     let mut rules = Vec::new();
+    rules.extend(crate::alerts::list_access_rules(app, owner).await);
+    rules.extend(crate::apple::list_access_rules(app, owner).await);
     rules.extend(crate::auth::list_access_rules(app).await);
+    rules.extend(crate::closures::list_access_rules(app, owner).await);
     rules.extend(crate::days::list_access_rules(owner).await);
+    rules.extend(crate::entitlements::list_access_rules(app, owner).await);
+    rules.extend(crate::guardians::list_access_rules(app, owner).await);
     rules.extend(crate::health::list_access_rules());
+    rules.extend(crate::inbox::list_access_rules(app, owner).await);
+    rules.extend(crate::media::list_access_rules(app, owner).await);
+    rules.extend(crate::pages::list_access_rules(app, owner).await);
+    rules.extend(crate::pals::list_access_rules(app, owner).await);
+    rules.extend(crate::passive_points::list_access_rules(app, owner).await);
     rules.extend(crate::points::list_access_rules(owner).await);
+    rules.extend(crate::presence::list_access_rules(app, owner).await);
+    rules.extend(crate::public_trips::list_access_rules(app, owner).await);
+    rules.extend(crate::reels::list_access_rules(app, owner).await);
+    rules.extend(crate::routes::list_access_rules(app, owner).await);
+    rules.extend(crate::shares::list_access_rules(app, owner).await);
     rules.extend(crate::trips::list_access_rules(owner).await);
     rules.extend(crate::users::list_access_rules());
     rules.extend(crate::sessions::list_access_rules());

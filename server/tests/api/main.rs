@@ -2,18 +2,33 @@
 //! They form one binary, because each further binary would link the whole server again.
 #![cfg(test)]
 
+mod alerts;
+mod apple;
 mod auth;
 mod authorization;
+mod closures;
 mod commands;
 mod days;
 mod dev_routes;
+mod entitlements;
 mod geometry;
+mod guardians;
 mod health;
+mod inbox;
+mod media;
 mod openapi;
+mod pages;
+mod pals;
+mod passive_points;
 mod places;
 mod points;
+mod presence;
+mod public_trips;
+mod reels;
 mod requests;
+mod routes;
 mod sessions;
+mod shares;
 mod smtp;
 mod support;
 mod trips;

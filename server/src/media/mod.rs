@@ -1,0 +1,12 @@
+//! Media.
+
+use utoipa_axum::router::OpenApiRouter;
+
+use crate::state::AppState;
+
+pub fn router() -> OpenApiRouter<AppState> {
+    OpenApiRouter::new()
+}
+
+#[derive(clap::Args)]
+pub struct MediaSettings {}

@@ -1,0 +1,12 @@
+//! Pages.
+
+use utoipa_axum::router::OpenApiRouter;
+
+use crate::state::AppState;
+
+pub fn router() -> OpenApiRouter<AppState> {
+    OpenApiRouter::new()
+}
+
+#[derive(clap::Args)]
+pub struct PageSettings {}
