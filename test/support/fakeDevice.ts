@@ -36,6 +36,7 @@ export function createDeviceState() {
     notificationPermission: 'granted' as PermissionStatus,
     trackingMode: 'off' as TrackingMode,
     canStartTracking: true,
+    isConnected: true,
     isInForeground: true,
     isBatteryRestricted: false,
     reportedErrors: [] as Error[],
@@ -124,7 +125,12 @@ export function createProcess(device: DeviceState, server: FakeServer) {
       watchPosition: watchedFixes.subscribe,
       getLastKnownFix: createAsyncMock(null),
     },
-    network: { subscribe: connectivity.subscribe },
+    network: {
+      subscribe(listener) {
+        void Promise.resolve().then(() => listener(device.isConnected));
+        return connectivity.subscribe(listener);
+      },
+    },
     notifications: {
       getPermission: async () => device.notificationPermission,
       requestPermission: jest.fn(async () => void (device.notificationPermission = 'granted')),

@@ -58,6 +58,7 @@ export function createTestPhone<AppServices extends Services = Services>(
     },
     async setOnline(isOnline: boolean) {
       device.connection.fault = isOnline ? null : 'timeout';
+      device.isConnected = isOnline;
       phone.process.emitConnectivity(isOnline);
       await flushPromises();
     },

@@ -24,8 +24,10 @@ export interface Recorder {
   getWrittenRecordings(): Recording[];
   /** Does nothing if a day is open. The day starts now, or at `minStartedAtMs` if that is later. */
   startDay(tripId: string, minStartedAtMs: number): Promise<void>;
-  /** Does nothing if the day is in that state, is not on this phone, or another day is open. */
+  /** Does nothing unless `dayId` is the open day. */
   setDayState(dayId: string, state: DayState): Promise<void>;
+  /** Resumes an ended day. Does nothing if a day is open. */
+  reopenDay(dayId: string): Promise<void>;
   /** Never rejects: points that cannot be written are held, and `writeLoop` retries. */
   addFixes(fixes: readonly Fix[]): Promise<void>;
   removeRecordings(shouldRemove: (recording: Recording) => boolean): Promise<void>;
@@ -114,9 +116,9 @@ export async function loadRecorder(options: RecorderOptions): Promise<Recorder> 
     openDay = { id: recording.id, track };
   }
 
-  async function setDayState(dayId: string, state: DayState): Promise<void> {
+  async function writeDayState(dayId: string, state: DayState): Promise<void> {
     const recording = recordings.find(dayId);
-    if (!recording || recording.state === state || (openDay && openDay.id !== dayId)) return;
+    if (!recording || recording.state === state) return;
     const track = openDay?.track ?? (await loadTrack(recording));
     const isEnding = state === 'ended';
     await track.writePoints();
@@ -154,7 +156,14 @@ export async function loadRecorder(options: RecorderOptions): Promise<Recorder> 
         .getAll()
         .map((day) => (day.id === openDay?.id ? { ...day, ...getProgress(openDay.track) } : day)),
     startDay: (tripId, minStartedAtMs) => changeDays(() => startDay(tripId, minStartedAtMs)),
-    setDayState: (dayId, state) => changeDays(() => setDayState(dayId, state)),
+    setDayState: (dayId, state) =>
+      changeDays(async () => {
+        if (openDay?.id === dayId) await writeDayState(dayId, state);
+      }),
+    reopenDay: (dayId) =>
+      changeDays(async () => {
+        if (!openDay) await writeDayState(dayId, 'recording');
+      }),
     async addFixes(fixes) {
       await runSerially(async () => {
         const open = getOpen();

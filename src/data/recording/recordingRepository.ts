@@ -39,15 +39,14 @@ export async function loadRecordingRepository(
   const getGeometryDocument = (day: DayKey): JsonDocument<DayGeometry> =>
     storage.getFile(`${getDayName(day)}.geometry.json`);
 
-  async function loadRecording(name: string): Promise<void> {
+  async function loadRecording(name: string): Promise<Recording | null> {
     const recording = await storage.getValue<Recording>(name).read();
-    if (!recording) return;
-    recordings.set(recording.id, recording);
-    if (recording.state !== 'ended') return;
+    if (recording?.state !== 'ended') return recording;
     const geometry =
       (await readCache(getGeometryDocument(recording))) ??
       buildDayGeometry(await getPointLog(recording).readPoints());
     geometries.set(recording.id, geometry);
+    return recording;
   }
 
   async function writeRecording(recording: Recording): Promise<void> {
@@ -55,10 +54,16 @@ export async function loadRecordingRepository(
     recordings.set(recording.id, recording);
   }
 
-  await Promise.all((await storage.listValueNames(NAME_PREFIX)).map(loadRecording));
+  const names = await storage.listValueNames(NAME_PREFIX);
+  const storedRecordings = await Promise.all(names.map(loadRecording));
+  // A map keeps its insertion order, so getAll, which runs for each fix, does not need to sort.
+  storedRecordings
+    .filter((recording) => recording !== null)
+    .sort((a, b) => a.startedAtMs - b.startedAtMs)
+    .forEach((recording) => recordings.set(recording.id, recording));
 
   return {
-    getAll: () => [...recordings.values()].sort((a, b) => a.startedAtMs - b.startedAtMs),
+    getAll: () => [...recordings.values()],
     find: (dayId) => recordings.get(dayId),
     add: (recording) => runSerially(() => writeRecording(recording)),
     update: (dayId, changes) =>

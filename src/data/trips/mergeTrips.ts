@@ -1,11 +1,12 @@
 import { sumTotals } from '@core/track/totals';
 import type { Day, Trip } from '@core/trip/trip';
 
+import { formatTimestamp } from '../api/timestamps';
 import type { Command } from '../commands/command';
 import type { DayGeometry, Recording } from '../recording/recording';
 import { applyCommand } from './applyCommand';
 import type { DetailedGeometry } from './tripCache';
-import { createDayCreationCommand } from './tripCommands';
+import { createDayCreationCommand, createTripCreationCommand } from './tripCommands';
 import type { TripDetail, TripSnapshot } from './tripSnapshot';
 
 export type LocalDay = Recording & { geometry: DayGeometry };
@@ -21,6 +22,12 @@ export interface MergedTrips {
   /** Newest first. */
   trips: Trip[];
   daysByTripId: Record<string, Day[]>;
+}
+
+/** Never sent. It keeps a day reachable while the cache of its trip is lost, and else does nothing. */
+function createFallbackTripCommand({ tripId, startedAtMs }: LocalDay): Command {
+  const startedAt = formatTimestamp(startedAtMs);
+  return createTripCreationCommand(tripId, { name: 'Your trip', startedAt, tripMode: false });
 }
 
 function mergeDays({ days, unlistedDays }: TripDetail, sources: MergeSources): Day[] {
@@ -50,10 +57,11 @@ function summarizeDays(trip: Trip, days: Day[], { unlistedDays }: TripDetail): T
 /** The server's trips, then the unsent commands, then this phone's own figures for its days. */
 export function mergeTrips(sources: MergeSources): MergedTrips {
   const { snapshot, pendingCommands, localDays } = sources;
-  const withCommands = pendingCommands.reduce(applyCommand, snapshot);
-  const { trips, details } = localDays
-    .map(createDayCreationCommand)
-    .reduce(applyCommand, withCommands);
+  const { trips, details } = [
+    ...pendingCommands.filter(({ endpoint }) => endpoint === 'PUT /trips/{id}'),
+    ...localDays.flatMap((day) => [createFallbackTripCommand(day), createDayCreationCommand(day)]),
+    ...pendingCommands,
+  ].reduce(applyCommand, snapshot);
   const daysByTripId: Record<string, Day[]> = {};
   const mergedTrips = trips.map((trip) => {
     const detail = details[trip.id];

@@ -206,3 +206,9 @@ test('the position is watched only until the screen unsubscribes', async () => {
   phone.process.emitWatchedFix(phone.createFix({ lat: 1 }));
   expect(phone.getRecording()).toMatchObject({ position: fix, gpsQuality: 'good' });
 });
+
+test('a Pause that follows End day at once does not reopen the day', async () => {
+  const { phone } = await createRecordingPhone();
+  await Promise.all([phone.services.recording.endDay(), phone.services.recording.pauseDay()]);
+  expect(phone.getRecording().openDay).toBeNull();
+});

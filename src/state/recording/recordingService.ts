@@ -41,13 +41,12 @@ export function createRecordingService(
   }
 
   async function announceDayChange(): Promise<void> {
-    // The recorder is asked directly, so that tracking never depends on the trip cache.
-    const isRecording = getAccount()?.recorder.getOpen()?.recording.state === 'recording';
     const [previousDay, day] = [announcedDay, store.getState().openDay];
     const isSameDay = previousDay?.id === day?.id;
     const isUnchanged = isSameDay && previousDay?.state === day?.state;
     announcedDay = day;
     if (!isUnchanged) positionMonitor.resetQuality();
+    const isRecording = day?.state === 'recording';
     await tracking.requestTrackingMode('recording', isRecording ? 'continuous' : 'off');
     if (isUnchanged) return;
     if (previousDay && !isSameDay) {
@@ -70,8 +69,9 @@ export function createRecordingService(
     await requireAccount().recorder.startDay(activeTrip.id, previousStartMs + 1);
   }
 
-  async function setDayState(day: Day | null, state: DayState): Promise<void> {
-    if (day) await requireAccount().recorder.setDayState(day.id, state);
+  async function setDayState(state: DayState): Promise<void> {
+    const { openDay } = store.getState();
+    if (openDay) await requireAccount().recorder.setDayState(openDay.id, state);
   }
 
   trips.store.subscribe((state, previousState) => {
@@ -89,10 +89,13 @@ export function createRecordingService(
       await getAccount()?.recorder.addFixes(fixes);
     },
     startDay,
-    pauseDay: () => setDayState(store.getState().openDay, 'paused'),
-    resumeDay: () => setDayState(store.getState().openDay, 'recording'),
-    endDay: () => setDayState(store.getState().openDay, 'ended'),
-    resumeEndedDay: () => setDayState(store.getState().resumableDay, 'recording'),
+    pauseDay: () => setDayState('paused'),
+    resumeDay: () => setDayState('recording'),
+    endDay: () => setDayState('ended'),
+    async resumeEndedDay() {
+      const { resumableDay } = store.getState();
+      if (resumableDay) await requireAccount().recorder.reopenDay(resumableDay.id);
+    },
     async continueOnThisPhone() {
       const { otherPhoneDay } = store.getState();
       if (otherPhoneDay) await endDay(context, otherPhoneDay);

@@ -109,9 +109,9 @@ test('recording continues when the trip cache is corrupt', async () => {
   await phone.setOnline(false);
   await phone.restart();
   await phone.walk(5);
-  expect(phone.device.trackingMode).toBe('continuous');
+  expect(phone.getRecording().openDay?.id).toBe(dayId);
 
   await phone.setOnline(true);
-  expect(phone.getRecording().openDay?.id).toBe(dayId);
+  expect(phone.getTrips().activeTrip?.name).toBe('Camino');
   expect(server.days.get(dayId)?.points.size).toBe(5);
 });

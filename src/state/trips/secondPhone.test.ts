@@ -82,6 +82,7 @@ test('a day added offline to a trip whose days were never fetched continues its 
   await flushPromises();
   const secondPhone = await createSignedInPhone({ server });
   await secondPhone.setOnline(false);
+  await secondPhone.clock.advance(3_600_000);
   await secondPhone.services.trips.reopenTrip(tripId);
   await secondPhone.recordDay(9);
 

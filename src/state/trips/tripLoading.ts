@@ -10,11 +10,14 @@ import type { LoadStatus } from '../loadStatus';
 import { connectTripsView } from './tripsView';
 import type { TripsService, TripsState } from './types';
 
-/** True when the server may now hold something that the phone cannot derive, such as places. */
+/**
+ * True when the server may now hold something that the phone cannot derive, such as places or
+ * another phone's newer edit. Starting, pausing and resuming a day cause no download.
+ */
 function isRefreshNeededAfter({ command, refusal }: CommandOutcome): boolean {
   if (refusal) return true;
-  if (command.endpoint === 'PATCH /days/{id}') return command.body.state === 'ended';
-  return command.endpoint === 'PUT /trips/{id}' || command.endpoint === 'DELETE /days/{id}';
+  if (command.endpoint === 'PATCH /days/{id}') return (command.body.state ?? 'ended') === 'ended';
+  return ['PUT /trips/{id}', 'PATCH /trips/{id}', 'DELETE /days/{id}'].includes(command.endpoint);
 }
 
 export function createTripLoading(
