@@ -6,6 +6,8 @@ import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { spacing } from './tokens';
 
+export const HEADER_HEIGHT = 60;
+
 export interface HeaderProps {
   title?: string;
   /** Makes the header compact, with a back arrow. */
@@ -40,9 +42,9 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,
-    minHeight: 56,
+    minHeight: HEADER_HEIGHT,
     paddingHorizontal: spacing.xs,
   },
-  large: { minHeight: 60, paddingLeft: spacing.lg },
+  large: { paddingLeft: spacing.lg },
   title: { flex: 1 },
 });

@@ -15,7 +15,7 @@ const SIZES = {
   large: { valueSize: 38, unitSize: 17, labelVariant: 'label' },
 } as const;
 
-const HAIR_SPACE = '\u200A';
+const THIN_SPACE = '\u2009';
 
 interface StatProps {
   /** One part, or several as in "3 h 21". */
@@ -58,7 +58,7 @@ export function Stat({
         style={{ fontSize: valueSize, lineHeight }}
       >
         {partList.flatMap((part, index) => [
-          index > 0 ? HAIR_SPACE + part.value : part.value,
+          part.value,
           part.unit ? (
             <Text
               key={index}
@@ -66,7 +66,7 @@ export function Stat({
               color={unitColor}
               style={{ fontSize: unitSize, lineHeight }}
             >
-              {HAIR_SPACE + part.unit}
+              {THIN_SPACE + part.unit + (index < partList.length - 1 ? THIN_SPACE : '')}
             </Text>
           ) : null,
         ])}

@@ -65,6 +65,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: radii.md,
   },
-  // iOS delivers no touches to a view whose opacity is 0.01 or less.
-  input: { opacity: 0.02, color: 'transparent' },
+  // iOS delivers no touches at an opacity of 0.01 or less. With tiny text, a tap on any box puts
+  // the caret after the last digit.
+  input: { opacity: 0.02, color: 'transparent', fontSize: 1 },
 });

@@ -3,6 +3,7 @@ import { isRefusal } from '@data/api/apiError';
 import { useServices } from '@features/shell/ServicesContext';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
+import { getErrorMessage } from '@state/errorMessage';
 import { Button } from '@ui/Button';
 import { Screen } from '@ui/Screen';
 import { Text } from '@ui/Text';
@@ -11,7 +12,6 @@ import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 
 import { CodeInput } from './CodeInput';
-import { getSignInErrorMessage } from './signInErrors';
 import { StepIntroduction } from './StepIntroduction';
 import { useCountdown } from './useCountdown';
 
@@ -39,7 +39,7 @@ export function CodeStep({ email, onBack }: CodeStepProps): ReactElement {
     } catch (error) {
       // After a connection failure the digits stay, since they may be right.
       if (isRefusal(error)) setValue('code', '');
-      setError('code', { message: getSignInErrorMessage(error) });
+      setError('code', { message: getErrorMessage(error) });
     }
   });
 
@@ -50,7 +50,7 @@ export function CodeStep({ email, onBack }: CodeStepProps): ReactElement {
       restartCountdown();
       showSnackbar('We’ve sent a new code.');
     },
-    onError: (error) => setError('code', { message: getSignInErrorMessage(error) }),
+    onError: (error) => setError('code', { message: getErrorMessage(error) }),
   });
 
   function changeCode(code: string): void {

@@ -5,10 +5,9 @@ import type { Control } from 'react-hook-form';
 
 interface DisplayNameFieldProps {
   control: Control<ProfileForm>;
-  onSubmit?: () => void;
 }
 
-export function DisplayNameField({ control, onSubmit }: DisplayNameFieldProps): ReactElement {
+export function DisplayNameField({ control }: DisplayNameFieldProps): ReactElement {
   return (
     <FormTextField
       control={control}
@@ -20,7 +19,6 @@ export function DisplayNameField({ control, onSubmit }: DisplayNameFieldProps): 
       autoComplete="given-name"
       autoCapitalize="words"
       autoCorrect={false}
-      onSubmitEditing={onSubmit}
     />
   );
 }

@@ -1,13 +1,13 @@
 import { emailFormSchema } from '@core/account/inputSchemas';
 import { useServices } from '@features/shell/ServicesContext';
 import { zodResolver } from '@hookform/resolvers/zod';
+import { getErrorMessage } from '@state/errorMessage';
 import { Button } from '@ui/Button';
 import { FormTextField } from '@ui/FormTextField';
 import { Screen } from '@ui/Screen';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 
-import { getSignInErrorMessage } from './signInErrors';
 import { StepIntroduction } from './StepIntroduction';
 
 interface EmailStepProps {
@@ -27,7 +27,7 @@ export function EmailStep({ initialEmail, onBack, onCodeSent }: EmailStepProps):
       await session.requestCode(email);
       onCodeSent(email);
     } catch (error) {
-      setError('email', { message: getSignInErrorMessage(error) });
+      setError('email', { message: getErrorMessage(error) });
     }
   });
   return (

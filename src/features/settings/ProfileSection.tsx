@@ -1,46 +1,55 @@
-import type { User } from '@core/account/user';
+import { type ProfileForm, profileFormSchema } from '@core/account/inputSchemas';
 import { DisplayNameField } from '@features/auth/DisplayNameField';
-import { useProfileForm } from '@features/auth/useProfileForm';
+import { useServices } from '@features/shell/ServicesContext';
 import { useUser } from '@features/shell/useSession';
+import { FormSheet } from '@features/trips/FormSheet';
+import { zodResolver } from '@hookform/resolvers/zod';
 import { Avatar } from '@ui/Avatar';
-import { Button } from '@ui/Button';
 import { Card } from '@ui/Card';
 import { Icon } from '@ui/Icon';
 import { ListRow } from '@ui/ListRow';
-import { Sheet } from '@ui/Sheet';
 import { type ReactElement, useState } from 'react';
+import { useForm } from 'react-hook-form';
 
 export function ProfileSection(): ReactElement | null {
   const user = useUser();
   const [isEditing, setIsEditing] = useState(false);
   if (!user?.displayName) return null;
+  const { displayName, email, units } = user;
   return (
     <Card isPadded={false}>
       <ListRow
-        title={user.displayName}
-        subtitle={user.email ?? undefined}
-        accessibilityLabel={`${user.displayName}. Change your name`}
-        leading={<Avatar name={user.displayName} tone="highlight" size={56} />}
+        title={displayName}
+        subtitle={email ?? undefined}
+        accessibilityLabel={`${displayName}. Change your name`}
+        leading={<Avatar name={displayName} tone="highlight" size={56} />}
         trailing={<Icon name="pencil-outline" color="textMuted" />}
         hasChevron={false}
         onPress={() => setIsEditing(true)}
       />
-      <Sheet isVisible={isEditing} title="Change your name" onClose={() => setIsEditing(false)}>
-        <NameForm user={user} onSaved={() => setIsEditing(false)} />
-      </Sheet>
+      {isEditing && (
+        <DisplayNameSheet profile={{ displayName, units }} onClose={() => setIsEditing(false)} />
+      )}
     </Card>
   );
 }
 
-function NameForm({ user, onSaved }: { user: User; onSaved: () => void }): ReactElement {
-  const { control, isSaving, saveProfile } = useProfileForm(
-    { displayName: user.displayName ?? '', units: user.units },
-    onSaved,
-  );
+interface DisplayNameSheetProps {
+  profile: ProfileForm;
+  onClose: () => void;
+}
+
+function DisplayNameSheet({ profile, onClose }: DisplayNameSheetProps): ReactElement {
+  const { session } = useServices();
+  const form = useForm({ resolver: zodResolver(profileFormSchema), defaultValues: profile });
   return (
-    <>
-      <DisplayNameField control={control} onSubmit={saveProfile} />
-      <Button label="Save" isLoading={isSaving} onPress={saveProfile} />
-    </>
+    <FormSheet
+      title="Change your name"
+      form={form}
+      onSave={({ displayName }) => session.updateProfile({ displayName })}
+      onClose={onClose}
+    >
+      <DisplayNameField control={form.control} />
+    </FormSheet>
   );
 }

@@ -4,23 +4,18 @@ import { useEffect, useState } from 'react';
 
 import { useServices } from './ServicesContext';
 
-/**
- * True once fonts and stored data are loaded; the splash screen stays until then. Throws to the
- * error boundary if the services fail to start.
- */
+/** True once fonts and stored data are loaded. The splash screen stays until then. */
 export function useIsAppReady(): boolean {
   const { ready } = useServices();
-  const areFontsReady = useFontsReady();
-  const [result, setResult] = useState<PromiseSettledResult<void>>();
-  const isReady = areFontsReady && result !== undefined;
+  const [areServicesReady, setAreServicesReady] = useState(false);
+  const isReady = useFontsReady() && areServicesReady;
 
   useEffect(() => {
-    void Promise.allSettled([ready]).then(([settledResult]) => setResult(settledResult));
+    void ready.then(() => setAreServicesReady(true));
   }, [ready]);
   useEffect(() => {
     if (isReady) SplashScreen.hide();
   }, [isReady]);
 
-  if (result?.status === 'rejected') throw result.reason;
   return isReady;
 }

@@ -11,10 +11,12 @@ export interface SyncSummary {
 }
 
 /** "1,204 track points and 2 changes", or an empty string when nothing is waiting. */
-function formatPendingItems({ pendingPointCount, pendingCommandCount }: SyncState): string {
+function formatPendingItems(state: SyncState): string {
+  const { pendingPointCount } = state;
+  const changeCount = state.pendingCommandCount + state.pendingOtherCount;
   return [
     pendingPointCount > 0 && formatCountWithNoun(pendingPointCount, 'track point'),
-    pendingCommandCount > 0 && formatCountWithNoun(pendingCommandCount, 'change'),
+    changeCount > 0 && formatCountWithNoun(changeCount, 'change'),
   ]
     .filter(Boolean)
     .join(' and ');

@@ -27,12 +27,13 @@ export function ConfirmDialog({
   isDestructive = false,
   onAnswer,
 }: ConfirmDialogProps): ReactElement {
+  const colors = useColors();
   return (
     <ModalFrame
       label={title}
       placement="center"
       onClose={() => onAnswer(false)}
-      style={[styles.panel, { backgroundColor: useColors().surface }]}
+      style={[styles.panel, { backgroundColor: colors.surface, borderColor: colors.divider }]}
     >
       <ScrollView contentContainerStyle={styles.group}>
         <Text role="heading" variant="title">
@@ -61,6 +62,7 @@ const styles = StyleSheet.create({
     gap: spacing.xl,
     marginBottom: spacing.xxl,
     padding: spacing.xl,
+    borderWidth: 1,
     borderRadius: radii.xl,
   },
   group: { gap: spacing.sm },

@@ -3,6 +3,7 @@ import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
+import { HEADER_HEIGHT } from '../Header';
 import { Text } from '../Text';
 import { useColors } from '../theme';
 import { radii, shadows, spacing, touchTarget } from '../tokens';
@@ -12,10 +13,10 @@ import { useOverlayStore } from './overlayStore';
 export const SNACKBAR_DURATION_MS = 5000;
 const ACTION_SNACKBAR_DURATION_MS = 10_000;
 
-/** Shown at the top, so that it never covers the recording controls or a form's button. */
+/** Shown under the header, clear of Back, the recording controls and the keyboard. */
 export function Snackbar(): ReactElement | null {
   const colors = useColors();
-  const top = useSafeAreaInsets().top + spacing.xs;
+  const top = useSafeAreaInsets().top + HEADER_HEIGHT;
   const store = useOverlayStore();
   const snackbar = useStore(store, (state) => state.snackbar);
   const setSnackbar = useStore(store, (state) => state.setSnackbar);
