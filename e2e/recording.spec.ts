@@ -1,7 +1,10 @@
 import { formatAltitude, formatDistance, formatDuration } from '@core/format/quantity';
+import { computeDayStats, getDayTotals } from '@core/track/dayStats';
+import { filterFixes, INITIAL_FIX_FILTER_STATE } from '@core/track/fixFilter';
 import { mapColors } from '@ui/tokens';
 
 import { createLangtangAscent } from '../dev/simulator/demoTracks';
+import { createFix } from '../dev/simulator/playbackTrack';
 import {
   createTrip,
   endDay,
@@ -83,9 +86,10 @@ test('three days with lost signal and a restart have equal totals in app, API an
   await endDay(page);
   const { id, totals, days } = await waitForUploadedDays(account, 3);
 
-  // The route is 29.3 km long, and counting only points 10 m apart cuts its corners slightly.
-  expect(totals.distanceM).toBeGreaterThan(29_000);
-  expect(totals.distanceM).toBeLessThan(29_400);
+  const fixes = track.samples.map((sample) => createFix(sample, sample.elapsedMs));
+  const { points } = filterFixes(INITIAL_FIX_FILTER_STATE, fixes);
+  const uninterruptedTotals = getDayTotals(computeDayStats(points));
+  expect(Math.abs(totals.distanceM - uninterruptedTotals.distanceM)).toBeLessThan(20);
   await openTrip(page, 'Langtang');
   await expect(getFigure(page, `Distance ${formatDistance(totals.distanceM, 'km')}`)).toBeVisible();
   await expect(getFigure(page, `Moving ${formatDuration(totals.movingTimeS)}`)).toBeVisible();
@@ -111,7 +115,7 @@ test('three days with lost signal and a restart have equal totals in app, API an
     'SELECT DISTINCT lat, lon FROM track_points JOIN days ON days.id = day_id WHERE trip_id = $1',
     [id],
   );
-  expect(storedPositions.length).toBeGreaterThan(track.samples.length * 0.99);
+  expect(storedPositions.length).toBe(new Set(points.map(({ lat, lon }) => `${lat},${lon}`)).size);
 });
 
 test('a day is recorded on a blank map when the tiles fail', async ({

@@ -78,8 +78,9 @@ test('an expired session keeps recording, and uploads after signing in again', a
   await openTab(page, 'Record');
   await endDay(page);
 
-  const sql = 'SELECT distance_m, is_fully_uploaded FROM days WHERE owner_id = $1';
+  const sql = `SELECT distance_m, stored_point_count = final_point_count AS has_all_points
+               FROM days WHERE owner_id = $1`;
   await expect
     .poll(() => querySql(sql, [account.user.id]))
-    .toEqual([{ distance_m: expect.closeTo(2000, 0), is_fully_uploaded: true }]);
+    .toEqual([{ distance_m: expect.closeTo(2000, 0), has_all_points: true }]);
 });
