@@ -56,11 +56,11 @@ export function createPointUploader(options: PointUploaderOptions): PointUploade
       .filter((day) => countPendingPoints(day) > 0 && !refusedDayIds.has(day.id));
   }
 
-  function isCreated({ id, isCreationQueued }: Recording): boolean {
-    const isCreationPending = commands
+  function getUncreatedDayIds(): Set<string> {
+    const creations = commands
       .getPending()
-      .some((command) => command.endpoint === 'PUT /days/{id}' && command.params.id === id);
-    return isCreationQueued && !isCreationPending;
+      .filter((command) => command.endpoint === 'PUT /days/{id}');
+    return new Set(creations.map(({ params }) => params.id));
   }
 
   function isDue({ state }: Recording): boolean {
@@ -135,7 +135,10 @@ export function createPointUploader(options: PointUploaderOptions): PointUploade
   }
 
   function findDueRecording(): Recording | undefined {
-    return getPendingRecordings().find((day) => isDue(day) && isCreated(day));
+    const uncreatedDayIds = getUncreatedDayIds();
+    return getPendingRecordings().find(
+      (day) => day.isCreationQueued && !uncreatedDayIds.has(day.id) && isDue(day),
+    );
   }
 
   async function uploadDuePoints(): Promise<void> {
