@@ -76,7 +76,7 @@ test('permissions', async ({ page, phone, account, captureScreen }) => {
   await captureScreen('recording-checklist-small');
 
   await getButton(page, 'Start recording').click();
-  await expect(page.getByText('Keep Daymark open')).toBeVisible();
+  await expect(page.getByText('Recording stops when the app is closed')).toBeVisible();
   await captureScreen('record-background-denied-small');
 });
 

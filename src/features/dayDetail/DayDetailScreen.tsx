@@ -43,17 +43,18 @@ function DayDetail({ day }: { day: Day }): ReactElement {
           onPress: () => showMenu({ title, actions }),
         }}
       >
-        <DayOverview day={day} />
-        {day.profile.length >= 2 && (
-          <Card>
-            <ProfileChart
-              profile={day.profile}
-              color={getDayColor(day.dayNumber, mapColors)}
-              selectedDistanceM={selectedDistanceM}
-              onSelect={setSelectedDistanceM}
-            />
-          </Card>
-        )}
+        <DayOverview day={day}>
+          {day.profile.length >= 2 && (
+            <Card>
+              <ProfileChart
+                profile={day.profile}
+                color={getDayColor(day.dayNumber, mapColors)}
+                selectedDistanceM={selectedDistanceM}
+                onSelect={setSelectedDistanceM}
+              />
+            </Card>
+          )}
+        </DayOverview>
         <ResumeDayButton day={day} onResumed={() => router.dismissTo('/record')} />
         <DayJournal day={day} onEdit={() => setIsEditing(true)} />
       </MapDetailLayout>

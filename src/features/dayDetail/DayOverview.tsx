@@ -6,10 +6,11 @@ import { DetailHeading } from '@features/trips/DetailHeading';
 import { TotalsCard } from '@features/trips/TotalsCard';
 import { formatDayTitle } from '@features/trips/tripText';
 import { useLiveDayTotals } from '@features/trips/useLiveTotals';
-import type { ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { useStore } from 'zustand';
 
-export function DayOverview({ day }: { day: Day }): ReactElement {
+/** The heading and totals, with `children` between them, where the map is still in view. */
+export function DayOverview({ day, children }: PropsWithChildren<{ day: Day }>): ReactElement {
   const tripName = useStore(
     useServices().trips.store,
     (state) => state.trips.find(({ id }) => id === day.tripId)?.name,
@@ -27,6 +28,7 @@ export function DayOverview({ day }: { day: Day }): ReactElement {
         subtitle={subtitleParts.filter(Boolean).join(' · ')}
         badge={day.state !== 'ended' && <DayStateBadge state={day.state} />}
       />
+      {children}
       <TotalsCard totals={useLiveDayTotals(day)} />
     </>
   );

@@ -1,10 +1,8 @@
 import type { MapMarker } from '@adapters/map';
 import { decodePolyline } from '@core/geometry/polyline';
 import { createLineInterpolator } from '@core/map/lineInterpolation';
-import { getDayColor } from '@core/map/trackOverlays';
 import type { Day } from '@core/trip/trip';
 import { createSelectionMarker } from '@features/map/markers';
-import { mapColors } from '@ui/tokens';
 import { useMemo } from 'react';
 
 /** The marker at `distanceM` along the day's track, if a distance is selected. */
@@ -16,5 +14,5 @@ export function useSelectionMarkers(day: Day, distanceM: number | null): MapMark
   if (distanceM === null || !interpolate || day.totals.distanceM === 0) return [];
   // The drawn line is simplified and so a little shorter than the day; a fraction fits both.
   const position = interpolate(distanceM / day.totals.distanceM);
-  return [createSelectionMarker(position, getDayColor(day.dayNumber, mapColors))];
+  return [createSelectionMarker(position)];
 }

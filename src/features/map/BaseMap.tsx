@@ -4,7 +4,7 @@ import { useAdapters } from '@adapters/AdaptersContext';
 import { useServices } from '@features/shell/ServicesContext';
 import { Text } from '@ui/Text';
 import { useColors, useIsDark } from '@ui/theme';
-import { radii, spacing } from '@ui/tokens';
+import { spacing } from '@ui/tokens';
 import { type ReactElement, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
@@ -33,22 +33,33 @@ export function BaseMap({
     [tiles, kind, isDark, mapBackground],
   );
 
+  // A native map would otherwise take the touches meant for the list or card around it.
+  const isTouchTransparent = !mapProps.isInteractive && !mapProps.onPress;
+
   function handleViewportChange(nextViewport: MapViewport): void {
     setViewport(nextViewport);
     onViewportChange?.(nextViewport);
   }
 
   return (
-    <View style={[styles.map, { backgroundColor: mapBackground }]}>
+    <View
+      style={[
+        styles.map,
+        { backgroundColor: mapBackground },
+        isTouchTransparent && styles.touchTransparent,
+      ]}
+    >
       <MapView {...mapProps} mapStyle={mapStyle} onViewportChange={handleViewportChange} />
       <View style={[styles.footer, { bottom: bottomInset + spacing.xs }]}>
         {mapProps.isInteractive && viewport && <ScaleBar viewport={viewport} />}
-        <View style={styles.attribution}>
-          <View style={[styles.attributionFill, { backgroundColor: mapLabelHalo }]} />
-          <Text variant="caption" color="mapLabel" align="right" allowFontScaling={false}>
-            {tiles.attribution}
-          </Text>
-        </View>
+        <Text
+          variant="caption"
+          color="mapLabel"
+          allowFontScaling={false}
+          style={[styles.attribution, { textShadowColor: mapLabelHalo }]}
+        >
+          {tiles.attribution}
+        </Text>
       </View>
     </View>
   );
@@ -56,15 +67,16 @@ export function BaseMap({
 
 const styles = StyleSheet.create({
   map: { flex: 1, overflow: 'hidden' },
+  touchTransparent: { pointerEvents: 'none' },
   footer: {
     position: 'absolute',
     left: spacing.lg,
-    right: spacing.md,
+    right: spacing.lg,
     flexDirection: 'row',
     alignItems: 'flex-end',
-    gap: spacing.md,
+    flexWrap: 'wrap',
+    columnGap: spacing.sm,
     pointerEvents: 'none',
   },
-  attribution: { flexShrink: 1, marginLeft: 'auto', paddingHorizontal: 6 },
-  attributionFill: { ...StyleSheet.absoluteFill, borderRadius: radii.sm, opacity: 0.65 },
+  attribution: { flexShrink: 1, marginLeft: 'auto', textShadowRadius: 3 },
 });

@@ -63,7 +63,7 @@ export function MapDetailLayout<Item>({
                 <TrackMap
                   {...map}
                   mode="preview"
-                  topInset={barHeight - spacing.lg}
+                  topInset={barHeight - spacing.sm}
                   bottomInset={SHEET_OVERLAP}
                 />
               </View>

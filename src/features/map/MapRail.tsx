@@ -7,6 +7,7 @@ import { useColors } from '@ui/theme';
 import { radii, shadows, spacing, touchTarget } from '@ui/tokens';
 import { Fragment, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
 /** The width that the rail takes from the right edge of the map. */
@@ -17,17 +18,17 @@ export interface RailAction extends ButtonAction {
 }
 
 interface MapRailProps {
-  top: number;
   cameraAction: RailAction;
   /** Placed under the standard and topo switch. */
   actions: readonly RailAction[];
 }
 
-export function MapRail({ top, cameraAction, actions }: MapRailProps): ReactElement {
+export function MapRail({ cameraAction, actions }: MapRailProps): ReactElement {
   const { preferences } = useServices();
   const isTopo = useStore(preferences.store, (state) => state.mapKind === 'topo');
   const runAction = useRunAction();
   const colors = useColors();
+  const top = useSafeAreaInsets().top + spacing.sm;
   const mapKindAction: RailAction = {
     icon: isTopo ? 'terrain' : 'layers-outline',
     label: isTopo ? 'Show standard map' : 'Show topo map',

@@ -1,10 +1,8 @@
 import type { MapMarker } from '@adapters/map';
 import type { MapOverlay } from '@core/map/overlay';
-import { getDayColor } from '@core/map/trackOverlays';
 import type { Position } from '@core/position';
 import type { Day } from '@core/trip/trip';
 import { useServices } from '@features/shell/ServicesContext';
-import { mapColors, spacing } from '@ui/tokens';
 import { type ReactElement, useState } from 'react';
 import { useStore } from 'zustand';
 
@@ -54,13 +52,13 @@ export function TrackMap({
   const position = useStore(useServices().recording.store, (state) =>
     isFollowMode || openDayNumber !== null ? state.position : null,
   );
-  const openDayColor = isFollowMode ? mapColors.track : getDayColor(openDayNumber ?? 1, mapColors);
-  const trackOverlays = useTrackOverlays(geometry, openDayColor);
-  const trackMarkers = useTrackMarkers(geometry, zoom);
+  const trackOverlays = useTrackOverlays(geometry, isFollowMode);
+  const trackMarkers = useTrackMarkers(geometry, zoom, position);
   const bounds = useTrackBounds(geometry);
   const { camera, releaseCamera, restoreCamera } = useMapCamera({
     position: isFollowMode || !bounds ? position : null,
     bounds,
+    hasRail: mode !== 'preview',
     topInset,
     bottomInset,
   });
@@ -91,9 +89,7 @@ export function TrackMap({
         onUserMove={releaseCamera}
         onViewportChange={(viewport) => setZoom(viewport.zoom)}
       />
-      {mode !== 'preview' && (
-        <MapRail top={topInset + spacing.sm} cameraAction={cameraAction} actions={railActions} />
-      )}
+      {mode !== 'preview' && <MapRail cameraAction={cameraAction} actions={railActions} />}
     </>
   );
 }

@@ -38,7 +38,7 @@ export function createPositionMarker(position: Position): MapMarker {
 }
 
 /** The point of a track that is selected on its elevation profile. */
-export function createSelectionMarker(position: Position, color: string): MapMarker {
+export function createSelectionMarker(position: Position): MapMarker {
   return createMarker(
     'selection',
     position,
@@ -46,7 +46,7 @@ export function createSelectionMarker(position: Position, color: string): MapMar
       accessible
       role="img"
       aria-label="Selected point"
-      style={[styles.dot, { backgroundColor: color }]}
+      style={[styles.dot, { backgroundColor: mapColors.marker }]}
     />,
   );
 }

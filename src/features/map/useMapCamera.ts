@@ -3,7 +3,9 @@ import type { Position } from '@core/position';
 import { spacing } from '@ui/tokens';
 import { useMemo, useState } from 'react';
 
-const FOLLOW_ZOOM = 14;
+import { RAIL_WIDTH } from './MapRail';
+
+const FOLLOW_ZOOM = 13;
 const MIN_FOLLOW_ZOOM = 11;
 const WORLD_VIEW = { center: { lat: 30, lon: 10 }, zoom: 1 };
 const MARGIN_PX = spacing.xxl;
@@ -12,6 +14,7 @@ interface MapCameraOptions {
   /** The position to follow. Without one, the camera shows `bounds`. */
   position: Position | null;
   bounds: MapBounds | null;
+  hasRail: boolean;
   topInset: number;
   bottomInset: number;
 }
@@ -24,7 +27,7 @@ interface MapCameraControl {
 }
 
 export function useMapCamera(options: MapCameraOptions): MapCameraControl {
-  const { position, bounds, topInset, bottomInset } = options;
+  const { position, bounds, hasRail, topInset, bottomInset } = options;
   const [followZoom, setFollowZoom] = useState<number | null>(FOLLOW_ZOOM);
   const camera = useMemo(() => {
     if (followZoom === null) return null;
@@ -35,8 +38,9 @@ export function useMapCamera(options: MapCameraOptions): MapCameraControl {
       left: MARGIN_PX,
     };
     if (position) return { padding, center: position, zoom: followZoom };
-    return bounds ? { padding, bounds } : { padding, ...WORLD_VIEW };
-  }, [followZoom, position, bounds, topInset, bottomInset]);
+    if (!bounds) return { padding, ...WORLD_VIEW };
+    return { padding: hasRail ? { ...padding, right: RAIL_WIDTH + spacing.sm } : padding, bounds };
+  }, [followZoom, position, bounds, hasRail, topInset, bottomInset]);
   return {
     camera,
     releaseCamera: () => setFollowZoom(null),

@@ -1,6 +1,8 @@
 import type { MapMarker } from '@adapters/map';
 import { toPosition } from '@core/geometry/line';
 import { thinDayEnds } from '@core/map/markerThinning';
+import { computePixelDistance } from '@core/map/projection';
+import type { Position } from '@core/position';
 import { useMemo } from 'react';
 
 import { createDayEndMarker, createStartMarker, DAY_MARKER_SIZE } from './markers';
@@ -8,14 +10,18 @@ import type { TrackGeometry } from './useTrackGeometry';
 
 const MIN_MARKER_GAP_PX = DAY_MARKER_SIZE + 12;
 
-/** The start of the track, and the numbered day ends that fit at `zoom`. */
-export function useTrackMarkers(geometry: TrackGeometry, zoom: number): MapMarker[] {
+/** The start of the track and the day ends that fit at `zoom` without covering `ownPosition`. */
+export function useTrackMarkers(
+  geometry: TrackGeometry,
+  zoom: number,
+  ownPosition: Position | null,
+): MapMarker[] {
   const { storedDays, stableLines, tailLine } = geometry;
   const start =
     storedDays.find(({ lines }) => lines.length > 0)?.lines[0]?.[0] ??
     stableLines[0]?.[0] ??
     tailLine[0];
-  return useMemo(() => {
+  const markers = useMemo(() => {
     const dayEnds = storedDays.flatMap(({ dayNumber, isEnded, lines }) => {
       const end = lines.at(-1)?.at(-1);
       return isEnded && end ? [{ dayNumber, position: toPosition(end) }] : [];
@@ -27,4 +33,8 @@ export function useTrackMarkers(geometry: TrackGeometry, zoom: number): MapMarke
       ),
     ];
   }, [storedDays, start, zoom]);
+  if (!ownPosition) return markers;
+  return markers.filter(
+    ({ position }) => computePixelDistance(position, ownPosition, zoom) >= DAY_MARKER_SIZE,
+  );
 }

@@ -2,11 +2,11 @@ import { useServices } from '@features/shell/ServicesContext';
 import { useRunAction } from '@features/shell/useRunAction';
 import type { ChecklistItem, ChecklistItemId } from '@state/permissions/types';
 import { Avatar } from '@ui/Avatar';
-import { Badge } from '@ui/Badge';
 import { Button } from '@ui/Button';
-import type { IconName } from '@ui/Icon';
+import { Icon, type IconName } from '@ui/Icon';
 import { ListRow } from '@ui/ListRow';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
 const ITEM_TEXTS: Record<ChecklistItemId, { icon: IconName; title: string; reason: string }> = {
   preciseLocation: {
@@ -43,7 +43,9 @@ export function ChecklistRow({ item }: { item: ChecklistItem }): ReactElement {
       leading={<Avatar icon={icon} tone={item.isSatisfied ? 'accent' : 'warning'} size={40} />}
       trailing={
         item.isSatisfied ? (
-          <Badge label="Done" icon="check" />
+          <View accessible role="img" aria-label={`${title}: done`}>
+            <Icon name="check-circle" color="accent" />
+          </View>
         ) : (
           <Button
             label={actionLabel}

@@ -16,6 +16,7 @@ import { StatsPill } from './StatsPill';
 export function RecordScreen(): ReactElement {
   const insets = useSafeAreaInsets();
   const [isFullScreen, setIsFullScreen] = useState(false);
+  const [topHeight, setTopHeight] = useState(0);
   const [bottomHeight, setBottomHeight] = useState(0);
   const toggleFullScreen = (): void => setIsFullScreen(!isFullScreen);
   useHiddenTabBar(isFullScreen);
@@ -23,7 +24,7 @@ export function RecordScreen(): ReactElement {
   return (
     <View style={styles.screen}>
       <RecordMap
-        topInset={insets.top}
+        topInset={insets.top + topHeight}
         bottomInset={bottomHeight}
         fullScreenAction={{
           icon: isFullScreen ? 'arrow-collapse' : 'arrow-expand',
@@ -31,7 +32,10 @@ export function RecordScreen(): ReactElement {
           onPress: toggleFullScreen,
         }}
       />
-      <View style={[styles.top, { top: insets.top + spacing.sm }]}>
+      <View
+        onLayout={(event) => setTopHeight(event.nativeEvent.layout.height)}
+        style={[styles.top, { top: insets.top + spacing.sm }]}
+      >
         {isFullScreen ? <StatsPill onPress={toggleFullScreen} /> : <RecordChips />}
         <RecordWarning />
       </View>
@@ -51,7 +55,7 @@ const styles = StyleSheet.create({
     position: 'absolute',
     left: spacing.lg,
     right: RAIL_WIDTH,
-    gap: spacing.sm,
+    gap: spacing.xs,
     pointerEvents: 'box-none',
   },
   bottom: { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'box-none' },

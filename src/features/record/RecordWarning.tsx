@@ -10,7 +10,7 @@ import { useRecording } from './useRecording';
 
 interface Warning {
   icon: IconName;
-  title: string;
+  title?: string;
   message: string;
   /** False when the checklist has no remedy. */
   hasChecklistFix: boolean;
@@ -32,12 +32,12 @@ const WARNINGS = {
   fixesStopped: {
     icon: 'crosshairs-off',
     title: 'GPS has stopped',
-    message: 'Your position isn’t coming through.',
+    message: 'No position is coming in.',
     hasChecklistFix: true,
   },
+  // This one can stay all day, so it has no title and covers less of the map.
   foregroundOnly: {
     icon: 'cellphone-lock',
-    title: 'Keep Daymark open',
     message: 'Recording stops when the app is closed.',
     hasChecklistFix: true,
   },

@@ -69,7 +69,7 @@ export function ActiveTripCard({ trip }: { trip: Trip }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  map: { height: MAP_HEIGHT, pointerEvents: 'none' },
+  map: { height: MAP_HEIGHT },
   badge: { position: 'absolute', top: spacing.md, left: spacing.md },
   titleRow: {
     flexDirection: 'row',

@@ -2,16 +2,18 @@ import type { TripTotals } from '@core/trip/trip';
 import { useUnits } from '@features/shell/useSession';
 import { Divider } from '@ui/Divider';
 import { Stat } from '@ui/Stat';
-import { spacing } from '@ui/tokens';
-import { type ComponentProps, Fragment, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { MAX_FONT_SCALE, spacing } from '@ui/tokens';
+import { Fragment, type ReactElement, useState } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { getFittingStatSize, type StatSize } from './statSize';
 import { getTotalField, MAIN_TOTALS, type TotalName } from './totalFields';
 
 interface TotalsRowProps {
   totals: TripTotals;
   names?: readonly TotalName[];
-  size?: ComponentProps<typeof Stat>['size'];
+  /** Reduced when the figures would not fit. */
+  size?: StatSize;
   /** Centres each total between vertical lines. */
   hasDividers?: boolean;
 }
@@ -19,27 +21,29 @@ interface TotalsRowProps {
 export function TotalsRow({
   totals,
   names = MAIN_TOTALS,
-  size,
+  size = 'medium',
   hasDividers = false,
 }: TotalsRowProps): ReactElement {
   const units = useUnits();
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const [widthPx, setWidthPx] = useState(Infinity);
+  const fields = names.map((name) => getTotalField(name, totals, units));
+  const allParts = fields.flatMap(({ parts }) => parts);
+  const fittingSize = getFittingStatSize(allParts, size, widthPx / fontScale);
   return (
-    <View style={styles.row}>
-      {names.map((name, index) => {
-        const { label, parts } = getTotalField(name, totals, units);
-        return (
-          <Fragment key={name}>
-            {hasDividers && index > 0 && <Divider isVertical />}
-            <Stat
-              label={label}
-              parts={parts}
-              size={size}
-              align={hasDividers ? 'center' : 'left'}
-              style={styles.stat}
-            />
-          </Fragment>
-        );
-      })}
+    <View onLayout={(event) => setWidthPx(event.nativeEvent.layout.width)} style={styles.row}>
+      {fields.map(({ label, parts }, index) => (
+        <Fragment key={label}>
+          {hasDividers && index > 0 && <Divider isVertical />}
+          <Stat
+            label={label}
+            parts={parts}
+            size={fittingSize}
+            align={hasDividers ? 'center' : 'left'}
+            style={styles.stat}
+          />
+        </Fragment>
+      ))}
     </View>
   );
 }

@@ -27,7 +27,7 @@ export function formatDayTitle({ dayNumber, startPlace, endPlace }: Day): string
 
 /** "29.2 km in 4 days so far" */
 export function formatTripProgress({ dayCount, totals }: Trip, units: Units): string {
-  if (dayCount === 0) return 'Start the day as you set off. It records without signal too.';
+  if (dayCount === 0) return 'Start when you set off. No signal needed.';
   const distance = formatDistance(totals.distanceM, units);
   return `${distance} in ${formatCountWithNoun(dayCount, 'day')} so far`;
 }
