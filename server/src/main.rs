@@ -6,6 +6,7 @@ use daymark_server::auth::TokenSigner;
 use daymark_server::clock::SystemClock;
 use daymark_server::config::{DatabaseConfig, ServicesConfig, Settings};
 use daymark_server::database::{connect_pool, run_migrations};
+use daymark_server::inbox::InboxPushSender;
 use daymark_server::mail::SmtpMailer;
 use daymark_server::state::AppState;
 use daymark_server::{app, places, process};
@@ -14,7 +15,7 @@ use daymark_server::{app, places, process};
 #[derive(Parser)]
 #[command(name = "daymark-server", version)]
 enum Command {
-    /// Apply pending migrations, then serve the API
+    /// Apply pending migrations, then serve the API and run background jobs
     Serve(Box<ServeConfig>),
     /// Apply pending migrations
     Migrate(DatabaseConfig),
@@ -66,14 +67,22 @@ async fn serve_api(config: ServeConfig) -> anyhow::Result<()> {
         settings,
         services,
     } = config;
+    let token_signer = Arc::new(TokenSigner::new(services.get_session_secret()?)?);
+    let mailer = Arc::new(SmtpMailer::new(&services.smtp_url, services.mail_from)?);
+    let pool = connect_pool(&database).await?;
+    let clock = Arc::new(SystemClock);
     let state = AppState {
-        token_signer: Arc::new(TokenSigner::new(services.get_session_secret()?)?),
-        mailer: Arc::new(SmtpMailer::new(&services.smtp_url, services.mail_from)?),
-        clock: Arc::new(SystemClock),
+        token_signer,
+        mailer,
+        sms_sender: None,
+        push_sender: Arc::new(InboxPushSender {
+            pool: pool.clone(),
+            clock: clock.clone(),
+        }),
+        clock,
         settings: Arc::new(settings),
-        pool: connect_pool(&database).await?,
+        pool,
     };
     run_migrations(&state.pool).await?;
-    let listen_address = state.settings.listen_address;
-    process::serve_until_signal(app::build_router(state), listen_address).await
+    process::serve_until_signal(app::build_router(state.clone()), state).await
 }

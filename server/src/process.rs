@@ -8,7 +8,11 @@ use axum::Router;
 use axum::serve::ListenerExt;
 use tokio::net::TcpListener;
 use tokio::signal::unix::{SignalKind, signal};
+use tokio_util::sync::CancellationToken;
 use tracing_subscriber::EnvFilter;
+
+use crate::jobs;
+use crate::state::AppState;
 
 const DEFAULT_LOG_FILTER: &str = "info,sqlx::postgres::notice=warn";
 
@@ -22,8 +26,10 @@ pub fn init_tracing() {
         .init();
 }
 
-/// Serves until SIGINT or SIGTERM, then finishes the requests in flight.
-pub async fn serve_until_signal(router: Router, address: SocketAddr) -> anyhow::Result<()> {
+/// Serves and runs background work until SIGINT or SIGTERM, then finishes the requests and jobs in
+/// flight.
+pub async fn serve_until_signal(router: Router, state: AppState) -> anyhow::Result<()> {
+    let address = state.settings.listen_address;
     let mut interrupt = signal(SignalKind::interrupt())?;
     let mut terminate = signal(SignalKind::terminate())?;
     let listener = TcpListener::bind(address)
@@ -35,6 +41,8 @@ pub async fn serve_until_signal(router: Router, address: SocketAddr) -> anyhow::
             tracing::debug!("cannot set TCP_NODELAY: {error}");
         }
     });
+    let shutdown = CancellationToken::new();
+    let workers = tokio::spawn(jobs::run_workers(state, shutdown.clone()));
     axum::serve(
         listener,
         router.into_make_service_with_connect_info::<SocketAddr>(),
@@ -47,5 +55,7 @@ pub async fn serve_until_signal(router: Router, address: SocketAddr) -> anyhow::
         tracing::info!("shutting down");
     })
     .await?;
-    Ok(())
+    // Workers stop last, so that they still deliver an alert from a request in flight.
+    shutdown.cancel();
+    Ok(workers.await?)
 }

@@ -5,7 +5,9 @@ use sqlx::PgPool;
 use crate::auth::TokenSigner;
 use crate::clock::Clock;
 use crate::config::Settings;
+use crate::inbox::PushSender;
 use crate::mail::Mailer;
+use crate::sms::SmsSender;
 
 /// What handlers depend on. The release binary supplies real services, `daymark-dev` fakes.
 #[derive(Clone)]
@@ -15,4 +17,6 @@ pub struct AppState {
     pub token_signer: Arc<TokenSigner>,
     pub clock: Arc<dyn Clock>,
     pub mailer: Arc<dyn Mailer>,
+    pub sms_sender: Option<Arc<dyn SmsSender>>,
+    pub push_sender: Arc<dyn PushSender>,
 }

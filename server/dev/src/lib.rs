@@ -1,20 +1,28 @@
 //! In-memory stand-ins for the server's outside services, for development and tests.
 
 mod clock;
+mod jobs;
 mod mailer;
+mod outbox;
+mod push_sender;
 mod routes;
+mod sms_sender;
 
 use std::sync::Arc;
 
 use axum::Router;
 use daymark_server::auth::TokenSigner;
 use daymark_server::config::Settings;
+use daymark_server::inbox::{InboxPushSender, PushPayload};
 use daymark_server::state::AppState;
 use sqlx::PgPool;
 use tower_http::cors::CorsLayer;
 
 pub use clock::FakeClock;
+pub use jobs::run_due_work;
 pub use mailer::{FakeMailer, SentEmail};
+pub use outbox::Outbox;
+pub use sms_sender::{FakeSmsSender, SentSms};
 
 /// Constant, so that development sessions survive a restart.
 const SESSION_SECRET: &str = "daymark-development-session-secret";
@@ -23,6 +31,9 @@ const SESSION_SECRET: &str = "daymark-development-session-secret";
 pub struct Fakes {
     pub clock: Arc<FakeClock>,
     pub mailer: Arc<FakeMailer>,
+    pub sms_sender: Arc<FakeSmsSender>,
+    /// Its recipients are user ids.
+    pub push_outbox: Arc<Outbox<PushPayload>>,
 }
 
 impl Fakes {
@@ -30,12 +41,22 @@ impl Fakes {
         let clock = Arc::new(clock);
         Self {
             mailer: Arc::new(FakeMailer::new(clock.clone())),
+            sms_sender: Arc::new(FakeSmsSender::new(clock.clone())),
+            push_outbox: Arc::new(Outbox::new(clock.clone())),
             clock,
         }
     }
 
     pub fn create_state(&self, pool: PgPool, settings: Settings) -> anyhow::Result<AppState> {
         Ok(AppState {
+            sms_sender: Some(self.sms_sender.clone()),
+            push_sender: Arc::new(push_sender::FakePushSender {
+                outbox: self.push_outbox.clone(),
+                inbox: InboxPushSender {
+                    pool: pool.clone(),
+                    clock: self.clock.clone(),
+                },
+            }),
             pool,
             settings: Arc::new(settings),
             token_signer: Arc::new(TokenSigner::new(SESSION_SECRET)?),

@@ -47,10 +47,9 @@ async fn main() -> anyhow::Result<()> {
         tracing::info!("imported {place_count} places");
     }
 
-    let listen_address = settings.listen_address;
     let fakes = Fakes::new(FakeClock::default());
     let state = fakes.create_state(pool, settings)?;
-    process::serve_until_signal(daymark_dev::build_router(state, fakes), listen_address).await
+    process::serve_until_signal(daymark_dev::build_router(state.clone(), fakes), state).await
 }
 
 async fn create_missing_database(database_url: &str) -> sqlx::Result<()> {

@@ -12,7 +12,7 @@ use daymark_server::http::{ValidJson, ValidQuery};
 use garde::Validate;
 use serde::{Deserialize, Serialize};
 
-use crate::{Fakes, SentEmail};
+use crate::{Fakes, SentEmail, SentSms};
 
 const OUTBOX_PAGE_SIZE: usize = 50;
 
@@ -20,6 +20,7 @@ pub fn router(fakes: Fakes) -> Router {
     Router::new()
         .route("/dev/outbox", get(render_outbox))
         .route("/dev/outbox.json", get(list_outbox))
+        .route("/dev/sms-outbox.json", get(list_sms_outbox))
         .route("/dev/clock", get(get_clock))
         .route("/dev/clock/advance", post(advance_clock))
         .with_state(fakes)
@@ -35,6 +36,7 @@ struct OutboxQuery {
 #[template(path = "outbox.html")]
 struct OutboxPage {
     emails: Vec<SentEmail>,
+    text_messages: Vec<SentSms>,
 }
 
 #[derive(Deserialize, Validate)]
@@ -53,9 +55,22 @@ async fn render_outbox(
     State(fakes): State<Fakes>,
     ValidQuery(query): ValidQuery<OutboxQuery>,
 ) -> ApiResult<Html<String>> {
-    let emails = fakes.mailer.list_emails(query.to.as_deref());
-    let emails = emails.into_iter().rev().take(OUTBOX_PAGE_SIZE).collect();
-    Ok(Html(OutboxPage { emails }.render()?))
+    let page = OutboxPage {
+        emails: take_newest(fakes.mailer.list_emails(query.to.as_deref())),
+        text_messages: take_newest(fakes.sms_sender.list_messages(query.to.as_deref())),
+    };
+    Ok(Html(page.render()?))
+}
+
+fn take_newest<Message>(messages: Vec<Message>) -> Vec<Message> {
+    messages.into_iter().rev().take(OUTBOX_PAGE_SIZE).collect()
+}
+
+async fn list_sms_outbox(
+    State(fakes): State<Fakes>,
+    ValidQuery(query): ValidQuery<OutboxQuery>,
+) -> Json<Vec<SentSms>> {
+    Json(fakes.sms_sender.list_messages(query.to.as_deref()))
 }
 
 async fn list_outbox(

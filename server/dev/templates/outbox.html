@@ -13,6 +13,7 @@ a { color: light-dark(#2A6650, #86C7A8); }
 details { margin-top: 12px; overflow: hidden; border: 1px solid var(--divider); border-radius: 12px; background: light-dark(#FCFAF5, #1B2226); }
 summary { padding: 12px 16px; cursor: pointer; overflow-wrap: anywhere; }
 small { display: block; }
+details p { margin: 0; padding: 0 16px 12px; white-space: pre-wrap; overflow-wrap: anywhere; }
 iframe { display: block; width: 100%; height: 500px; border: 0; border-top: 1px solid var(--divider); }
 </style>
 </head>
@@ -26,6 +27,13 @@ iframe { display: block; width: 100%; height: 500px; border: 0; border-top: 1px 
 </details>
 {% else %}
 <p>Nothing has been sent yet. Ask for a sign-in code in the app.</p>
+{% endfor %}
+{% if !text_messages.is_empty() %}<h2>Text messages</h2>{% endif %}
+{% for sms in text_messages %}
+<details{% if loop.first %} open{% endif %}>
+<summary><strong>To {{ sms.to }}</strong><small>{{ sms.sent_at.format("%-d %b %Y, %H:%M:%S UTC") }}</small></summary>
+<p>{{ sms.text }}</p>
+</details>
 {% endfor %}
 </body>
 </html>

@@ -22,7 +22,7 @@ WITH day AS (
     WHERE id = $2
       AND owner_id = (SELECT user_id FROM sessions WHERE id = $1 AND expires_at > $3)
       AND coalesce(($4::int[])[1] > highest_sequence, true)
-    RETURNING owner_id, is_fully_uploaded(days)
+    RETURNING owner_id, state, fix_lat, fix_lon, is_fully_uploaded(days)
 ),
 inserted AS (
     INSERT INTO track_points (day_id, sequence, segment_index, time_ms, lat, lon, accuracy_m, alt_m)
@@ -30,6 +30,7 @@ inserted AS (
            unnest($8::float8[]), unnest($9::float8[]), unnest($10::float8[])
     FROM day
 )
-SELECT (SELECT has_unread_messages FROM users WHERE id = owner_id) AS "has_unread_messages!",
-       is_fully_uploaded AS "is_fully_uploaded!"
-FROM day
+SELECT has_unread_messages AS "has_unread_messages!", is_fully_uploaded AS "is_fully_uploaded!",
+       CASE WHEN is_visible_to_pals AND state <> 'ended'
+           THEN is_presence_outdated($2, fix_lat, fix_lon) ELSE false END AS "is_presence_outdated!"
+FROM day JOIN users ON users.id = owner_id

@@ -12,6 +12,7 @@ use crate::days::{DAY, require_day};
 use crate::error::ApiResult;
 use crate::geometry;
 use crate::http::{ValidJson, ValidPath, ValidQuery};
+use crate::presence;
 use crate::state::AppState;
 use crate::tombstones::explain_missing_entity;
 
@@ -41,6 +42,9 @@ pub async fn upload_points(
             .filter(|sequence| SEQUENCE_RANGE.contains(sequence))
             .collect();
         queries::record_rejected_sequences(&state.pool, day_id, &sequences).await?;
+    }
+    if outcome.is_presence_outdated {
+        presence::queries::refresh_day_presence(&state.pool, day_id, state.clock.now()).await?;
     }
     if outcome.is_fully_uploaded {
         geometry::refresh_geometry(&state.pool, day_id).await?;

@@ -9,6 +9,7 @@ const MAX_CLOCK_SKEW: TimeDelta = TimeDelta::days(1);
 pub(super) struct BatchOutcome {
     pub has_unread_messages: bool,
     pub is_fully_uploaded: bool,
+    pub is_presence_outdated: bool,
 }
 
 /// Returns `None` unless the session is valid, its account owns the day, and every point is above

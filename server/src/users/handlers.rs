@@ -6,6 +6,7 @@ use super::types::{User, UserPatch};
 use crate::auth::AuthUser;
 use crate::error::ApiResult;
 use crate::http::ValidJson;
+use crate::presence;
 use crate::state::AppState;
 
 /// Returns the signed-in account.
@@ -24,5 +25,8 @@ pub async fn update_me(
     ValidJson(patch): ValidJson<UserPatch>,
 ) -> ApiResult<Json<User>> {
     queries::update_user(&state.pool, user.id, &patch).await?;
+    if patch.is_visible_to_pals == Some(true) {
+        presence::queries::refresh_user_presence(&state.pool, user.id, state.clock.now()).await?;
+    }
     get_me(State(state), user).await
 }

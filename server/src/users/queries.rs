@@ -28,6 +28,7 @@ pub async fn get_user(
     sqlx::query_as!(
         User,
         r#"SELECT id, email, display_name, units AS "units: Units", anonymous_default,
+                  is_visible_to_pals,
                   coalesce(pro_expires_at > $2, false) AS "is_pro!", pro_expires_at, created_at
            FROM users WHERE id = $1"#,
         id,
@@ -54,13 +55,18 @@ pub(super) async fn update_user(
              anonymous_default = CASE WHEN $2 >= anonymous_default_changed_at_ms
                  THEN coalesce($5, anonymous_default) ELSE anonymous_default END,
              anonymous_default_changed_at_ms = greatest(anonymous_default_changed_at_ms,
-                 CASE WHEN $5 IS NOT NULL THEN $2 END)
+                 CASE WHEN $5 IS NOT NULL THEN $2 END),
+             is_visible_to_pals = CASE WHEN $2 >= is_visible_to_pals_changed_at_ms
+                 THEN coalesce($6, is_visible_to_pals) ELSE is_visible_to_pals END,
+             is_visible_to_pals_changed_at_ms = greatest(is_visible_to_pals_changed_at_ms,
+                 CASE WHEN $6 IS NOT NULL THEN $2 END)
          WHERE id = $1",
         id,
         patch.changed_at_ms,
         patch.display_name.as_deref().map(str::trim),
         patch.units as Option<Units>,
         patch.anonymous_default,
+        patch.is_visible_to_pals,
     )
     .execute(executor)
     .await?;

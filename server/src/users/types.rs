@@ -25,6 +25,9 @@ pub struct User {
     pub display_name: Option<String>,
     pub units: Units,
     pub anonymous_default: bool,
+    /// Whether pals see the traveller while a day is open. Null until the user has been asked.
+    #[schema(required)]
+    pub is_visible_to_pals: Option<bool>,
     pub is_pro: bool,
     #[schema(required)]
     pub pro_expires_at: Option<DateTime<Utc>>,
@@ -42,4 +45,5 @@ pub struct UserPatch {
     pub display_name: Option<String>,
     pub units: Option<Units>,
     pub anonymous_default: Option<bool>,
+    pub is_visible_to_pals: Option<bool>,
 }
