@@ -1,6 +1,8 @@
 import { useAdapters } from '@adapters/AdaptersContext';
 import { useEffect, useState } from 'react';
 
+const TICK_INTERVAL_MS = 1000;
+
 interface Countdown {
   remainingS: number;
   restartCountdown: () => void;
@@ -10,13 +12,23 @@ interface Countdown {
 export function useCountdown(durationS: number): Countdown {
   const { clock } = useAdapters();
   const [startMs, setStartMs] = useState(() => clock.getNowMs());
-  const [nowMs, setNowMs] = useState(startMs);
-  const remainingS = Math.max(0, durationS - Math.max(0, Math.floor((nowMs - startMs) / 1000)));
+  const [remainingS, setRemainingS] = useState(durationS);
 
   useEffect(() => {
-    if (remainingS === 0) return undefined;
-    return clock.scheduleTimeout(() => setNowMs(clock.getNowMs()), 1000);
-  }, [clock, nowMs, remainingS]);
+    function updateRemainingTime(): void {
+      const elapsedS = Math.floor((clock.getNowMs() - startMs) / 1000);
+      setRemainingS(Math.max(0, durationS - elapsedS));
+      if (elapsedS >= durationS) return;
+      cancelTick = clock.scheduleTimeout(updateRemainingTime, TICK_INTERVAL_MS);
+    }
+    let cancelTick = clock.scheduleTimeout(updateRemainingTime, TICK_INTERVAL_MS);
+    return () => cancelTick();
+  }, [clock, startMs, durationS]);
 
-  return { remainingS, restartCountdown: () => setStartMs(clock.getNowMs()) };
+  function restartCountdown(): void {
+    setStartMs(clock.getNowMs());
+    setRemainingS(durationS);
+  }
+
+  return { remainingS, restartCountdown };
 }
