@@ -1,3 +1,4 @@
+import { getInitials } from '@core/format/initials';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -17,11 +18,6 @@ interface AvatarProps {
   icon?: IconName;
   tone?: keyof typeof AVATAR_COLORS;
   size?: number;
-}
-
-function getInitials(name: string): string {
-  const words = name.trim().split(/\s+/).slice(0, 2);
-  return words.map((word) => Array.from(word)[0]?.toUpperCase()).join('');
 }
 
 export function Avatar({ name = '', icon, tone = 'accent', size = 44 }: AvatarProps): ReactElement {

@@ -5,7 +5,7 @@ import { area } from 'd3-shape';
 import { memo, type ReactElement, useId } from 'react';
 import { Defs, LinearGradient, Path, Stop } from 'react-native-svg';
 
-import type { ProfileScales } from './profileScales';
+import type { ProfileScales } from '@core/track/profileScales';
 
 interface ProfileAreaProps {
   profile: Profile;

@@ -12,7 +12,7 @@ import { ticks } from 'd3-array';
 import { Fragment, memo, type ReactElement } from 'react';
 import { G, Line, Text } from 'react-native-svg';
 
-import type { ProfileScales } from './profileScales';
+import type { ProfileScales } from '@core/track/profileScales';
 
 /** The space that the labels need to the left of the plot, and under it. */
 export const AXIS_MARGINS = { left: 46, bottom: 20 };

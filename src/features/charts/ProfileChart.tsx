@@ -12,7 +12,7 @@ import Svg, { Circle, Line } from 'react-native-svg';
 
 import { ProfileArea } from './ProfileArea';
 import { AXIS_MARGINS, ProfileAxes } from './ProfileAxes';
-import { createProfileScales } from './profileScales';
+import { createProfileScales } from '@core/track/profileScales';
 
 const HEIGHT = 132;
 const PLOT_BOTTOM = HEIGHT - AXIS_MARGINS.bottom;

@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
 
 import { ProfileArea } from './ProfileArea';
-import { createProfileScales } from './profileScales';
+import { createProfileScales } from '@core/track/profileScales';
 
 export const PROFILE_THUMBNAIL_HEIGHT = 64;
 const PLOT_AREA = { left: 0, right: 200, top: 10, bottom: PROFILE_THUMBNAIL_HEIGHT };

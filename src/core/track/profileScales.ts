@@ -1,4 +1,4 @@
-import type { Profile } from '@core/track/profile';
+import type { Profile } from './profile';
 import { extent } from 'd3-array';
 import { type ScaleLinear, scaleLinear } from 'd3-scale';
 
