@@ -78,6 +78,21 @@ for (const [suffix, options] of [
       await captureScreen(`settings-expired${suffix}`);
     });
 
+    test('refused upload', async ({ page, phone, account, captureScreen }) => {
+      await phone.launchApp({ account, path: '/settings' });
+      await page.route('**/me', (route) =>
+        route.request().method() === 'PATCH'
+          ? route.fulfill({
+              status: 422,
+              json: { code: 'invalid_field', message: 'invalid units' },
+            })
+          : route.fallback(),
+      );
+      await page.getByRole('radio', { name: 'Miles' }).click();
+      await expect(page.getByText('1 upload failed')).toBeVisible();
+      await captureScreen(`settings-refused${suffix}`);
+    });
+
     test('unknown link', async ({ page, phone, account, captureScreen }) => {
       await phone.launchApp({ account, path: '/unknown' });
       await expect(page.getByRole('heading', { name: 'Nothing here' })).toBeVisible();

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, G, Path, Text as SvgText } from 'react-native-svg';
 
@@ -20,12 +20,22 @@ const NEAR_TREES: TreePlacement[] = [
   [310, 460, 1.1],
 ];
 
-/** Fills its parent, and crops from the top when the parent is short. */
+/** Fills its parent and crops from the top; if wider than tall, from both edges to keep the sky. */
 export function SignInIllustration(): ReactElement {
   const palette = useLandscapePalette();
+  const [isWide, setIsWide] = useState(false);
   return (
-    <View aria-hidden style={StyleSheet.absoluteFill}>
-      <Svg width="100%" height="100%" viewBox="0 0 390 520" preserveAspectRatio="xMidYMax slice">
+    <View
+      aria-hidden
+      onLayout={({ nativeEvent: { layout } }) => setIsWide(layout.width > layout.height)}
+      style={StyleSheet.absoluteFill}
+    >
+      <Svg
+        width="100%"
+        height="100%"
+        viewBox="0 0 390 520"
+        preserveAspectRatio={isWide ? 'xMidYMid slice' : 'xMidYMax slice'}
+      >
         <Landscape />
         <G fill="none" strokeLinecap="round">
           <Path d={TRAIL_PATH} stroke={mapColors.trackCasing} strokeWidth={8} />

@@ -14,13 +14,17 @@ export interface SheetPanelProps extends PropsWithChildren {
 }
 
 export function SheetPanel({ title, onClose, children }: SheetPanelProps): ReactElement {
+  const colors = useColors();
   const paddingBottom = useSafeAreaInsets().bottom + spacing.lg;
   return (
     <ModalFrame
       label={title}
       placement="flex-end"
       onClose={onClose}
-      style={[styles.panel, { backgroundColor: useColors().background }]}
+      style={[
+        styles.panel,
+        { backgroundColor: colors.background, boxShadow: `0 0 0 1px ${colors.divider}` },
+      ]}
     >
       <View style={styles.header}>
         <Text role="heading" variant="title" numberOfLines={2} style={styles.title}>
