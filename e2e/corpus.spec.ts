@@ -11,7 +11,7 @@ import { createTrip, endDay, getFigure, openTrip, startDay } from './harness/act
 import { expect, test } from './harness/fixtures';
 import { waitForUploadedDays } from './harness/serverTrips';
 
-const { CORPUS_DIRECTORY } = process.env;
+const CORPUS_DIRECTORY = process.env.CORPUS_DIRECTORY;
 const DAY_COUNT = 8;
 const NIGHT_S = 16 * 3600;
 const BATCH_DURATION_S = 2 * 3600;

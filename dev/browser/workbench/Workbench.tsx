@@ -36,7 +36,7 @@ export function Workbench(): ReactElement {
 
   return (
     <main className="workbench">
-      <div className="phone-frame" style={{ scale }}>
+      <div className="phone-frame" style={{ transform: `scale(${scale})` }}>
         <iframe ref={frameRef} title="Phone" src={window.location.href} {...PHONE_SIZE} />
       </div>
       <aside className="panel" aria-label="Simulator">
