@@ -26,7 +26,9 @@ export function createFixHandler(
     });
     const account = getAccount();
     if (!account) return;
-    const loops = [account.commands.loop, account.pointUploader.loop];
+    const loops = [account.pointUploader.loop];
+    // Each run of the command loop republishes the trips, so an empty queue is skipped.
+    if (account.commands.getPending().length > 0) loops.unshift(account.commands.loop);
     const uploads = Promise.all(loops.map((loop) => loop.runIfDue()));
     await waitWithTimeout(adapters.clock, uploads, UPLOAD_WAIT_MS);
   };
