@@ -13,6 +13,7 @@ use sqlx::migrate::MigrateDatabase;
 #[derive(Parser)]
 #[command(
     name = "daymark-dev",
+    mut_arg("media_directory", |arg| arg.default_value("build/media")),
     mut_arg("sign_in_sends_per_address", |arg| arg.default_value("100000")),
     mut_arg("sign_in_sends_per_client", |arg| arg.default_value("100000")),
 )]

@@ -24,14 +24,7 @@ impl<S: Send + Sync, T: DeserializeOwned + Validate<Context = ()>> FromRequest<S
     async fn from_request(request: Request, state: &S) -> ApiResult<Self> {
         let body = Bytes::from_request(request, state)
             .await
-            .map_err(|rejection| {
-                // An interrupted body is answered with 408, which clients retry.
-                let (status, code) = match rejection.status() {
-                    status @ StatusCode::PAYLOAD_TOO_LARGE => (status, "body_too_large"),
-                    _ => (StatusCode::REQUEST_TIMEOUT, "body_incomplete"),
-                };
-                ApiError::new(status, code, rejection.body_text())
-            })?;
+            .map_err(|rejection| describe_body_error(rejection.status(), rejection.body_text()))?;
         validate_fields(parse_json(&body)?).map(Self)
     }
 }
@@ -42,10 +35,7 @@ impl<S: Send + Sync, T: DeserializeOwned + Validate<Context = ()>> FromRequestPa
     type Rejection = ApiError;
 
     async fn from_request_parts(parts: &mut Parts, _state: &S) -> ApiResult<Self> {
-        let pairs = url::form_urlencoded::parse(parts.uri.query().unwrap_or_default().as_bytes());
-        let query = serde_path_to_error::deserialize(serde_urlencoded::Deserializer::new(pairs))
-            .map_err(|error| describe_field_error(&error))?;
-        validate_fields(query).map(Self)
+        parse_form(parts.uri.query().unwrap_or_default()).map(Self)
     }
 }
 
@@ -66,6 +56,22 @@ impl<S: Send + Sync, T: DeserializeOwned + Send> FromRequestParts<S> for ValidPa
             Err(rejection) => Err(rejection.into()),
         }
     }
+}
+
+/// An interrupted body is answered with 408, which clients retry.
+pub(crate) fn describe_body_error(status: StatusCode, message: String) -> ApiError {
+    match status {
+        StatusCode::PAYLOAD_TOO_LARGE => ApiError::new(status, "body_too_large", message),
+        _ => ApiError::new(StatusCode::REQUEST_TIMEOUT, "body_incomplete", message),
+    }
+}
+
+/// Deserialises and validates URL-encoded fields.
+pub(crate) fn parse_form<T: DeserializeOwned + Validate<Context = ()>>(form: &str) -> ApiResult<T> {
+    let pairs = url::form_urlencoded::parse(form.as_bytes());
+    let fields = serde_path_to_error::deserialize(serde_urlencoded::Deserializer::new(pairs))
+        .map_err(|error| describe_field_error(&error))?;
+    validate_fields(fields)
 }
 
 fn parse_json<T: DeserializeOwned>(body: &[u8]) -> ApiResult<T> {
@@ -115,7 +121,7 @@ fn describe_field_error<E: Display>(error: &serde_path_to_error::Error<E>) -> Ap
     ApiError::invalid_field(&field, reason)
 }
 
-fn describe_malformed_request(reason: &impl Display) -> ApiError {
+pub(crate) fn describe_malformed_request(reason: &impl Display) -> ApiError {
     ApiError::new(
         StatusCode::BAD_REQUEST,
         "malformed_request",

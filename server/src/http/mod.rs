@@ -1,9 +1,11 @@
 //! HTTP plumbing that every resource uses.
 
 mod client_network;
-mod extract;
+pub(crate) mod extract;
 pub(crate) mod middleware;
 pub(crate) mod openapi;
+mod url_token;
 
 pub use client_network::ClientNetwork;
 pub use extract::{ValidJson, ValidPath, ValidQuery};
+pub use url_token::generate_url_token;

@@ -22,6 +22,7 @@ pub static JOB_QUEUES: &[&JobQueue] = &[];
 
 pub static PERIODIC_TASKS: &[PeriodicTask] = &[
     run_every!(HOUR, crate::inbox::delete_expired_messages),
+    run_every!(MINUTE, crate::media::sweep_deleted_media),
     run_every!(MINUTE, crate::presence::delete_expired_presences),
     run_every!(HOUR, super::queue::delete_finished_jobs),
 ];

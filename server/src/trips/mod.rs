@@ -5,7 +5,7 @@ pub mod queries;
 mod summary;
 mod types;
 
-use sqlx::PgPool;
+use sqlx::{PgConnection, PgPool};
 use utoipa_axum::{router::OpenApiRouter, routes};
 use uuid::Uuid;
 
@@ -35,4 +35,16 @@ pub async fn require_trip(pool: &PgPool, user_id: Uuid, id: Uuid) -> ApiResult<T
         Some(trip) => Ok(trip),
         None => Err(explain_missing_entity(pool, TRIP, user_id, id).await),
     }
+}
+
+/// Locks the trip until the transaction ends. Fails as [`require_trip`] does.
+pub async fn require_locked_trip(
+    transaction: &mut PgConnection,
+    user_id: Uuid,
+    id: Uuid,
+) -> ApiResult<()> {
+    if queries::lock_trip(transaction, user_id, id).await? {
+        return Ok(());
+    }
+    Err(explain_missing_entity(transaction, TRIP, user_id, id).await)
 }

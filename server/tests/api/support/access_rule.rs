@@ -1,5 +1,7 @@
 use serde_json::Value;
 
+use super::images::{MULTIPART_TYPE, build_multipart};
+
 #[derive(Clone, Copy, PartialEq, Eq)]
 pub enum Access {
     /// Needs no session.
@@ -42,6 +44,14 @@ impl AccessRule {
     pub fn with_json(self, body: &Value) -> Self {
         Self {
             body: body.to_string().into_bytes(),
+            ..self
+        }
+    }
+
+    pub fn with_image(self, fields: &Value, file: &[u8]) -> Self {
+        Self {
+            content_type: MULTIPART_TYPE.to_owned(),
+            body: build_multipart(fields, file),
             ..self
         }
     }

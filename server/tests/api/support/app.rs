@@ -5,12 +5,14 @@ use daymark_server::state::AppState;
 use serde_json::json;
 
 use super::fixtures::START_TIME;
-use super::{Client, TestDatabase};
+use super::{Client, TestDatabase, TestDirectory};
 
 pub struct TestApp {
     pub state: AppState,
     pub fakes: Fakes,
     pub database: TestDatabase,
+    /// Holds `MEDIA_DIRECTORY` as `media`, and `WEB_DIRECTORY` as `web`.
+    pub directory: TestDirectory,
     /// A client without a session.
     pub anonymous: Client,
 }
@@ -18,15 +20,26 @@ pub struct TestApp {
 impl TestApp {
     /// Starts with the release's default settings, and a clock frozen at `START_TIME`.
     pub async fn start() -> Self {
+        Self::start_with_options(&[]).await
+    }
+
+    /// Takes further settings as command-line options, such as `--mapbox-token=pk.1`.
+    pub async fn start_with_options(options: &[&str]) -> Self {
         let database = TestDatabase::create().await;
         let fakes = Fakes::new(FakeClock::frozen_at(START_TIME.parse().unwrap()));
-        let settings = Settings::parse_from(["test", "--public-url=https://daymark.example"]);
+        let directory = TestDirectory::create();
+        let mut settings = Settings::parse_from(
+            [&["test", "--public-url=https://daymark.example"], options].concat(),
+        );
+        settings.media.media_directory = directory.path.join("media");
+        settings.pages.web_directory = directory.path.join("web");
         let state = fakes.create_state(database.pool.clone(), settings).unwrap();
         let anonymous = Client::new(daymark_dev::build_router(state.clone(), fakes.clone()));
         Self {
             state,
             fakes,
             database,
+            directory,
             anonymous,
         }
     }

@@ -1,0 +1,70 @@
+use sqlx::PgPool;
+use uuid::Uuid;
+
+use super::live::describe_ended_share;
+use super::live_queries;
+use super::live_types::{LiveDay, LiveSnapshot};
+use crate::days::{self, DayDetail};
+use crate::error::ApiResult;
+use crate::geometry::Resolution;
+use crate::trips::sum_totals;
+
+/// Returns today's whole track, and the rest of the live data. It is read after the cursor, so a
+/// concurrent change is at worst sent twice, and never missed.
+pub async fn load_snapshot(
+    pool: &PgPool,
+    token: &str,
+    trip_id: Uuid,
+    today_id: Option<Uuid>,
+) -> ApiResult<(Vec<String>, LiveSnapshot)> {
+    let traveller = live_queries::find_traveller(pool, token)
+        .await?
+        .ok_or_else(describe_ended_share)?;
+    let (today, earlier_days): (Vec<_>, Vec<_>) = days::load_days(pool, trip_id)
+        .await?
+        .into_iter()
+        .partition(|day| Some(day.id) == today_id);
+
+    let earlier_totals = sum_totals(&earlier_days);
+    let resolution = select_earlier_resolution(earlier_days.len());
+    let earlier_days = days::attach_geometries(pool, earlier_days, resolution).await?;
+    let today = days::attach_geometries(pool, today, Resolution::Fine)
+        .await?
+        .pop();
+    let (track, today) = today.map(split_today).unzip();
+
+    let snapshot = LiveSnapshot {
+        display_name: traveller.display_name,
+        trip_name: traveller.trip_name,
+        units: traveller.units,
+        today,
+        earlier_lines: earlier_days
+            .into_iter()
+            .flat_map(|day| day.geometry.lines)
+            .collect(),
+        earlier_totals,
+        photos: live_queries::list_photos(pool, token, trip_id).await?,
+    };
+    Ok((track.unwrap_or_default(), snapshot))
+}
+
+/// Earlier days are drawn faintly, so they are coarser than in the app.
+fn select_earlier_resolution(day_count: usize) -> Resolution {
+    match day_count {
+        0..=5 => Resolution::Medium,
+        6..=25 => Resolution::Coarse,
+        _ => Resolution::Thumbnail,
+    }
+}
+
+fn split_today(DayDetail { day, geometry }: DayDetail) -> (Vec<String>, LiveDay) {
+    let today = LiveDay {
+        day_number: day.index,
+        started_at: day.started_at,
+        time_zone: day.time_zone,
+        start_place: day.start_place,
+        end_place: day.end_place,
+        profile: geometry.profile,
+    };
+    (geometry.lines, today)
+}
