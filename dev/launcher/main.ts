@@ -1,5 +1,6 @@
 import { once } from 'node:events';
 
+import { buildWebPages } from '../../web/build/buildWebPages';
 import { signInThroughOutbox } from '../demo/apiSession';
 import { DEMO_DISPLAY_NAME, DEMO_EMAIL } from '../demo/demoAccount';
 import { loadDemoData } from '../demo/loadDemoData';
@@ -25,9 +26,8 @@ function defineServices(settings: LauncherSettings, executable: string): Service
   const { databaseUrl, host, ports } = settings;
   const listenHost = host === '127.0.0.1' ? host : '0.0.0.0';
   const publicUrl = `http://${host}:${ports.API_PORT}`;
-  const { urlTemplates, attribution } = createTileConfiguration(
-    `http://${host}:${ports.TILE_PORT}`,
-  );
+  const tileUrl = `http://${host}:${ports.TILE_PORT}`;
+  const { urlTemplates, attribution } = createTileConfiguration(tileUrl);
   return [
     defineServer({
       executable,
@@ -36,6 +36,7 @@ function defineServices(settings: LauncherSettings, executable: string): Service
       listenHost,
       port: ports.API_PORT,
       publicUrl,
+      tileUrl,
     }),
     defineTileServer(listenHost, ports.TILE_PORT),
     defineMetro('browser', ports.BROWSER_PORT, {
@@ -78,6 +79,7 @@ runProgram(async () => {
   await checkServerPrerequisites();
   for (const [name, port] of Object.entries(settings.ports)) await checkPortIsFree(name, port);
   copyMapWorker();
+  await buildWebPages();
   const definitions = defineServices(settings, buildDevelopmentServer());
 
   const services = definitions.map((definition) => startService(definition, console.log));

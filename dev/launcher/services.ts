@@ -5,6 +5,7 @@ import path from 'node:path';
 import { createInterface } from 'node:readline';
 import { setTimeout as sleep } from 'node:timers/promises';
 
+import { createTileConfiguration } from '../simulator/developmentConfiguration';
 import { getPackageFile, ROOT_DIRECTORY, SERVER_DIRECTORY } from './paths';
 import { SetupError } from './setupError';
 
@@ -110,9 +111,12 @@ export interface ServerOptions {
   listenHost: string;
   port: number;
   publicUrl: string;
+  /** The tile server's address as browsers reach it. */
+  tileUrl: string;
 }
 
 export function defineServer(options: ServerOptions): ServiceDefinition {
+  const { urlTemplates, attribution } = createTileConfiguration(options.tileUrl);
   return {
     name: 'server',
     executable: options.executable,
@@ -122,6 +126,9 @@ export function defineServer(options: ServerOptions): ServiceDefinition {
       LISTEN_ADDRESS: `${options.listenHost}:${options.port}`,
       PLACES_FILE: options.placesFile,
       PUBLIC_URL: options.publicUrl,
+      TILE_ATTRIBUTION: attribution,
+      TILE_URL: urlTemplates.topo.light,
+      TILE_URL_DARK: urlTemplates.topo.dark ?? '',
     },
     healthUrl: `http://127.0.0.1:${options.port}/health`,
   };

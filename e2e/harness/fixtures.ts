@@ -52,9 +52,8 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
 
   // Tests advance the server's clock, so each worker has its own server and database.
   backend: [
-    // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from the pattern.
-    async ({}, provide) => {
-      const backend = await startTestServer();
+    async ({ tileUrl }, provide) => {
+      const backend = await startTestServer(tileUrl);
       await provide(backend);
       await backend.stop();
     },

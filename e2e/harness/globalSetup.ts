@@ -15,6 +15,7 @@ import {
   EXPO_CLI,
   EXPO_ENVIRONMENT,
 } from '../../dev/launcher/services';
+import { buildWebPages } from '../../web/build/buildWebPages';
 
 const EXPORT_DIRECTORY = path.join(BUILD_DIRECTORY, 'browser');
 /** Importing all of GeoNames for each worker is slow, and tests travel only in these countries. */
@@ -30,6 +31,7 @@ export default async function setUpTests() {
   await checkServerPrerequisites();
   await writeTestPlaces();
   process.env.E2E_SERVER_BINARY ??= buildDevelopmentServer();
+  await buildWebPages();
   if (process.env.E2E_APP_URL) return;
 
   if (!process.env.E2E_REUSE_EXPORT || !existsSync(EXPORT_DIRECTORY)) exportBrowserApp();

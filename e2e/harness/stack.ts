@@ -24,7 +24,7 @@ async function startQuietService(definition: ServiceDefinition) {
 }
 
 /** Starts the server's development binary on a free port and a new database. */
-export async function startTestServer() {
+export async function startTestServer(tileUrl: string) {
   const databaseName = `daymark_e2e_${randomBytes(6).toString('hex')}`;
   const databaseUrl = getSiblingDatabaseUrl(databaseName);
   const port = await findFreePort();
@@ -37,6 +37,7 @@ export async function startTestServer() {
       listenHost: '127.0.0.1',
       port,
       publicUrl: apiUrl,
+      tileUrl,
     }),
   );
   return {

@@ -1,0 +1,92 @@
+import type { MapPadding } from '@adapters/map';
+
+import { getElement } from '../../dom/elements';
+
+const MIN_DRAG_PX = 8;
+const MIN_SWITCH_PX = 40;
+const MAX_COLLAPSED_RATIO = 0.55;
+const CARD_MAP_MARGIN: MapPadding = { top: 120, right: 48, bottom: 48, left: 48 };
+const SIDE_PANEL_MAP_MARGIN: MapPadding = { top: 96, right: 190, bottom: 64, left: 80 };
+/** Matches the media query in `styles.css`. */
+const sidePanelQuery = matchMedia('(min-width: 900px), (min-width: 640px) and (max-height: 500px)');
+
+export interface Panel {
+  /** The margins that keep the map's subject clear of the collapsed card and the controls. */
+  getMapPadding(): MapPadding;
+}
+
+/** The card shows the summary and the first row of photos until it is expanded. */
+function measureCollapsedHeight(): number {
+  const content = getElement('panel-content');
+  const lastElement = content.querySelector('.gallery > *') ?? getElement('summary');
+  const top = getElement('panel').getBoundingClientRect().top - content.scrollTop;
+  const heightPx = lastElement.getBoundingClientRect().bottom - top;
+  const summaryHeightPx = getElement('summary').getBoundingClientRect().bottom - top;
+  const maxHeightPx = innerHeight * MAX_COLLAPSED_RATIO;
+  return heightPx <= maxHeightPx ? heightPx : Math.min(summaryHeightPx, maxHeightPx);
+}
+
+/** Calls `onRelease` with the vertical distance of each drag. A tap is left to be a click. */
+function trackDrags(panel: HTMLElement, onRelease: (offsetPx: number) => void): void {
+  let startY: number | null = null;
+  panel.addEventListener('pointerdown', (event) => {
+    startY = sidePanelQuery.matches ? null : event.clientY;
+  });
+  addEventListener('pointermove', (event) => {
+    if (startY === null || Math.abs(event.clientY - startY) < MIN_DRAG_PX) return;
+    panel.setPointerCapture(event.pointerId);
+    panel.classList.add('dragging');
+    panel.style.setProperty('--drag-offset', `${event.clientY - startY}px`);
+  });
+  const endDrag = (event: PointerEvent): void => {
+    if (startY !== null && event.type === 'pointerup') onRelease(event.clientY - startY);
+    startY = null;
+    panel.classList.remove('dragging');
+    panel.style.removeProperty('--drag-offset');
+  };
+  addEventListener('pointerup', endDrag);
+  addEventListener('pointercancel', endDrag);
+}
+
+/** On a narrow screen the panel is a card that drags up. `onResize` reports a new layout. */
+export function createPanel(onResize: () => void): Panel {
+  const [root, panel, handle] = [
+    getElement('live'),
+    getElement('panel'),
+    getElement('panel-handle'),
+  ];
+  const content = getElement('panel-content');
+
+  function setExpanded(isExpanded: boolean): void {
+    panel.classList.toggle('expanded', isExpanded);
+    handle.setAttribute('aria-expanded', String(isExpanded));
+    handle.setAttribute('aria-label', isExpanded ? 'Show less' : 'Show more');
+    if (!isExpanded) content.scrollTop = 0;
+  }
+  handle.addEventListener('click', () => setExpanded(!panel.classList.contains('expanded')));
+  content.addEventListener('focusin', ({ target }) => {
+    if (target instanceof Element && target.matches(':focus-visible')) setExpanded(true);
+  });
+  content.addEventListener('wheel', ({ deltaY }) => deltaY > 0 && setExpanded(true), {
+    passive: true,
+  });
+  panel.addEventListener('dragstart', (event) => event.preventDefault());
+  trackDrags(panel, (offsetPx) => {
+    if (Math.abs(offsetPx) >= MIN_SWITCH_PX) setExpanded(offsetPx < 0);
+  });
+
+  const observer = new ResizeObserver(() => {
+    root.style.setProperty('--collapsed-content-height', `${measureCollapsedHeight()}px`);
+    onResize();
+  });
+  [root, getElement('summary'), getElement('photos')].forEach((element) =>
+    observer.observe(element),
+  );
+
+  return {
+    getMapPadding() {
+      if (sidePanelQuery.matches) return SIDE_PANEL_MAP_MARGIN;
+      return { ...CARD_MAP_MARGIN, bottom: CARD_MAP_MARGIN.bottom + measureCollapsedHeight() };
+    },
+  };
+}
