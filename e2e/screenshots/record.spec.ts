@@ -49,6 +49,22 @@ for (const [suffix, viewport] of [
   });
 }
 
+test('no tiles', async ({ page, phone, account, tileUrl, captureScreen }) => {
+  await page.context().route(`${tileUrl}/**`, (route) => route.abort());
+  await loadDemoData(account);
+  await phone.launchApp({ account, path: '/record' });
+  await getButton(page, 'Start day 5').click();
+  await expect(getButton(page, 'Pause')).toBeVisible();
+  await phone.moveAlongTrack(1800);
+  await captureScreen('record-no-tiles');
+
+  await page.getByRole('tab', { name: 'Trips' }).click();
+  await page.getByRole('button', { name: 'Day 5 recording' }).click();
+  await page.getByRole('button', { name: /^Day 5 / }).click();
+  await expect(getButton(page, 'Day options')).toBeVisible();
+  await captureScreen('day-open-no-tiles');
+});
+
 test('no trip', async ({ page, phone, account, captureScreen }) => {
   await phone.launchApp({ account, path: '/record' });
   await expect(page.getByText('No trip under way')).toBeVisible();

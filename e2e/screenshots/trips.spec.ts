@@ -93,7 +93,11 @@ for (const [suffix, viewport] of [
     await captureScreen(`trip-scrolled${suffix}`);
 
     await page.getByRole('button', { name: /^Day 2 / }).click();
-    await page.getByRole('slider', { name: 'Elevation profile' }).click();
+    await page.getByRole('slider', { name: 'Elevation profile' }).hover();
+    const chart = await page.getByRole('slider', { name: 'Elevation profile' }).boundingBox();
+    await page.mouse.down();
+    await page.mouse.move(chart.x + chart.width * 0.8, chart.y + chart.height / 2, { steps: 8 });
+    await page.mouse.up();
     await expect(page.getByLabel('Selected point')).toBeAttached();
     await captureScreen(`day${suffix}`);
 
@@ -106,12 +110,12 @@ for (const [suffix, viewport] of [
 
 test('a trip of 140 days', async ({ page, phone, account, captureScreen }) => {
   const createVertex = (progress) => ({
-    lat: 44 + progress * 0.06,
-    lon: 8 + Math.sin(progress / 14) * 2 + progress * 0.05,
-    altM: 900 + 40 * Math.sin(progress * 70),
+    lat: 44 + progress * 0.003,
+    lon: 8 + Math.sin(progress / 14) * 0.1 + progress * 0.008,
+    altM: 900 + 40 * Math.sin(progress * 4),
   });
   const days = range(140).map((index) => ({
-    vertices: [0, 0.02, 0.04, 0.06].map((offset) => createVertex(index + offset)),
+    vertices: [0, 0.25, 0.5, 0.75, 1].map((offset) => createVertex(index + offset)),
   }));
   await uploadTrip(account, {
     name: LONG_NAME,

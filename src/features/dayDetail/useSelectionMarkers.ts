@@ -11,8 +11,10 @@ export function useSelectionMarkers(day: Day, distanceM: number | null): MapMark
     () => createLineInterpolator(day.lines.map(decodePolyline)),
     [day.lines],
   );
-  if (distanceM === null || !interpolate || day.totals.distanceM === 0) return [];
+  // An open day's totals keep growing after its line and profile were drawn.
+  const lengthM = day.state === 'ended' ? day.totals.distanceM : day.profile.at(-1)?.[0];
+  if (distanceM === null || !interpolate || !lengthM) return [];
   // The drawn line is simplified and so a little shorter than the day; a fraction fits both.
-  const position = interpolate(distanceM / day.totals.distanceM);
+  const position = interpolate(distanceM / lengthM);
   return [createSelectionMarker(position)];
 }

@@ -70,8 +70,8 @@ const styles = StyleSheet.create({
   touchTransparent: { pointerEvents: 'none' },
   footer: {
     position: 'absolute',
-    left: spacing.lg,
-    right: spacing.lg,
+    left: spacing.sm,
+    right: spacing.md,
     flexDirection: 'row',
     alignItems: 'flex-end',
     flexWrap: 'wrap',

@@ -2,9 +2,8 @@ import type { MapMarker } from '@adapters/map';
 import type { MapOverlay } from '@core/map/overlay';
 import type { Position } from '@core/position';
 import type { Day } from '@core/trip/trip';
-import { useServices } from '@features/shell/ServicesContext';
+import { useFocusedRecording } from '@features/record/useFocusedRecording';
 import { type ReactElement, useState } from 'react';
-import { useStore } from 'zustand';
 
 import { BaseMap } from './BaseMap';
 import { BlankMap } from './BlankMap';
@@ -49,7 +48,7 @@ export function TrackMap({
   const [zoom, setZoom] = useState(0);
   const geometry = useTrackGeometry(days);
   const { openDayNumber } = geometry;
-  const position = useStore(useServices().recording.store, (state) =>
+  const position = useFocusedRecording((state) =>
     isFollowMode || openDayNumber !== null ? state.position : null,
   );
   const trackOverlays = useTrackOverlays(geometry, isFollowMode);

@@ -2,9 +2,8 @@ import type { Line } from '@core/geometry/line';
 import { decodePolyline } from '@core/geometry/polyline';
 import type { DayLines } from '@core/map/trackOverlays';
 import type { Day } from '@core/trip/trip';
-import { useServices } from '@features/shell/ServicesContext';
+import { useFocusedRecording } from '@features/record/useFocusedRecording';
 import { useMemo } from 'react';
-import { useStore } from 'zustand';
 
 const NO_LINES: Line[] = [];
 const NO_LINE: Line = [];
@@ -37,11 +36,10 @@ function decodeDays(serializedDays: string): StoredDayLines[] {
 
 /** The lines of `days`. Only `tailLine` changes with each fix. */
 export function useTrackGeometry(days: readonly Day[]): TrackGeometry {
-  const { store } = useServices().recording;
-  const openDayId = useStore(store, (state) => state.openDay?.id);
+  const openDayId = useFocusedRecording((state) => state.openDay?.id);
   const openDay = days.find((day) => day.id === openDayId);
-  const stableLines = useStore(store, (state) => (openDay ? state.stableLines : NO_LINES));
-  const tailLine = useStore(store, (state) => (openDay ? state.tailLine : NO_LINE));
+  const stableLines = useFocusedRecording((state) => (openDay ? state.stableLines : NO_LINES));
+  const tailLine = useFocusedRecording((state) => (openDay ? state.tailLine : NO_LINE));
   // The store replaces `days` whenever the open day's totals change. Comparing the other days as
   // text saves decoding them, and sending them to the map, each time.
   const serializedDays = useMemo(

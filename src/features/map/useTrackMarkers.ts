@@ -9,6 +9,9 @@ import { createDayEndMarker, createStartMarker, DAY_MARKER_SIZE } from './marker
 import type { TrackGeometry } from './useTrackGeometry';
 
 const MIN_MARKER_GAP_PX = DAY_MARKER_SIZE + 12;
+/** On a long trip, markers at the minimum gap would hide the whole line. */
+const LONG_TRIP_MARKER_GAP_PX = DAY_MARKER_SIZE * 3;
+const LONG_TRIP_DAY_COUNT = 10;
 
 /** The start of the track and the day ends that fit at `zoom` without covering `ownPosition`. */
 export function useTrackMarkers(
@@ -26,9 +29,11 @@ export function useTrackMarkers(
       const end = lines.at(-1)?.at(-1);
       return isEnded && end ? [{ dayNumber, position: toPosition(end) }] : [];
     });
+    const gapPx =
+      dayEnds.length >= LONG_TRIP_DAY_COUNT ? LONG_TRIP_MARKER_GAP_PX : MIN_MARKER_GAP_PX;
     return [
       ...(start ? [createStartMarker(toPosition(start))] : []),
-      ...thinDayEnds(dayEnds, zoom, MIN_MARKER_GAP_PX).map(({ dayNumber, position }) =>
+      ...thinDayEnds(dayEnds, zoom, gapPx).map(({ dayNumber, position }) =>
         createDayEndMarker(dayNumber, position),
       ),
     ];

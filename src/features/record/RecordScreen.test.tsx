@@ -161,6 +161,19 @@ describe('the map', () => {
     expect(mapStyle).toBe(previousProps.mapStyle);
   });
 
+  test("a fix does not redraw the Trips tab's map while it is out of view", async () => {
+    const { phone } = await createRecordingPhone();
+    await phone.deliverFixes(phone.createWalk(10));
+    await renderApp(phone, '/');
+    await pressButton('Go to day 1');
+    phone.adapters.MapView.mockClear();
+
+    await runInApp(() => phone.deliverFixes(phone.createWalk(1)));
+
+    const redrawnMaps = phone.adapters.MapView.mock.calls.map(([props]) => props.isInteractive);
+    expect(new Set(redrawnMaps)).toEqual(new Set([true]));
+  });
+
   test('a gesture stops the following until the locate button is pressed', async () => {
     const phone = await renderRecording();
 

@@ -32,7 +32,7 @@ const WARNINGS = {
   fixesStopped: {
     icon: 'crosshairs-off',
     title: 'GPS has stopped',
-    message: 'No position is coming in.',
+    message: 'Your track has a gap.',
     hasChecklistFix: true,
   },
   // This one can stay all day, so it has no title and covers less of the map.
