@@ -11,6 +11,8 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
+import { TripActions } from './TripActions';
+
 interface TripOverviewProps {
   trip: Trip;
   days: readonly Day[] | undefined;
@@ -36,6 +38,7 @@ export function TripOverview({ trip, days }: TripOverviewProps): ReactElement {
         }
       />
       <TotalsCard totals={totals} />
+      <TripActions trip={trip} />
       {isCurrent && (
         <NextActionButton trip={trip} onOpenRecord={() => router.dismissTo('/record')} />
       )}
