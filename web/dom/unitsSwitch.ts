@@ -19,7 +19,7 @@ export function bindUnitsSwitch(
   fieldset: HTMLElement,
   onChange: () => void,
 ): (defaultUnits: Units) => Units {
-  const inputs = [...fieldset.querySelectorAll('input')];
+  const inputs = Array.from(fieldset.querySelectorAll('input'));
   let chosenUnits = readChosenUnits();
   fieldset.addEventListener('change', () => {
     chosenUnits = inputs.some((input) => input.checked && input.value === 'mi') ? 'mi' : 'km';

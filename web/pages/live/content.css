@@ -80,6 +80,14 @@
   background: var(--color-surface-variant);
 }
 
+.gallery > :last-child:nth-child(3n + 1) {
+  grid-column: span 3;
+}
+
+.gallery > :last-child:nth-child(3n + 2) {
+  grid-column: span 2;
+}
+
 .gallery button > * {
   position: absolute;
   inset: 0;

@@ -56,7 +56,8 @@ export function createLiveMap(getPadding: () => MapPadding): LiveMap | null {
   const setPhotos = createPhotoPins<LivePhoto>(map, (photos) => {
     if (shown) viewPhotos(photos, 0, shown.snapshot);
   });
-  const label = createElement('span', { class: 'position-label' });
+  const [nameLabel, ageLabel] = [createElement('span'), createElement('span')];
+  const label = createElement('span', { class: 'position-label' }, nameLabel, '·', ageLabel);
   const dot = createElement('div', { class: 'position-dot', role: 'img' }, label);
   const dotMarker = new Marker({ element: dot });
 
@@ -71,12 +72,15 @@ export function createLiveMap(getPadding: () => MapPadding): LiveMap | null {
     if (bounds) moveCamera(map, { bounds, padding: getPadding() }, isAnimated);
   }
 
+  map.on('resize', () => follow(false));
+
   function renderDot({ update }: LiveData, status: LiveStatus): void {
     if (update.position) dotMarker.setLngLat(update.position).addTo(map);
     else dotMarker.remove();
     dot.classList.toggle('fresh', status.isFresh);
     dot.setAttribute('aria-label', `${status.name}’s position, ${status.fixAge}`);
-    setText(label, `${status.name} · ${status.fixAge}`);
+    setText(nameLabel, status.name);
+    setText(ageLabel, status.fixAge ?? '');
   }
 
   return {

@@ -1,4 +1,4 @@
-import { getElement } from '../../dom/elements';
+import { createElement, getElement } from '../../dom/elements';
 import { bindUnitsSwitch } from '../../dom/unitsSwitch';
 import { renderGallery } from './gallery';
 import type { LiveData } from './liveData';
@@ -38,15 +38,21 @@ startPolling(getElement('live').dataset.token ?? '', {
     render();
   },
   onEnded() {
-    // The server renders the ended page. Nothing of the trip stays on screen if that request fails.
-    document.body.replaceChildren();
+    // The server renders the ended page. The trip leaves the screen before that request returns.
+    document.body.hidden = true;
     document.title = 'Daymark';
     location.reload();
   },
 });
 
 // The map's code is most of the page's size, so the figures do not wait for it.
-void import('./liveMap').then(({ createLiveMap }) => {
-  liveMap = createLiveMap(panel.getMapPadding);
-  render();
-});
+import('./liveMap').then(
+  ({ createLiveMap }) => {
+    liveMap = createLiveMap(panel.getMapPadding);
+    render();
+  },
+  () => {
+    const message = 'The map didn’t load. Check your connection and reload the page.';
+    getElement('map').replaceChildren(createElement('p', { class: 'map-unavailable' }, message));
+  },
+);

@@ -30,8 +30,8 @@ function formatHeadline({ update }: LiveData, name: string, isFresh: boolean): s
   }
 }
 
-function formatSubtitle({ today, tripName }: LiveSnapshot): string {
-  if (!today) return tripName ?? 'Live map';
+function formatSubtitle({ update, snapshot: { today, tripName } }: LiveData): string {
+  if (!today || update.state === 'finished') return tripName ?? 'Live map';
   return tripName ? `Day ${today.dayNumber} of ${tripName}` : `Day ${today.dayNumber}`;
 }
 
@@ -59,7 +59,7 @@ export function describeStatus(data: LiveData, nowMs: number): LiveStatus {
   return {
     name,
     headline: formatHeadline(data, name, isFresh),
-    subtitle: formatSubtitle(snapshot),
+    subtitle: formatSubtitle(data),
     fixAge: fixTimeMs === null ? null : formatTimeAgo(fixTimeMs, nowMs),
     isFresh,
     dayHeading: formatDayHeading(snapshot, nowMs),

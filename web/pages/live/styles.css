@@ -154,16 +154,20 @@
     position: absolute;
     top: 50%;
     left: calc(100% + 16px);
-    display: block;
-    max-width: 14rem;
+    display: flex;
+    gap: var(--space-xs);
+    max-width: 164px;
     padding: 6px var(--space-md);
-    overflow: hidden;
     border-radius: var(--radius-pill);
     background: var(--map-marker);
     color: var(--map-on-marker);
     font: var(--font-label);
-    text-overflow: ellipsis;
     white-space: nowrap;
     translate: 0 -50%;
+  }
+
+  .position-label > :first-child {
+    overflow: hidden;
+    text-overflow: ellipsis;
   }
 }

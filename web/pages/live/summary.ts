@@ -22,6 +22,7 @@ import type { LiveData, LiveUpdate } from './liveData';
 import type { LiveStatus } from './status';
 
 const LOW_BATTERY_PERCENT = 20;
+const WAITING_MESSAGE = 'The map fills in once a day is being recorded and the phone has a signal.';
 
 function createStat(label: string, parts: Quantity[]): HTMLElement {
   const figures = parts.flatMap(({ value, unit }) => [
@@ -94,22 +95,21 @@ export function renderSummary(data: LiveData, status: LiveStatus, units: Units):
   setText(getElement('subtitle'), status.subtitle);
   document.title = `${status.headline} · Daymark`;
 
-  const waitingMessage = `${status.name} will appear here once a day is being recorded and the phone has a signal.`;
-  const details =
-    status.fixAge === null
-      ? [data.update.state === 'waiting' && createElement('p', { class: 'hint' }, waitingMessage)]
-      : [
-          createChips(data.update, status, units),
-          createElement('h2', {}, status.dayHeading),
-          createStats(data.update.todayTotals, units),
-        ];
+  const hasFigures = status.fixAge !== null || data.todayLines.length > 0;
+  const details = hasFigures
+    ? [
+        status.fixAge !== null && createChips(data.update, status, units),
+        createElement('h2', {}, status.dayHeading),
+        createStats(data.update.todayTotals, units),
+      ]
+    : [data.update.state === 'waiting' && createElement('p', { class: 'hint' }, WAITING_MESSAGE)];
   replaceContent(getElement('summary-details'), ...details);
   renderTripTotals(data, units);
 }
 
 export function renderConnection(isConnected: boolean): void {
   const container = getElement('connection');
-  const cause = navigator.onLine ? 'Can’t reach Daymark. Trying again…' : 'You’re offline.';
+  const cause = navigator.onLine ? 'Can’t reach Daymark.' : 'You’re offline.';
   const message = isConnected ? '' : `${cause} The map will catch up by itself.`;
   if (container.textContent === message) return;
   replaceContent(

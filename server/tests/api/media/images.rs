@@ -22,7 +22,7 @@ fn encode_jpeg(image: &RgbImage, configure: impl Fn(&mut JpegEncoder<&mut Vec<u8
 fn build_rotated_jpeg() -> Vec<u8> {
     let white_left_half = RgbImage::from_fn(32, 16, |x, _| Rgb([if x < 16 { 255 } else { 0 }; 3]));
     encode_jpeg(&white_left_half, |encoder| {
-        encoder.set_exif_metadata(EXIF.to_vec()).unwrap()
+        encoder.set_exif_metadata(EXIF.to_vec()).unwrap();
     })
 }
 
