@@ -98,7 +98,7 @@ async function recordDay(
       body: {
         points: points.slice(index, index + BATCH_POINT_COUNT),
         totals,
-        latestFix: null,
+        latestFix: points.at(-1) ?? null,
         batteryPercent: null,
       },
       acknowledgement: { field: 'dayId' },

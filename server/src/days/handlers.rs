@@ -10,7 +10,7 @@ use crate::geometry::{self, Resolution};
 use crate::http::{ValidJson, ValidPath};
 use crate::state::AppState;
 use crate::tombstones::{self, Deletion};
-use crate::trips::{self, TRIP};
+use crate::trips;
 
 /// Returns a day with its finest lines and profile.
 #[utoipa::path(get, path = "/days/{id}", params(("id" = Uuid, Path)), responses((status = OK, body = DayDetail)))]
@@ -43,15 +43,7 @@ pub async fn create_day(
     ValidJson(new_day): ValidJson<NewDay>,
 ) -> ApiResult<Json<Day>> {
     let mut transaction = state.pool.begin().await?;
-    if !trips::queries::lock_trip(&mut transaction, user.id, new_day.trip_id).await? {
-        return Err(tombstones::explain_missing_entity(
-            &mut *transaction,
-            TRIP,
-            user.id,
-            new_day.trip_id,
-        )
-        .await);
-    }
+    trips::require_locked_trip(&mut transaction, user.id, new_day.trip_id).await?;
     queries::insert_day(&mut *transaction, user.id, id, &new_day, state.clock.now()).await?;
     tombstones::require_not_deleted(&mut *transaction, DAY, user.id, id).await?;
     transaction.commit().await?;
