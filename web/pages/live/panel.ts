@@ -6,7 +6,9 @@ const MIN_DRAG_PX = 8;
 const MIN_SWITCH_PX = 40;
 const MAX_COLLAPSED_RATIO = 0.55;
 const CARD_MAP_MARGIN: MapPadding = { top: 120, right: 48, bottom: 48, left: 48 };
-const SIDE_PANEL_MAP_MARGIN: MapPadding = { top: 96, right: 190, bottom: 64, left: 80 };
+const SIDE_PANEL_MAP_MARGIN = { top: 96, bottom: 64, left: 80 };
+/** Of the window's width. It leaves room for the dot's label beside the controls. */
+const RIGHT_MARGIN_RATIO = 0.21;
 /** Matches the media query in `styles.css`. */
 const sidePanelQuery = matchMedia('(min-width: 900px), (min-width: 640px) and (max-height: 500px)');
 
@@ -85,7 +87,9 @@ export function createPanel(onResize: () => void): Panel {
 
   return {
     getMapPadding() {
-      if (sidePanelQuery.matches) return SIDE_PANEL_MAP_MARGIN;
+      if (sidePanelQuery.matches) {
+        return { ...SIDE_PANEL_MAP_MARGIN, right: innerWidth * RIGHT_MARGIN_RATIO };
+      }
       return { ...CARD_MAP_MARGIN, bottom: CARD_MAP_MARGIN.bottom + measureCollapsedHeight() };
     },
   };
