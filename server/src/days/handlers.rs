@@ -2,11 +2,13 @@ use axum::Json;
 use axum::extract::State;
 use uuid::Uuid;
 
-use super::types::{Day, DayDetail, DayPatch, NewDay};
+use super::types::{Day, DayDetail, DayPatch, DayState, NewDay};
 use super::{DAY, queries, require_day};
+use crate::alerts::SafetyTransaction;
 use crate::auth::AuthUser;
 use crate::error::{ApiError, ApiResult};
 use crate::geometry::{self, Resolution};
+use crate::guardians;
 use crate::http::{ValidJson, ValidPath};
 use crate::state::AppState;
 use crate::tombstones::{self, Deletion};
@@ -74,10 +76,14 @@ pub async fn update_day(
     }
     transaction.commit().await?;
 
-    if require_day(&state.pool, user.id, id)
-        .await?
-        .is_fully_uploaded
-    {
+    let day = require_day(&state.pool, user.id, id).await?;
+    if patch.state == Some(DayState::Ended) {
+        let mut transaction = SafetyTransaction::begin(&state, user.id).await?;
+        guardians::changes::record_contact(&mut transaction, day.trip_id).await?;
+        guardians::changes::announce_day_end(&mut transaction, id).await?;
+        transaction.commit().await?;
+    }
+    if day.is_fully_uploaded {
         geometry::refresh_geometry(&state.pool, id).await?;
     }
     Ok(Json(require_day(&state.pool, user.id, id).await?))

@@ -7,6 +7,7 @@ mod types;
 
 use chrono::TimeDelta;
 use utoipa_axum::{router::OpenApiRouter, routes};
+use uuid::Uuid;
 
 use crate::state::AppState;
 
@@ -19,6 +20,13 @@ pub fn router() -> OpenApiRouter<AppState> {
     OpenApiRouter::new()
         .routes(routes!(handlers::list_inbox_messages))
         .routes(routes!(handlers::acknowledge_inbox_messages))
+}
+
+/// For news that the phone also finds by asking, and whose loss must not fail the caller.
+pub async fn send_or_log(state: &AppState, user_id: Uuid, payload: PushPayload) {
+    if let Err(error) = state.push_sender.send(user_id, payload).await {
+        tracing::warn!("push failed: {error:#}");
+    }
 }
 
 /// Leaves `has_unread_messages` set, until the phone collects the inbox.

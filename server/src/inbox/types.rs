@@ -10,7 +10,7 @@ pub const PAGE_SIZE: u16 = 100;
 #[derive(Clone, Debug, Serialize, Deserialize, ToSchema)]
 #[serde(tag = "type", rename_all = "camelCase")]
 pub enum PushPayload {
-    /// One of the user's alerts was raised by the server, seen, or could not be delivered.
+    /// One of the user's alerts was raised or resolved by the server, was seen, or could not be delivered.
     #[serde(rename_all = "camelCase")]
     AlertChanged { alert_id: Uuid },
     /// The trip's Guardian accepted or declined the invitation.

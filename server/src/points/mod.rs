@@ -9,7 +9,7 @@ use utoipa_axum::{router::OpenApiRouter, routes};
 
 use crate::state::AppState;
 
-pub use ranges::MAX_SEQUENCE;
+pub use ranges::{ACCURACY_RANGE_M, ALTITUDE_RANGE_M, MAX_SEQUENCE, TIME_RANGE_MS};
 pub use types::{Fix, RejectedPoint, TrackPoint};
 
 pub fn router() -> OpenApiRouter<AppState> {

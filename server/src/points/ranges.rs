@@ -6,9 +6,10 @@ use super::types::{Fix, PointBatch, RejectedPoint, TrackPoint};
 
 pub const MAX_SEQUENCE: i32 = 1_000_000;
 pub const SEQUENCE_RANGE: RangeInclusive<i32> = 1..=MAX_SEQUENCE;
-const ALTITUDE_RANGE_M: RangeInclusive<f64> = -1_000.0..=15_000.0;
+pub const ALTITUDE_RANGE_M: RangeInclusive<f64> = -1_000.0..=15_000.0;
+pub const ACCURACY_RANGE_M: RangeInclusive<f64> = 0.0..=100_000.0;
 /// The years 1970 to 2200.
-const TIME_RANGE_MS: RangeInclusive<f64> = 0.0..=7.258_118_4e12;
+pub const TIME_RANGE_MS: RangeInclusive<f64> = 0.0..=7.258_118_4e12;
 
 impl Fix {
     pub fn find_invalid_field(&self) -> Option<&'static str> {
@@ -21,7 +22,7 @@ impl Fix {
                     .is_none_or(|alt_m| ALTITUDE_RANGE_M.contains(&alt_m)),
             ),
             ("timeMs", TIME_RANGE_MS.contains(&self.time_ms)),
-            ("accuracyM", (0.0..=100_000.0).contains(&self.accuracy_m)),
+            ("accuracyM", ACCURACY_RANGE_M.contains(&self.accuracy_m)),
         ];
         checks
             .into_iter()

@@ -5,10 +5,12 @@ use uuid::Uuid;
 use super::summary::summarize_trip;
 use super::types::{NewTrip, Trip, TripDetail, TripList, TripListItem, TripPatch};
 use super::{TRIP, queries, require_trip};
+use crate::alerts::SafetyTransaction;
 use crate::auth::AuthUser;
 use crate::days::{self, DAY};
 use crate::error::{ApiError, ApiResult};
 use crate::geometry::{self, Resolution};
+use crate::guardians;
 use crate::http::{ValidJson, ValidPath};
 use crate::state::AppState;
 use crate::tombstones::{self, Deletion};
@@ -82,10 +84,13 @@ pub async fn update_trip(
     if patch.state.is_none() && patch.ended_at.is_some() {
         return Err(ApiError::invalid_field("state", "is required with endedAt"));
     }
-    let mut transaction = state.pool.begin().await?;
-    queries::update_trip_settings(&mut *transaction, user.id, id, &patch).await?;
+    let mut transaction = SafetyTransaction::begin(&state, user.id).await?;
+    queries::update_trip_settings(&mut *transaction.connection, user.id, id, &patch).await?;
     if let Some(trip_state) = patch.state {
-        queries::update_trip_state(&mut *transaction, user.id, id, trip_state, &patch).await?;
+        let connection = &mut *transaction.connection;
+        queries::update_trip_state(connection, user.id, id, trip_state, &patch).await?;
+        // Restarts the no-contact deadline of a reopened trip.
+        guardians::changes::record_contact(&mut transaction, id).await?;
     }
     transaction.commit().await?;
     Ok(Json(require_trip(&state.pool, user.id, id).await?))
