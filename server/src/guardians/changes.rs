@@ -6,6 +6,7 @@ use uuid::Uuid;
 use super::GuardianSettings;
 use super::contact::normalize_contact;
 use crate::alerts::SafetyTransaction;
+use crate::http::generate_url_token;
 
 const DAILY_INVITATIONS_PER_ACCOUNT: i64 = 10;
 const DAILY_INVITATIONS_PER_CONTACT: i64 = 5;
@@ -28,7 +29,7 @@ pub async fn save_guardian(
         transaction.owner_id,
         trip_id,
         contact,
-        Uuid::new_v4().simple().to_string(),
+        generate_url_token(),
         invited_at,
         settings.name.trim(),
         settings.return_at,

@@ -3,7 +3,7 @@
 {% block preview %}{{ message.introduction }}{% endblock %}
 {% block content %}
 {% if message.report.is_some() %}
-<p style="margin:0 0 12px"><span style="display:inline-block;padding:3px 12px;background:#BE2525;border-radius:999px;font-size:14px;font-weight:700;color:#FFFFFF">Alert open</span></p>
+<p style="margin:0 0 12px"><span style="display:inline-block;padding:3px 12px;background:#BE2424;border-radius:999px;font-size:14px;font-weight:700;color:#FFFFFF">Alert open</span></p>
 {% endif %}
 <h1 style="margin:0 0 8px;font-size:24px;line-height:1.25">{{ message.headline }}</h1>
 <p style="margin:0 0 20px">{{ message.introduction }}</p>
@@ -36,7 +36,7 @@
 <li style="margin-top:8px"><strong>Press “I’ve seen this” on the map page</strong><br><span class="muted" style="color:#4C5860">That lets {{ message.traveller }} know, and stops the repeat messages.</span></li>
 </ol>
 {% endif %}
-<a class="button" href="{{ page_url }}" style="display:block;padding:14px 20px;background:#243640;border-radius:999px;font-weight:700;color:#FFFFFF;text-align:center;text-decoration:none">{{ message.link_label }}</a>
+<a class="button" href="{{ page_url }}" style="display:block;padding:14px 20px;background:#24363F;border-radius:999px;font-weight:700;color:#FFFFFF;text-align:center;text-decoration:none">{{ message.link_label }}</a>
 {% endblock %}
 {% block footer %}
 <p style="margin:0 0 8px">{{ self::DISCLAIMER }}</p>

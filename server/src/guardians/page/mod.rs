@@ -45,7 +45,7 @@ pub async fn render_guardian_page(
         wording,
         last_contact_age: format_age(now - guardian.last_contact_at),
         rendered_at_ms: now.timestamp_millis(),
-        tiles: TILES,
+        tiles: state.settings.pages.tiles.serialize_for_page(),
     };
     render_page(&state, StatusCode::OK, &page)
 }

@@ -23,7 +23,9 @@ async fn report_contact(journey: &Journey, installation_id: &str) -> Value {
 
 async fn set_trip_state(journey: &Journey, offset_s: i64, state: &str) {
     let (owner, fields) = (&journey.owner, json!({ "state": state }));
-    owner.change_fields(&journey.trip.path, offset_s, fields).await;
+    owner
+        .change_fields(&journey.trip.path, offset_s, fields)
+        .await;
     journey.run_jobs().await;
 }
 
@@ -37,7 +39,12 @@ async fn overdue_is_raised_half_an_hour_after_the_return_time() {
     journey.advance_minutes(1).await;
 
     assert_eq!(journey.list_subjects(), [OVERDUE_SUBJECT]);
-    let expected = ["Fri 1 May at 18:00", "28.18835° N", "10 hours ago", "80% battery"];
+    let expected = [
+        "Fri 1 May at 18:00",
+        "28.18835° N",
+        "10 hours ago",
+        "80% battery",
+    ];
     assert_contains(&journey.get_last_email().text, &expected);
     let alert = journey.list_open_alerts().await.remove(0);
     assert_eq!(alert["kind"], "overdue");
@@ -142,8 +149,14 @@ async fn only_the_recording_phone_moves_the_no_contact_deadline() {
     let after_other_phone = report_contact(&journey, "tablet-at-home").await;
     let after_recorder = report_contact(&journey, "first-phone").await;
 
-    assert_eq!(after_other_phone["noContactDeadlineAt"], "2026-05-02T06:00:00Z");
-    assert_eq!(after_recorder["noContactDeadlineAt"], "2026-05-02T07:00:00Z");
+    assert_eq!(
+        after_other_phone["noContactDeadlineAt"],
+        "2026-05-02T06:00:00Z"
+    );
+    assert_eq!(
+        after_recorder["noContactDeadlineAt"],
+        "2026-05-02T07:00:00Z"
+    );
 }
 
 #[tokio::test]
@@ -180,5 +193,8 @@ async fn contact_by_sos_sends_no_reassuring_notice() {
 
     let mut subjects = journey.list_subjects().split_off(1);
     subjects.sort();
-    assert_eq!(subjects, ["Maya still has an open alert", super::SOS_SUBJECT]);
+    assert_eq!(
+        subjects,
+        ["Maya still has an open alert", super::SOS_SUBJECT]
+    );
 }

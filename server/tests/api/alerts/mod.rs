@@ -25,8 +25,7 @@ pub async fn list_access_rules(app: &TestApp, owner: &Client) -> Vec<AccessRule>
 
     create_visible_pal(app, "owner@example.com", LAT, LON).await;
     let stranger = app.sign_in("stranger@example.com").await;
-    let nearby_sos =
-        json!({ "id": ALERT_ID, "kind": "sos", "state": "sent", "fix": { "lat": LAT, "lon": LON } });
+    let nearby_sos = json!({ "id": ALERT_ID, "kind": "sos", "state": "sent", "fix": { "lat": LAT, "lon": LON } });
     stranger.post("/alerts", nearby_sos).await.expect_ok();
     vec![
         AccessRule::new(Access::Owner, "POST /alerts").with_json(&own_sos),

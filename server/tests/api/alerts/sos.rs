@@ -99,7 +99,11 @@ async fn bad_optional_fields_do_not_stop_an_sos() {
             "guardian": {{"name": 1}}, "guardianRemovedAtMs": -1}}"#
     );
 
-    journey.owner.send("POST", "/alerts", body).await.expect_ok();
+    journey
+        .owner
+        .send("POST", "/alerts", body)
+        .await
+        .expect_ok();
     journey.run_jobs().await;
 
     assert_eq!(journey.list_subjects(), [SOS_SUBJECT]);
@@ -189,7 +193,11 @@ async fn naming_another_accounts_trip_reaches_neither_its_guardian_nor_its_posit
 
     assert!(journey.list_subjects().is_empty());
     assert_eq!(journey.get_guardian().await["contact"], "tom@example.com");
-    let emails = journey.app.fakes.mailer.list_emails(Some("ann@example.com"));
+    let emails = journey
+        .app
+        .fakes
+        .mailer
+        .list_emails(Some("ann@example.com"));
     assert_eq!(emails.len(), 2);
     for email in emails {
         assert!(!email.text.contains("28.18") && !email.text.contains("Camino"));

@@ -54,7 +54,9 @@ struct BlockingMailer {
 impl Mailer for BlockingMailer {
     async fn send(&self, email: Email) -> anyhow::Result<()> {
         self.attempt_started.notify_one();
-        let must_panic = self.panic_text.is_some_and(|text| email.subject.contains(text));
+        let must_panic = self
+            .panic_text
+            .is_some_and(|text| email.subject.contains(text));
         assert!(!must_panic, "simulated panic");
         self.permits.acquire().await?.forget();
         self.outbox.send(email).await
@@ -134,7 +136,8 @@ async fn an_attempt_that_never_finishes_is_taken_over_when_its_lease_expires() {
     let (workers, mailer) = start_blocking_workers(&journey, None);
     journey.upload_alert(json!({})).await;
     mailer.attempt_started.notified().await;
-    workers.task.abort();
+    // The instance takes no further job, and never records this one.
+    workers.shutdown.cancel();
 
     let restarted_workers = Workers::start(&journey.app.state);
     journey.run_jobs().await;

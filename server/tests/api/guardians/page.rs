@@ -43,12 +43,23 @@ async fn the_invitation_can_be_accepted() {
 #[tokio::test]
 async fn the_position_appears_only_while_an_alert_is_open() {
     let journey = Journey::start(json!({})).await;
-    upload_fix(&journey.app, &journey.owner, &journey.day, 28.18835, 85.44549).await;
+    upload_fix(
+        &journey.app,
+        &journey.owner,
+        &journey.day,
+        28.18835,
+        85.44549,
+    )
+    .await;
     journey.upload_prompt("pending").await;
     assert!(!journey.get_page().await.contains("28.18"));
 
     journey.send_sos(json!({})).await;
-    let expected = ["Maya has sent an SOS", "28.18835° N, 85.44549° E", "2,828 m"];
+    let expected = [
+        "Maya has sent an SOS",
+        "28.18835° N, 85.44549° E",
+        "2,828 m",
+    ];
     assert_contains(&journey.get_page().await, &expected);
 
     journey.send_sos(json!({ "state": "resolved" })).await;
@@ -119,8 +130,12 @@ async fn markup_in_names_stays_text_in_the_page_and_e_mails() {
     let journey = Journey::start_without_guardian().await;
     let name = "<script>\"x\"</script> 🏔";
     let owner = &journey.owner;
-    owner.change_fields("/me", 1, json!({ "displayName": name })).await;
-    owner.change_fields(&journey.trip.path, 1, json!({ "name": name })).await;
+    owner
+        .change_fields("/me", 1, json!({ "displayName": name }))
+        .await;
+    owner
+        .change_fields(&journey.trip.path, 1, json!({ "name": name }))
+        .await;
     journey.save_guardian(0, json!({ "name": name })).await;
     journey.run_jobs().await;
 
