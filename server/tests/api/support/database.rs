@@ -39,7 +39,7 @@ impl TestDatabase {
     pub async fn dump_rows(&self) -> String {
         sqlx::query_scalar(
             "SELECT string_agg(query_to_xml(
-                 format('SELECT * FROM %I AS row ORDER BY row::text', tablename), true, true, ''
+                 format('SELECT row::text FROM %I AS row ORDER BY 1', tablename), true, true, ''
              )::text, '' ORDER BY tablename)
              FROM pg_tables WHERE schemaname = 'public' AND tablename <> 'spatial_ref_sys'",
         )
