@@ -7,6 +7,7 @@ use ipnet::IpNet;
 use lettre::message::Mailbox;
 use url::Url;
 
+use crate::entitlements::StoreConfig;
 use crate::media::MediaSettings;
 use crate::pages::PageSettings;
 
@@ -72,6 +73,9 @@ pub struct ServicesConfig {
     /// Sender of every e-mail, as an address with an optional name
     #[arg(long, env)]
     pub mail_from: Mailbox,
+
+    #[command(flatten)]
+    pub stores: StoreConfig,
 }
 
 impl ServicesConfig {

@@ -35,5 +35,8 @@ pub async fn run_migrations(pool: &PgPool) -> anyhow::Result<()> {
     MIGRATOR.run(pool).await.context("migration failed")?;
     apalis_postgres::PostgresStorage::setup(pool)
         .await
-        .context("job queue migration failed")
+        .context("job queue migration failed")?;
+    crate::routes::load_library(pool)
+        .await
+        .context("cannot load the route library")
 }

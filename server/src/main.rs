@@ -6,10 +6,11 @@ use daymark_server::auth::TokenSigner;
 use daymark_server::clock::SystemClock;
 use daymark_server::config::{DatabaseConfig, ServicesConfig, Settings};
 use daymark_server::database::{connect_pool, run_migrations};
+use daymark_server::entitlements::StoreVerifier;
 use daymark_server::inbox::InboxPushSender;
 use daymark_server::mail::SmtpMailer;
 use daymark_server::state::AppState;
-use daymark_server::{app, places, process};
+use daymark_server::{app, places, process, routes};
 
 /// Daymark's server
 #[derive(Parser)]
@@ -24,6 +25,22 @@ enum Command {
     /// Manage the gazetteer
     #[command(subcommand)]
     Places(PlacesCommand),
+    /// Manage the route library
+    #[command(subcommand)]
+    Routes(RoutesCommand),
+}
+
+#[derive(Subcommand)]
+enum RoutesCommand {
+    /// Add or update library routes from a GeoJSON file
+    #[expect(clippy::doc_markdown, reason = "the comment is help text")]
+    Import {
+        file: PathBuf,
+        #[command(flatten)]
+        options: Box<routes::ImportOptions>,
+        #[command(flatten)]
+        database: DatabaseConfig,
+    },
 }
 
 #[derive(Subcommand)]
@@ -53,6 +70,14 @@ async fn main() -> anyhow::Result<()> {
         Command::Serve(config) => serve_api(*config).await?,
         Command::Migrate(database) => run_migrations(&connect_pool(&database).await?).await?,
         Command::Openapi => println!("{}", app::build_openapi().to_pretty_json()?),
+        Command::Routes(RoutesCommand::Import {
+            file,
+            options,
+            database,
+        }) => {
+            let pool = connect_pool(&database).await?;
+            routes::import_file(&pool, &file, &options, |line| println!("{line}")).await?;
+        }
         Command::Places(PlacesCommand::Import { file, database }) => {
             let place_count = places::import_places(&connect_pool(&database).await?, &file).await?;
             println!("imported {place_count} places");
@@ -71,7 +96,9 @@ async fn serve_api(config: ServeConfig) -> anyhow::Result<()> {
     let mailer = Arc::new(SmtpMailer::new(&services.smtp_url, services.mail_from)?);
     let pool = connect_pool(&database).await?;
     let clock = Arc::new(SystemClock);
+    let receipt_verifier = Arc::new(StoreVerifier::new(&services.stores)?);
     let state = AppState {
+        receipt_verifier,
         token_signer,
         mailer,
         sms_sender: None,

@@ -5,6 +5,7 @@ use sqlx::PgPool;
 use crate::auth::TokenSigner;
 use crate::clock::Clock;
 use crate::config::Settings;
+use crate::entitlements::ReceiptVerifier;
 use crate::inbox::PushSender;
 use crate::mail::Mailer;
 use crate::sms::SmsSender;
@@ -17,6 +18,7 @@ pub struct AppState {
     pub token_signer: Arc<TokenSigner>,
     pub clock: Arc<dyn Clock>,
     pub mailer: Arc<dyn Mailer>,
+    pub receipt_verifier: Arc<dyn ReceiptVerifier>,
     pub sms_sender: Option<Arc<dyn SmsSender>>,
     pub push_sender: Arc<dyn PushSender>,
 }

@@ -6,7 +6,7 @@ use serde::{Deserialize, Deserializer};
 /// 2200-01-01T00:00:00Z.
 pub const MAX_TIME_MS: i64 = 7_258_118_400_000;
 
-fn require(is_valid: bool, reason: &str) -> garde::Result {
+pub fn require(is_valid: bool, reason: &str) -> garde::Result {
     if is_valid {
         Ok(())
     } else {
@@ -51,4 +51,13 @@ pub fn deserialize_null_as_empty<'de, D: Deserializer<'de>>(
     deserializer: D,
 ) -> Result<Option<String>, D::Error> {
     Ok(Some(Option::deserialize(deserializer)?.unwrap_or_default()))
+}
+
+/// Unlike JSON, a text part can hold NaN, which passes a range check.
+#[expect(clippy::trivially_copy_pass_by_ref, reason = "garde's signature")]
+pub fn validate_number<C>(value: &f64, _context: &C) -> garde::Result {
+    if value.is_nan() {
+        return Err(garde::Error::new("must be a number"));
+    }
+    Ok(())
 }

@@ -92,10 +92,12 @@ export function createTripRoutes(
     'GET /trips/{id}': (input) => ({
       ...summarizeTrip(requireRow(trips, input)),
       days: listDays(input.id).map(describeDay),
+      passiveLines: [],
     }),
     'PUT /trips/{id}': ({ id, user, body }) => {
       if (!trips.has(id) && !deletedIds.has(id)) {
-        trips.set(id, { id, ownerId: user.id, state: 'active', endedAt: null, ...body });
+        const defaults = { state: 'active', endedAt: null, routeId: null };
+        trips.set(id, { id, ownerId: user.id, ...defaults, ...body });
       }
       return requireRow(trips, { id, user });
     },

@@ -5,6 +5,7 @@ mod jobs;
 mod mailer;
 mod outbox;
 mod push_sender;
+mod receipt_verifier;
 mod routes;
 mod sms_sender;
 
@@ -62,6 +63,7 @@ impl Fakes {
             token_signer: Arc::new(TokenSigner::new(SESSION_SECRET)?),
             clock: self.clock.clone(),
             mailer: self.mailer.clone(),
+            receipt_verifier: Arc::new(receipt_verifier::FakeReceiptVerifier),
         })
     }
 }

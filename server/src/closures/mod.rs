@@ -1,9 +1,33 @@
-//! Closures.
+//! Travellers' reports that a route is closed. No response names a reporter.
 
-use utoipa_axum::router::OpenApiRouter;
+mod handlers;
+mod queries;
+mod report;
+mod types;
 
+use chrono::TimeDelta;
+use utoipa_axum::router::{OpenApiRouter, UtoipaMethodRouterExt};
+use utoipa_axum::routes;
+
+use crate::media::create_upload_limit;
 use crate::state::AppState;
+use crate::tombstones::EntityKind;
+
+const CLOSURE: EntityKind = EntityKind("closure");
+const LIFETIME: TimeDelta = TimeDelta::days(14);
+const RATE_LIMIT_WINDOW: TimeDelta = TimeDelta::hours(1);
 
 pub fn router() -> OpenApiRouter<AppState> {
     OpenApiRouter::new()
+        .routes(routes!(report::report_closure).layer(create_upload_limit()))
+        .routes(routes!(handlers::list_closures))
+        .routes(routes!(handlers::get_closure_image))
+        .routes(routes!(handlers::delete_closure))
+}
+
+/// A trigger queues the deleted closures' files for removal.
+pub async fn delete_expired_closures(state: AppState) -> anyhow::Result<()> {
+    let now = state.clock.now();
+    queries::delete_expired_closures(&state.pool, now).await?;
+    Ok(queries::delete_submissions_before(&state.pool, now - RATE_LIMIT_WINDOW).await?)
 }

@@ -43,12 +43,7 @@ pub async fn list_messages(pool: &PgPool, user_id: Uuid) -> sqlx::Result<Vec<Inb
 pub async fn delete_messages(pool: &PgPool, user_id: Uuid, ids: &[i64]) -> sqlx::Result<()> {
     let mut transaction = pool.begin().await?;
     // Waits for a concurrent insert, so that the next statement sees its message.
-    sqlx::query!(
-        "SELECT id FROM users WHERE id = $1 FOR NO KEY UPDATE",
-        user_id
-    )
-    .fetch_optional(&mut *transaction)
-    .await?;
+    crate::users::queries::lock_user(&mut transaction, user_id).await?;
     sqlx::query!(
         "WITH deleted AS (DELETE FROM inbox_messages WHERE user_id = $1 AND id = ANY($2))
          UPDATE users SET has_unread_messages =

@@ -31,6 +31,7 @@ pub static PERIODIC_TASKS: &[PeriodicTask] = &[
     run_every!(MINUTE, alerts::alert_arriving_pals),
     run_every!(SECOND, alerts::delivery::enqueue_due_deliveries),
     run_every!(HOUR, alerts::retention::delete_guardians_of_deleted_trips),
+    run_every!(HOUR, crate::closures::delete_expired_closures),
     run_every!(HOUR, crate::inbox::delete_expired_messages),
     run_every!(MINUTE, crate::media::sweep_deleted_media),
     run_every!(MINUTE, crate::presence::delete_expired_presences),

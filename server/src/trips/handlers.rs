@@ -4,14 +4,16 @@ use uuid::Uuid;
 
 use super::summary::summarize_trip;
 use super::types::{NewTrip, Trip, TripDetail, TripList, TripListItem, TripPatch};
-use super::{TRIP, queries, require_trip};
+use super::{TRIP, queries, require_locked_trip, require_trip};
 use crate::alerts::SafetyTransaction;
 use crate::auth::AuthUser;
 use crate::days::{self, DAY};
+use crate::entitlements::{self, authorize_trip_mode};
 use crate::error::{ApiError, ApiResult};
 use crate::geometry::{self, Resolution};
 use crate::guardians;
 use crate::http::{ValidJson, ValidPath};
+use crate::passive_points::{encode_passive_lines, load_passive_lines};
 use crate::state::AppState;
 use crate::tombstones::{self, Deletion};
 
@@ -26,7 +28,7 @@ pub async fn list_trips(
         let days = days::load_days(&state.pool, trip.id).await?;
         trips.push(TripListItem {
             thumbnail_lines: geometry::load_thumbnail_lines(&state.pool, trip.id).await?,
-            summary: summarize_trip(trip, &days)?,
+            summary: summarize_trip(&state.pool, trip, &days).await?,
         });
     }
     let deleted_trip_ids = tombstones::list_deleted_ids(&state.pool, TRIP, user.id).await?;
@@ -46,8 +48,11 @@ pub async fn get_trip(
     let trip = require_trip(&state.pool, user.id, id).await?;
     let days = days::load_days(&state.pool, id).await?;
     let resolution = Resolution::for_day_count(days.len());
+    // The version is computed first, so that it is never newer than the lines.
+    let summary = summarize_trip(&state.pool, trip, &days).await?;
     Ok(Json(TripDetail {
-        summary: summarize_trip(trip, &days)?,
+        summary,
+        passive_lines: encode_passive_lines(load_passive_lines(&state.pool, id).await?)?,
         days: days::attach_geometries(&state.pool, days, resolution).await?,
     }))
 }
@@ -63,8 +68,14 @@ pub async fn create_trip(
     ValidPath(id): ValidPath<Uuid>,
     ValidJson(new_trip): ValidJson<NewTrip>,
 ) -> ApiResult<Json<Trip>> {
+    let now = state.clock.now();
     let mut transaction = state.pool.begin().await?;
-    queries::insert_trip(&mut *transaction, user.id, id, &new_trip, state.clock.now()).await?;
+    if queries::insert_trip(&mut *transaction, user.id, id, &new_trip, now).await? {
+        entitlements::queries::claim_free_trip(&mut *transaction, user.id, id).await?;
+        if new_trip.trip_mode && authorize_trip_mode(&mut transaction, user.id, id, now).await? {
+            queries::enable_trip_mode(&mut *transaction, id).await?;
+        }
+    }
     tombstones::require_not_deleted(&mut *transaction, TRIP, user.id, id).await?;
     transaction.commit().await?;
     Ok(Json(require_trip(&state.pool, user.id, id).await?))
@@ -79,15 +90,19 @@ pub async fn update_trip(
     State(state): State<AppState>,
     user: AuthUser,
     ValidPath(id): ValidPath<Uuid>,
-    ValidJson(patch): ValidJson<TripPatch>,
+    ValidJson(mut patch): ValidJson<TripPatch>,
 ) -> ApiResult<Json<Trip>> {
     if patch.state.is_none() && patch.ended_at.is_some() {
         return Err(ApiError::invalid_field("state", "is required with endedAt"));
     }
     let mut transaction = SafetyTransaction::begin(&state, user.id).await?;
-    queries::update_trip_settings(&mut *transaction.connection, user.id, id, &patch).await?;
+    let connection = &mut *transaction.connection;
+    require_locked_trip(connection, user.id, id).await?;
+    if let Some(trip_mode @ true) = &mut patch.trip_mode {
+        *trip_mode = authorize_trip_mode(connection, user.id, id, state.clock.now()).await?;
+    }
+    queries::update_trip_settings(&mut *connection, user.id, id, &patch).await?;
     if let Some(trip_state) = patch.state {
-        let connection = &mut *transaction.connection;
         queries::update_trip_state(connection, user.id, id, trip_state, &patch).await?;
         // Restarts the no-contact deadline of a reopened trip.
         guardians::changes::record_contact(&mut transaction, id).await?;
@@ -108,6 +123,7 @@ pub async fn delete_trip(
         let day_ids = days::queries::list_day_ids(&mut *transaction, id).await?;
         tombstones::insert_tombstones(&mut *transaction, DAY, user.id, &day_ids).await?;
         tombstones::insert_tombstones(&mut *transaction, TRIP, user.id, &[id]).await?;
+        entitlements::queries::release_empty_free_trip(&mut *transaction, user.id, id).await?;
         queries::delete_trip(&mut *transaction, user.id, id).await?;
     }
     transaction.commit().await?;

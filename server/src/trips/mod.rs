@@ -2,6 +2,7 @@
 
 mod handlers;
 pub mod queries;
+mod stats;
 mod summary;
 mod types;
 
@@ -21,6 +22,7 @@ pub const TRIP: EntityKind = EntityKind("trip");
 pub fn router() -> OpenApiRouter<AppState> {
     OpenApiRouter::new()
         .routes(routes!(handlers::list_trips))
+        .routes(routes!(stats::get_trip_stats))
         .routes(routes!(
             handlers::get_trip,
             handlers::create_trip,

@@ -11,7 +11,8 @@ pub async fn find_trip(
 ) -> sqlx::Result<Option<Trip>> {
     sqlx::query_as!(
         Trip,
-        r#"SELECT id, name, state AS "state: TripState", trip_mode, started_at, ended_at
+        r#"SELECT id, name, state AS "state: TripState", trip_mode, started_at, ended_at,
+                  followed_route_id(trips) AS route_id
            FROM trips WHERE owner_id = $1 AND id = $2"#,
         owner_id,
         id,
@@ -23,7 +24,8 @@ pub async fn find_trip(
 pub async fn list_trips(executor: impl PgExecutor<'_>, owner_id: Uuid) -> sqlx::Result<Vec<Trip>> {
     sqlx::query_as!(
         Trip,
-        r#"SELECT id, name, state AS "state: TripState", trip_mode, started_at, ended_at
+        r#"SELECT id, name, state AS "state: TripState", trip_mode, started_at, ended_at,
+                  followed_route_id(trips) AS route_id
            FROM trips WHERE owner_id = $1 ORDER BY started_at DESC, id"#,
         owner_id,
     )
@@ -47,25 +49,33 @@ pub async fn lock_trip(
     Ok(row.is_some())
 }
 
+/// Inserts the trip with trip mode off. Returns false if the id is taken.
 pub(super) async fn insert_trip(
     executor: impl PgExecutor<'_>,
     owner_id: Uuid,
     id: Uuid,
     trip: &NewTrip,
     now: DateTime<Utc>,
-) -> sqlx::Result<()> {
-    sqlx::query!(
-        "INSERT INTO trips (owner_id, id, name, trip_mode, started_at, created_at)
-         VALUES ($1, $2, $3, $4, $5, $6) ON CONFLICT (id) DO NOTHING",
+) -> sqlx::Result<bool> {
+    let result = sqlx::query!(
+        "INSERT INTO trips (owner_id, id, name, trip_mode, started_at, created_at, route_id)
+         VALUES ($1, $2, $3, false, $4, $5, $6) ON CONFLICT (id) DO NOTHING",
         owner_id,
         id,
         trip.name.trim(),
-        trip.trip_mode,
         trip.started_at,
         now,
+        trip.route_id,
     )
     .execute(executor)
     .await?;
+    Ok(result.rows_affected() > 0)
+}
+
+pub(super) async fn enable_trip_mode(executor: impl PgExecutor<'_>, id: Uuid) -> sqlx::Result<()> {
+    sqlx::query!("UPDATE trips SET trip_mode = true WHERE id = $1", id)
+        .execute(executor)
+        .await?;
     Ok(())
 }
 
@@ -83,13 +93,17 @@ pub(super) async fn update_trip_settings(
              trip_mode = CASE WHEN $3 >= trip_mode_changed_at_ms
                  THEN coalesce($5, trip_mode) ELSE trip_mode END,
              trip_mode_changed_at_ms = greatest(trip_mode_changed_at_ms,
-                 CASE WHEN $5 IS NOT NULL THEN $3 END)
+                 CASE WHEN $5 IS NOT NULL THEN $3 END),
+             route_id = CASE WHEN $6 AND $3 >= route_id_changed_at_ms THEN $7 ELSE route_id END,
+             route_id_changed_at_ms = greatest(route_id_changed_at_ms, CASE WHEN $6 THEN $3 END)
          WHERE owner_id = $1 AND id = $2",
         owner_id,
         id,
         patch.changed_at_ms,
         patch.name.as_deref().map(str::trim),
         patch.trip_mode,
+        patch.route_id.is_some(),
+        patch.route_id.flatten(),
     )
     .execute(executor)
     .await?;

@@ -1,7 +1,10 @@
 use std::hash::{DefaultHasher, Hasher};
 
+use sqlx::PgPool;
+
 use super::types::{Trip, TripSummary, TripTotals};
 use crate::days::Day;
+use crate::passive_points;
 
 pub fn sum_totals<'a>(days: impl IntoIterator<Item = &'a Day>) -> TripTotals {
     days.into_iter()
@@ -17,10 +20,15 @@ pub fn sum_totals<'a>(days: impl IntoIterator<Item = &'a Day>) -> TripTotals {
         })
 }
 
-pub fn summarize_trip(trip: Trip, days: &[Day]) -> serde_json::Result<TripSummary> {
+pub async fn summarize_trip(
+    pool: &PgPool,
+    trip: Trip,
+    days: &[Day],
+) -> anyhow::Result<TripSummary> {
+    let passive_point_count = passive_points::queries::count_entitled_points(pool, trip.id).await?;
     // Points are only ever added, so a day's `storedPointCount` stands for its lines and profile.
     let mut hasher = DefaultHasher::new();
-    hasher.write(&serde_json::to_vec(&(&trip, days))?);
+    hasher.write(&serde_json::to_vec(&(&trip, days, passive_point_count))?);
     Ok(TripSummary {
         trip,
         totals: sum_totals(days),

@@ -1,6 +1,6 @@
 use chrono::{DateTime, Utc};
 use garde::Validate;
-use serde::{Deserialize, Serialize};
+use serde::{Deserialize, Deserializer, Serialize};
 use utoipa::ToSchema;
 use uuid::Uuid;
 
@@ -24,6 +24,9 @@ pub struct Trip {
     pub name: String,
     pub state: TripState,
     pub trip_mode: bool,
+    /// Null once the route is deleted. A private route can be absent until the phone uploads it.
+    #[schema(required)]
+    pub route_id: Option<Uuid>,
     pub started_at: DateTime<Utc>,
     #[schema(required)]
     pub ended_at: Option<DateTime<Utc>>,
@@ -68,11 +71,14 @@ pub struct TripList {
 }
 
 #[derive(Serialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
 pub struct TripDetail {
     #[serde(flatten)]
     pub summary: TripSummary,
     /// Oldest first.
     pub days: Vec<DayDetail>,
+    /// Trip mode's encoded polylines (precision 5), one per gap between days that has passive points.
+    pub passive_lines: Vec<String>,
 }
 
 #[derive(Deserialize, Validate, ToSchema)]
@@ -83,14 +89,17 @@ pub struct NewTrip {
     pub name: String,
     #[garde(custom(validate_time))]
     pub started_at: DateTime<Utc>,
+    /// Stored as false unless the account has Pro or this is its free trip.
     pub trip_mode: bool,
+    /// Stored even if no such route exists.
+    pub route_id: Option<Uuid>,
 }
 
 #[derive(Deserialize, Validate, ToSchema)]
 #[serde(rename_all = "camelCase")]
 #[garde(allow_unvalidated)]
 pub struct TripPatch {
-    /// When the user made the change. `name`, `tripMode` and `state` each keep their newest change.
+    /// When the user made the change. Each field keeps its newest change.
     #[garde(range(min = 1, max = MAX_TIME_MS))]
     pub changed_at_ms: i64,
     #[garde(length(chars, max = MAX_NAME_LENGTH), inner(custom(validate_non_blank_text)))]
@@ -99,5 +108,21 @@ pub struct TripPatch {
     /// Needs `state`. Defaults to `changedAtMs` when `state` is `finished`.
     #[garde(inner(custom(validate_time)))]
     pub ended_at: Option<DateTime<Utc>>,
+    /// Stored as false unless the account has Pro or this is its free trip.
     pub trip_mode: Option<bool>,
+    /// Null clears it.
+    #[serde(default, deserialize_with = "deserialize_present")]
+    #[schema(value_type = Option<Uuid>)]
+    #[expect(
+        clippy::option_option,
+        reason = "absent and null have different meanings"
+    )]
+    pub route_id: Option<Option<Uuid>>,
+}
+
+/// Distinguishes a null field from an absent one.
+fn deserialize_present<'de, D: Deserializer<'de>, T: Deserialize<'de>>(
+    deserializer: D,
+) -> Result<Option<T>, D::Error> {
+    T::deserialize(deserializer).map(Some)
 }

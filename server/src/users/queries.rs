@@ -1,5 +1,5 @@
 use chrono::{DateTime, Utc};
-use sqlx::PgExecutor;
+use sqlx::{PgConnection, PgExecutor};
 use uuid::Uuid;
 
 use super::types::{Units, User, UserPatch};
@@ -70,5 +70,13 @@ pub(super) async fn update_user(
     )
     .execute(executor)
     .await?;
+    Ok(())
+}
+
+/// Serialises the account's writes until the transaction ends.
+pub async fn lock_user(transaction: &mut PgConnection, id: Uuid) -> sqlx::Result<()> {
+    sqlx::query!("SELECT id FROM users WHERE id = $1 FOR NO KEY UPDATE", id)
+        .fetch_optional(transaction)
+        .await?;
     Ok(())
 }

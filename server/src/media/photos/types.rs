@@ -5,7 +5,7 @@ use utoipa::ToSchema;
 use uuid::Uuid;
 
 use crate::media::ImageFields;
-use crate::validation::{MAX_TIME_MS, validate_non_blank_text, validate_time};
+use crate::validation::{MAX_TIME_MS, validate_non_blank_text, validate_number, validate_time};
 
 #[derive(Clone, Copy, Debug, PartialEq, Eq, Serialize, Deserialize, ToSchema, sqlx::Type)]
 #[serde(rename_all = "lowercase")]
@@ -86,13 +86,4 @@ pub struct PhotoMove {
     pub lat: f64,
     #[garde(range(min = -180.0, max = 180.0))]
     pub lon: f64,
-}
-
-/// Unlike JSON, a text part can hold NaN, which passes a range check.
-#[expect(clippy::trivially_copy_pass_by_ref, reason = "garde's signature")]
-fn validate_number<C>(value: &f64, _context: &C) -> garde::Result {
-    if value.is_nan() {
-        return Err(garde::Error::new("must be a number"));
-    }
-    Ok(())
 }

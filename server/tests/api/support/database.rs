@@ -75,6 +75,7 @@ async fn ensure_template(connection: &mut PgConnection) -> String {
     MIGRATOR
         .iter()
         .for_each(|migration| hasher.write(&migration.checksum));
+    hasher.write(daymark_server::routes::LIBRARY_GEOJSON.as_bytes());
     let name = format!("daymark_template_{:x}", hasher.finish());
 
     execute_sql(
