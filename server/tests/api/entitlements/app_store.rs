@@ -3,7 +3,7 @@
 use jsonwebtoken::{Algorithm, EncodingKey, Header};
 use rcgen::{
     BasicConstraints, CertificateParams, CertifiedIssuer, CustomExtension, DnType, IsCa, KeyPair,
-    KeyUsagePurpose,
+    KeyUsagePurpose, PKCS_ECDSA_P256_SHA256,
 };
 use serde_json::{Value, json};
 
@@ -44,7 +44,7 @@ fn build_parameters(
 
 impl SigningChain {
     fn generate() -> Self {
-        let generate_key = || KeyPair::generate().unwrap();
+        let generate_key = || KeyPair::generate_for(&PKCS_ECDSA_P256_SHA256).unwrap();
         let root =
             CertifiedIssuer::self_signed(build_parameters("Root", true, None), generate_key())
                 .unwrap();
