@@ -61,8 +61,9 @@ pub async fn update_day(
     State(state): State<AppState>,
     user: AuthUser,
     ValidPath(id): ValidPath<Uuid>,
-    ValidJson(patch): ValidJson<DayPatch>,
+    ValidJson(mut patch): ValidJson<DayPatch>,
 ) -> ApiResult<Json<Day>> {
+    patch.changed_at_ms = state.clock.clamp_change_time_ms(patch.changed_at_ms);
     if patch.state.is_none() && (patch.ended_at.is_some() || patch.final_point_count.is_some()) {
         return Err(ApiError::invalid_field(
             "state",

@@ -50,6 +50,7 @@ pub async fn create_share(
     queries::insert_share(&mut *transaction, trip_id, id, &generate_url_token(), now).await?;
     if let Some(anonymous) = request.anonymous {
         let changed_at_ms = request.changed_at_ms.unwrap_or(now.timestamp_millis());
+        let changed_at_ms = state.clock.clamp_change_time_ms(changed_at_ms);
         queries::update_anonymous(&mut *transaction, trip_id, id, anonymous, changed_at_ms).await?;
     }
     transaction.commit().await?;

@@ -92,6 +92,7 @@ pub async fn update_trip(
     ValidPath(id): ValidPath<Uuid>,
     ValidJson(mut patch): ValidJson<TripPatch>,
 ) -> ApiResult<Json<Trip>> {
+    patch.changed_at_ms = state.clock.clamp_change_time_ms(patch.changed_at_ms);
     if patch.state.is_none() && patch.ended_at.is_some() {
         return Err(ApiError::invalid_field("state", "is required with endedAt"));
     }

@@ -22,8 +22,9 @@ pub async fn get_me(State(state): State<AppState>, user: AuthUser) -> ApiResult<
 pub async fn update_me(
     State(state): State<AppState>,
     user: AuthUser,
-    ValidJson(patch): ValidJson<UserPatch>,
+    ValidJson(mut patch): ValidJson<UserPatch>,
 ) -> ApiResult<Json<User>> {
+    patch.changed_at_ms = state.clock.clamp_change_time_ms(patch.changed_at_ms);
     queries::update_user(&state.pool, user.id, &patch).await?;
     if patch.is_visible_to_pals == Some(true) {
         presence::queries::refresh_user_presence(&state.pool, user.id, state.clock.now()).await?;

@@ -6,6 +6,7 @@ mod alerts;
 mod apple;
 mod auth;
 mod authorization;
+mod change_times;
 mod closures;
 mod commands;
 mod days;

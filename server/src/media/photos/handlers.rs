@@ -51,8 +51,9 @@ pub async fn move_photo(
     State(state): State<AppState>,
     user: AuthUser,
     ValidPath((trip_id, id)): ValidPath<(Uuid, Uuid)>,
-    ValidJson(change): ValidJson<PhotoMove>,
+    ValidJson(mut change): ValidJson<PhotoMove>,
 ) -> ApiResult<Json<Photo>> {
+    change.changed_at_ms = state.clock.clamp_change_time_ms(change.changed_at_ms);
     require_trip(&state.pool, user.id, trip_id).await?;
     queries::update_position(&state.pool, trip_id, id, &change).await?;
     match queries::find_photo(&state.pool, trip_id, id).await? {
