@@ -2,6 +2,7 @@ import type { User } from '@core/account/user';
 import type { AccountData } from '@data/accountData';
 import { ApiError } from '@data/api/apiError';
 import { isAcknowledgementOf } from '@data/commands/command';
+import type { RetryLoop } from '@data/async/retryLoop';
 import { createCredentials } from '@data/credentials';
 import { loadInstallation } from '@data/installation';
 import { createValueDocument } from '@data/storage/jsonDocument';
@@ -9,6 +10,7 @@ import { loadPersistedValue } from '@data/storage/persistedValue';
 
 import type { ServiceContext } from '../context';
 import { createContextApiClient, loadAccount } from './accountLifecycle';
+import { createRevocationLoop } from './revocationLoop';
 import { parseUser } from './userProfile';
 
 export interface StoredSession {
@@ -23,8 +25,9 @@ export interface SessionRepository {
   save(user: User, token: string): Promise<void>;
   /** Does nothing unless `user` is the session's user. */
   updateUser(user: User): Promise<void>;
-  /** Resolves to the removed token, if it was readable. */
-  remove(): Promise<string | null>;
+  /** Leaves the token to `revocationLoop`. */
+  remove(): Promise<void>;
+  revocationLoop: RetryLoop;
   /** The account's data, with a client that sends only that account's token. */
   loadAccount(userId: string): Promise<AccountData>;
 }
@@ -68,12 +71,10 @@ export async function loadSessionRepository(context: ServiceContext): Promise<Se
     },
     updateUser,
     async remove() {
-      const userId = session.get()?.user.id;
-      const token = userId ? await credentials.readToken(userId).catch(() => null) : null;
-      await credentials.deleteToken();
+      await credentials.retireToken();
       await session.update(() => null);
-      return token;
     },
+    revocationLoop: createRevocationLoop(context, credentials),
     async loadAccount(userId) {
       const api = createContextApiClient(context, {
         getToken: () => getToken(userId),

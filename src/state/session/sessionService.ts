@@ -82,28 +82,21 @@ export function createSessionService(
     return pendingCommandCount + pendingOtherCount + pointCount;
   }
 
-  /** Without a network the session stays on the server, where its deleted token is of no use. */
-  async function revokeToken(token: string): Promise<void> {
-    const api = createContextApiClient(context, { getToken: async () => token });
-    await api
-      .send({ endpoint: 'DELETE /auth/session', acknowledgement: { field: 'id' } })
-      .catch(() => undefined);
-  }
-
   async function signOut(): Promise<void> {
     const account = getAccount();
     if (!account) return;
     await endOpenDay(account);
     await waitWithTimeout(adapters.clock, sync.flushUploads(), SIGN_OUT_UPLOAD_TIMEOUT_MS);
     const hasUnsentData = countUnsentItems() > 0 || account.recorder.writeLoop.hasFailed();
-    const token = await requireSessions().remove();
+    await requireSessions().remove();
     await activateAccount(context, null);
-    if (token !== null) void revokeToken(token);
+    void requireSessions().revocationLoop.runNow();
     if (!hasUnsentData) await account.storage.clear();
   }
 
   events.dataChanged.subscribe(publishState);
   events.retryRequested.subscribe(() => {
+    void loadedSessions?.revocationLoop.runNow();
     // The stored user stays in use when the request fails.
     if (getAccount() && adapters.system.isInForeground()) refreshUser().catch(() => undefined);
   });
