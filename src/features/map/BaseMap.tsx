@@ -9,7 +9,10 @@ import { type ReactElement, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
+import { MapboxLogo } from './mapboxLogo/MapboxLogo';
 import { ScaleBar } from './ScaleBar';
+
+const MAPBOX_ORIGIN = 'https://api.mapbox.com/';
 
 interface BaseMapProps extends Omit<MapViewProps, 'mapStyle'> {
   /** The height that other content covers at the bottom. Scale and attribution sit above it. */
@@ -51,6 +54,7 @@ export function BaseMap({
     >
       <MapView {...mapProps} mapStyle={mapStyle} onViewportChange={handleViewportChange} />
       <View style={[styles.footer, { bottom: bottomInset + spacing.xs }]}>
+        {tiles.urlTemplates[kind].light.startsWith(MAPBOX_ORIGIN) && <MapboxLogo />}
         {mapProps.isInteractive && viewport && <ScaleBar viewport={viewport} />}
         <Text
           variant="caption"
