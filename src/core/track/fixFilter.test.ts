@@ -40,7 +40,7 @@ describe('sampling', () => {
     expect(record([...start, createFix(5 + speedKmh * 10, 41)]).points).toHaveLength(pointCount);
   });
 
-  it.each([null, NaN])('stores altitude %s as missing', (altM) => {
+  it.each([null, NaN, -1001, 15_001])('stores altitude %s as missing', (altM) => {
     expect(record([...start, createFix(20, 20, { altM })]).points[2].altM).toBeNull();
   });
 });

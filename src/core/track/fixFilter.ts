@@ -8,6 +8,9 @@ const MAX_SPEED_MPS = 80 / 3.6;
 const SAMPLE_INTERVAL_MS = 5_000;
 const SAMPLE_DISTANCE_M = 10;
 const MAX_CONSECUTIVE_REJECTIONS = 3;
+/** The server rejects the whole point if its altitude is outside this range. */
+const MIN_ALT_M = -1_000;
+const MAX_ALT_M = 15_000;
 
 export type AccurateFix = Fix & { accuracyM: number };
 
@@ -118,6 +121,7 @@ function startSegment(state: FixFilterState, fix: AccurateFix): FixFilterResult 
 
 function createPoint(fix: AccurateFix, sequence: number, segmentIndex: number): TrackPoint {
   const { lat, lon, timeMs, accuracyM } = fix;
-  const altM = Number.isFinite(fix.altM) ? fix.altM : null;
+  const altM =
+    fix.altM !== null && fix.altM >= MIN_ALT_M && fix.altM <= MAX_ALT_M ? fix.altM : null;
   return { sequence, segmentIndex, lat, lon, altM, timeMs, accuracyM };
 }
