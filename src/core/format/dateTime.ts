@@ -8,19 +8,27 @@ dayjs.extend(utc);
 /** Creating a formatter takes milliseconds on Hermes, and a list formats many dates. */
 const formattersByTimeZone = new Map<string, Intl.DateTimeFormat>();
 
+const FIELD_OPTIONS: Intl.DateTimeFormatOptions = {
+  year: 'numeric',
+  month: 'numeric',
+  day: 'numeric',
+  hour: 'numeric',
+  minute: 'numeric',
+  second: 'numeric',
+  hour12: false,
+};
+
+/** A day from a newer phone can have a zone that this engine lacks, which is then read as UTC. */
+function createFormatter(timeZone: string): Intl.DateTimeFormat {
+  try {
+    return new Intl.DateTimeFormat('en-US', { ...FIELD_OPTIONS, timeZone });
+  } catch {
+    return new Intl.DateTimeFormat('en-US', { ...FIELD_OPTIONS, timeZone: 'UTC' });
+  }
+}
+
 function getFormatter(timeZone: string): Intl.DateTimeFormat {
-  const formatter =
-    formattersByTimeZone.get(timeZone) ??
-    new Intl.DateTimeFormat('en-US', {
-      timeZone,
-      year: 'numeric',
-      month: 'numeric',
-      day: 'numeric',
-      hour: 'numeric',
-      minute: 'numeric',
-      second: 'numeric',
-      hour12: false,
-    });
+  const formatter = formattersByTimeZone.get(timeZone) ?? createFormatter(timeZone);
   formattersByTimeZone.set(timeZone, formatter);
   return formatter;
 }
@@ -99,4 +107,10 @@ export function parseLocalDateTime(localDateTime: string, timeZone: string): num
     wallClockMs - (getWallClock(timeMs, timeZone).valueOf() - timeMs);
   // The first estimate can fall on the other side of a daylight-saving change.
   return subtractOffsetAt(subtractOffsetAt(wallClockMs));
+}
+
+/** The `Etc/GMT` zone nearest to the offset of `timeZone`. Those names have an inverted sign. */
+export function getWholeHourTimeZone(timeMs: number, timeZone: string): string {
+  const offsetH = Math.round(getWallClock(timeMs, timeZone).diff(timeMs, 'hour', true));
+  return `Etc/GMT${offsetH > 0 ? '-' : '+'}${Math.abs(offsetH)}`;
 }

@@ -7,6 +7,7 @@ import { createRetryLoop, type RetryLoop } from '../async/retryLoop';
 import { createSerialExecutor } from '@core/serialExecutor';
 import type { AccountStorage } from '../storage/accountStorage';
 import type { Command, CommandOutcome } from './command';
+import { replaceRefusedTimeZone } from './timeZoneFallback';
 
 const NAME_PREFIX = 'commands/';
 const INDEX_DIGIT_COUNT = 12;
@@ -75,6 +76,8 @@ export async function loadCommandQueue(options: CommandQueueOptions): Promise<Co
       return { command, refusal: null, response: await api.send(command) };
     } catch (error) {
       if (!isRefusal(error)) throw error;
+      const fallbackCommand = replaceRefusedTimeZone(command, error, clock.getNowMs());
+      if (fallbackCommand) return sendCommand(fallbackCommand);
       return { command, refusal: error, response: null };
     }
   }

@@ -2,7 +2,7 @@ import type { Adapters } from '@adapters/adapters';
 import type { TrackPoint } from '@core/track/trackPoint';
 
 import type { ApiClient } from '../api/apiClient';
-import { isDeletedError, isRefusal } from '../api/apiError';
+import { type ApiError, isDeletedError, isRefusal } from '../api/apiError';
 import type { Schemas } from '../api/apiTypes';
 import { hasElapsed } from '../async/deadline';
 import { createRetryLoop, type RetryLoop } from '../async/retryLoop';
@@ -22,6 +22,7 @@ const BATCH_TIMEOUT_MS = 90_000;
 export interface PointUploader {
   /** The recordings that have points to upload, apart from those that the server refused. */
   getPendingRecordings(): Recording[];
+  countRefusedPoints(): number;
   /** Ignores the interval and the retry delay, and tries refused days again. */
   uploadNow(): Promise<void>;
   loop: RetryLoop;
@@ -112,18 +113,23 @@ export function createPointUploader(options: PointUploaderOptions): PointUploade
         ? open.track.getWrittenPoints()
         : await recordings.getPointLog(recording).readPoints();
     let cursor = recording.acknowledgedSequence;
-    while (cursor < recording.totals.pointCount && recordings.find(recording.id)) {
-      const batchSize = Math.min(MAX_BATCH_SIZE, recording.totals.pointCount - cursor);
-      const batch = slicePointsAfter(points, cursor, batchSize);
+    const lastSequence = recording.totals.pointCount;
+    while (cursor < lastSequence && recordings.find(recording.id)) {
+      const batch = slicePointsAfter(points, cursor, MAX_BATCH_SIZE).filter(
+        ({ sequence }) => sequence <= lastSequence,
+      );
       await uploadBatch(recording, batch);
-      // An empty batch means that a power cut removed the end of the file.
-      cursor = batch.at(-1)?.sequence ?? recording.totals.pointCount;
-      await recordings.update(recording.id, { acknowledgedSequence: cursor });
+      // A power cut can leave a gap in the sequence numbers, or an empty batch at the end.
+      const nextCursor = batch.at(-1)?.sequence ?? lastSequence;
+      const lostPointCount = nextCursor - cursor - batch.length;
+      cursor = nextCursor;
+      if (lostPointCount > 0) await recorder.skipLostPoints(recording.id, cursor, lostPointCount);
+      else await recordings.update(recording.id, { acknowledgedSequence: cursor });
       onProgress();
     }
   }
 
-  async function handleRefusal(recording: Recording, error: unknown): Promise<void> {
+  async function handleRefusal(recording: Recording, error: ApiError): Promise<void> {
     if (!recordings.find(recording.id)) return;
     if (isDeletedError(error)) {
       await refusals.add('A day that was still uploading has been deleted on another phone.');
@@ -131,6 +137,7 @@ export function createPointUploader(options: PointUploaderOptions): PointUploade
     } else {
       await refusals.add('A day could not be uploaded. It is still on this phone.');
       refusedDayIds.add(recording.id);
+      if (error.status === 404) await recorder.restartUpload(recording.id);
     }
   }
 
@@ -168,6 +175,11 @@ export function createPointUploader(options: PointUploaderOptions): PointUploade
 
   return {
     getPendingRecordings,
+    countRefusedPoints: () =>
+      recorder
+        .getWrittenRecordings()
+        .filter(({ id }) => refusedDayIds.has(id))
+        .reduce((sum, day) => sum + countPendingPoints(day), 0),
     uploadNow() {
       refusedDayIds.clear();
       lastUploadAtMs = null;

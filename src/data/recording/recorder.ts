@@ -5,6 +5,7 @@ import type { DayState } from '@core/trip/trip';
 
 import { createRetryLoop, type RetryLoop } from '../async/retryLoop';
 import { createSerialExecutor } from '@core/serialExecutor';
+import type { Command } from '../commands/command';
 import type { CommandQueue } from '../commands/commandQueue';
 import type { Installation } from '../installation';
 import { createDayCreationCommand, createDayStateCommand } from '../trips/tripCommands';
@@ -30,6 +31,10 @@ export interface Recorder {
   reopenDay(dayId: string): Promise<void>;
   /** Never rejects: points that cannot be written are held, and `writeLoop` retries. */
   addFixes(fixes: readonly Fix[]): Promise<void>;
+  /** Moves the cursor past points that are not in the log, and lowers the `finalPointCount`. */
+  skipLostPoints(dayId: string, acknowledgedSequence: number, pointCount: number): Promise<void>;
+  /** Queues the day's creation, state and points again, for a server that does not have the day. */
+  restartUpload(dayId: string): Promise<void>;
   removeRecordings(shouldRemove: (recording: Recording) => boolean): Promise<void>;
   writeLoop: RetryLoop;
 }
@@ -47,6 +52,12 @@ export interface RecorderOptions {
 
 function getProgress(track: OpenTrack): Pick<Recording, 'totals' | 'lastPoint'> {
   return { totals: track.getWrittenTotals(), lastPoint: track.getWrittenPoints().at(-1) ?? null };
+}
+
+/** The server counts a day as fully uploaded once it has `finalPointCount` points. */
+function createStateCommand(recording: Recording): Command {
+  const pointCount = recording.totals.pointCount - recording.lostPointCount;
+  return createDayStateCommand({ ...recording, totals: { ...recording.totals, pointCount } });
 }
 
 export async function loadRecorder(options: RecorderOptions): Promise<Recorder> {
@@ -68,7 +79,7 @@ export async function loadRecorder(options: RecorderOptions): Promise<Recorder> 
     for (const recording of recordings.getAll()) {
       if (recording.isCreationQueued && recording.isStateQueued) continue;
       if (!recording.isCreationQueued) await commands.enqueue(createDayCreationCommand(recording));
-      if (!recording.isStateQueued) await commands.enqueue(createDayStateCommand(recording));
+      if (!recording.isStateQueued) await commands.enqueue(createStateCommand(recording));
       await recordings.update(recording.id, { isCreationQueued: true, isStateQueued: true });
     }
     hasUnqueuedChanges = false;
@@ -103,12 +114,14 @@ export async function loadRecorder(options: RecorderOptions): Promise<Recorder> 
       timeZone: clock.getTimeZone(),
       state: 'recording',
       endedAtMs: null,
+      pausedAtMs: null,
       changedAtMs: 0,
       isCreationQueued: false,
       isStateQueued: true,
       totals: EMPTY_TOTALS,
       lastPoint: null,
       acknowledgedSequence: 0,
+      lostPointCount: 0,
     };
     const track = await loadTrack(recording);
     await recordings.add(recording);
@@ -126,12 +139,29 @@ export async function loadRecorder(options: RecorderOptions): Promise<Recorder> 
     await recordings.update(dayId, {
       state,
       endedAtMs: isEnding ? Math.max(clock.getNowMs(), recording.startedAtMs) : null,
+      pausedAtMs: state === 'paused' ? clock.getNowMs() : null,
       changedAtMs: await installation.createChangeTimeMs(),
       isStateQueued: false,
       ...getProgress(track),
     });
     track.startSegment(clock.getNowMs());
     openDay = isEnding ? null : { id: dayId, track };
+  }
+
+  /** Only `ended` is sent again, since any other state could undo another phone's End day. */
+  function requeueState(
+    dayId: string,
+    computeChanges: (recording: Recording) => Partial<Recording>,
+  ): Promise<void> {
+    return changeDays(async () => {
+      const recording = recordings.find(dayId);
+      if (!recording) return;
+      const stateChanges = recording.state === 'ended' && {
+        isStateQueued: false,
+        changedAtMs: await installation.createChangeTimeMs(),
+      };
+      await recordings.update(dayId, { ...computeChanges(recording), ...stateChanges });
+    });
   }
 
   async function removeRecordings(shouldRemove: (recording: Recording) => boolean): Promise<void> {
@@ -171,6 +201,17 @@ export async function loadRecorder(options: RecorderOptions): Promise<Recorder> 
       });
       await writeLoop.runNow();
     },
+    skipLostPoints: (dayId, acknowledgedSequence, pointCount) =>
+      requeueState(dayId, ({ lostPointCount }) => ({
+        acknowledgedSequence,
+        lostPointCount: lostPointCount + pointCount,
+      })),
+    restartUpload: (dayId) =>
+      requeueState(dayId, () => ({
+        isCreationQueued: false,
+        acknowledgedSequence: 0,
+        lostPointCount: 0,
+      })),
     async removeRecordings(shouldRemove) {
       if (recordings.getAll().some(shouldRemove)) {
         await changeDays(() => removeRecordings(shouldRemove));

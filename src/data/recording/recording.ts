@@ -15,6 +15,8 @@ export interface Recording {
   timeZone: string;
   state: DayState;
   endedAtMs: number | null;
+  /** Null unless `state` is `paused`. */
+  pausedAtMs: number | null;
   /** The `changedAtMs` of `state`. */
   changedAtMs: number;
   /**
@@ -27,8 +29,10 @@ export interface Recording {
   totals: DayTotals;
   /** As of the latest pause or end. */
   lastPoint: TrackPoint | null;
-  /** The upload cursor: the server has every point up to this sequence number. */
+  /** The upload cursor: the server has every stored point up to this sequence number. */
   acknowledgedSequence: number;
+  /** The points up to the cursor that a power cut removed before they were uploaded. */
+  lostPointCount: number;
 }
 
 export type DayGeometry = Pick<Day, 'lines' | 'profile'>;

@@ -10,11 +10,12 @@ import { SecondaryFields } from './SecondaryFields';
 import { useRecording } from './useRecording';
 
 export function OpenDayPanel({ day }: { day: Day }): ReactElement {
+  const pausedAtMs = useRecording((state) => state.pausedAtMs);
   return (
     <>
       <PanelHeading
         title={`Day ${day.dayNumber}`}
-        badge={<DayStateBadge state={day.state} />}
+        badge={<DayStateBadge state={day.state} pausedAtMs={pausedAtMs} />}
         trailing={<GpsStatus />}
       />
       <LiveTotals />

@@ -6,6 +6,7 @@ function createSyncState(overrides) {
     isOnline: true,
     pendingCommandCount: 0,
     pendingPointCount: 0,
+    refusedPointCount: 0,
     pendingOtherCount: 0,
     refusals: [],
     ...overrides,
@@ -35,4 +36,11 @@ test('a refusal is never reported as saved', () => {
 test('an expired session takes precedence over every other state', () => {
   const state = createSyncState({ status: 'offline', refusals: REFUSALS });
   expect(summarizeSync(state, true).kind).toBe('expired');
+});
+
+test('refused points are reported after their refusal has been dismissed', () => {
+  expect(summarizeSync(createSyncState({ refusedPointCount: 5 }), false)).toMatchObject({
+    label: 'Not all uploaded',
+    detail: expect.stringContaining('5 track points'),
+  });
 });

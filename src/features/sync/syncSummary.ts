@@ -43,6 +43,16 @@ export function summarizeSync(state: SyncState, isSessionExpired: boolean): Sync
       detail: 'See below for what was not saved to your account.',
     };
   }
+  if (state.refusedPointCount > 0) {
+    const points = formatCountWithNoun(state.refusedPointCount, 'track point');
+    return {
+      kind: 'refused',
+      icon: 'cloud-alert',
+      tone: 'warning',
+      label: 'Not all uploaded',
+      detail: `${points} only on this phone. We’ll try again each time you open Daymark.`,
+    };
+  }
   switch (state.status) {
     case 'offline':
       return {

@@ -24,6 +24,7 @@ export function createRecordingService(
   const { adapters, events, getAccount, requireAccount } = context;
   const store = createStore<RecordingState>(() => ({
     openDay: null,
+    pausedAtMs: null,
     otherPhoneDay: null,
     resumableDay: null,
     ...selectTrack(null),

@@ -7,7 +7,7 @@ import { isResumable } from '@data/recording/recording';
 import type { TripsState } from '../trips/types';
 import type { RecordingState } from './types';
 
-type DayFields = 'openDay' | 'otherPhoneDay' | 'resumableDay';
+type DayFields = 'openDay' | 'pausedAtMs' | 'otherPhoneDay' | 'resumableDay';
 type OtherFields = 'position' | 'gpsQuality' | 'hasTrackingError';
 
 export function selectDays(
@@ -16,13 +16,15 @@ export function selectDays(
   nowMs: number,
 ): Pick<RecordingState, DayFields> {
   const days = (activeTrip && daysByTripId[activeTrip.id]) ?? [];
-  const openDayId = account?.recorder.getOpen()?.recording.id;
+  const openRecording = account?.recorder.getOpen()?.recording;
+  const openDayId = openRecording?.id;
   const unendedDays = days.filter(({ state }) => state !== 'ended');
   const latestDay = days.at(-1);
   const latestRecording = latestDay && account?.recordings.find(latestDay.id);
   const canResume = !openDayId && latestRecording && isResumable(latestRecording, nowMs);
   return {
     openDay: unendedDays.find(({ id }) => id === openDayId) ?? null,
+    pausedAtMs: openRecording?.pausedAtMs ?? null,
     otherPhoneDay: openDayId ? null : (unendedDays.at(-1) ?? null),
     resumableDay: canResume ? latestDay : null,
   };

@@ -9,6 +9,8 @@ import type { StoreApi } from 'zustand/vanilla';
 export interface RecordingState {
   /** The day that this phone is recording or has paused. Read its figures from `totals`. */
   openDay: Day | null;
+  /** When `openDay` was paused; null unless it is paused. */
+  pausedAtMs: number | null;
   /** The active trip's day that another phone has open. */
   otherPhoneDay: Day | null;
   /** The active trip's latest day, if this phone ended it within the last six hours. */

@@ -14,6 +14,7 @@ const SIGNED_OUT_STATE: SyncState = {
   isOnline: true,
   pendingCommandCount: 0,
   pendingPointCount: 0,
+  refusedPointCount: 0,
   pendingOtherCount: 0,
   refusals: [],
 };
@@ -34,6 +35,7 @@ function computeState(account: AccountData, isOnline: boolean, otherCount: numbe
     isOnline,
     pendingCommandCount: commandCount,
     pendingPointCount: pointCount,
+    refusedPointCount: pointUploader.countRefusedPoints(),
     pendingOtherCount: otherCount,
     refusals: refusals.getAll(),
   };

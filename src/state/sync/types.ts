@@ -16,6 +16,8 @@ export interface SyncState {
   isOnline: boolean;
   pendingCommandCount: number;
   pendingPointCount: number;
+  /** Points that the server refused. They are sent again at the next foreground. */
+  refusedPointCount: number;
   /** The sum of the pending counters. */
   pendingOtherCount: number;
   refusals: Refusal[];
