@@ -6,6 +6,9 @@ import { createRetryLoop, type RetryLoop } from '@data/async/retryLoop';
 
 import { createServiceContext, type ServiceContext } from './context';
 import type { AppEvents } from './events';
+import { createInboxService } from './inbox/inboxService';
+import { createNotificationLinkService } from './inbox/notificationLinkService';
+import type { InboxService, NotificationLinkService } from './inbox/types';
 import { createPermissionsService } from './permissions/permissionsService';
 import type { PermissionsService } from './permissions/types';
 import { createPreferencesService } from './preferences/preferencesService';
@@ -30,6 +33,8 @@ export interface Services {
   events: AppEvents;
   /** Null during start-up and when signed out, but not when the session has only expired. */
   getAccount(): Account | null;
+  inbox: InboxService;
+  notificationLinks: NotificationLinkService;
   permissions: PermissionsService;
   preferences: PreferencesService;
   recording: RecordingService;
@@ -84,6 +89,7 @@ export function createServices(adapters: Adapters): Services {
   const { events, getAccount } = context;
   const permissions = createPermissionsService(adapters);
   const preferences = createPreferencesService(adapters.keyValues);
+  const inbox = createInboxService(context);
   const tracking = createTrackingService(context);
   const trips = createTripsService(context);
   const recording = createRecordingService(context, { permissions, tracking, trips });
@@ -96,6 +102,8 @@ export function createServices(adapters: Adapters): Services {
     await tracking.start();
     void events.retryRequested.emit();
   });
+
+  const notificationLinks = createNotificationLinkService(adapters, ready);
 
   function waitForStartUp(): Promise<void> {
     void startUpLoop.runIfDue();
@@ -114,6 +122,8 @@ export function createServices(adapters: Adapters): Services {
     anonymousApi: createContextApiClient(context),
     events,
     getAccount,
+    inbox,
+    notificationLinks,
     permissions,
     preferences,
     recording,

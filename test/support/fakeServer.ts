@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import type { Schemas } from '@data/api/apiTypes';
 
+import { createFakeInbox } from './fakeInbox';
 import { createError, createTripRoutes, createTripTables } from './fakeTripRoutes';
 
 export const SIGN_IN_CODE = '123456';
@@ -33,6 +34,7 @@ export function createFakeServer() {
   const users = new Map<string, Schemas['User']>();
   const sessions = new Map<string, Schemas['User']>();
   const tables = createTripTables();
+  const inbox = createFakeInbox();
   const requests: FakeRequest[] = [];
 
   function verifyCode({ body: { email, code } }: RouteInput) {
@@ -43,6 +45,7 @@ export function createFakeServer() {
       displayName: null,
       units: 'km',
       anonymousDefault: false,
+      isVisibleToPals: false,
       isPro: false,
       proExpiresAt: null,
       createdAt: '2026-01-01T00:00:00Z',
@@ -60,6 +63,7 @@ export function createFakeServer() {
     'DELETE /auth/session': ({ token = '' }) => sessions.delete(token) && { id: randomUUID() },
     'GET /me': ({ user }) => user,
     'PATCH /me': ({ user, body }) => tables.applyPatch(user, body),
+    ...inbox.routes,
     ...createTripRoutes(tables),
   };
 
@@ -84,7 +88,7 @@ export function createFakeServer() {
     }
   }
 
-  return { ...tables, users, sessions, requests, routes, handleRequest };
+  return { ...tables, inbox, users, sessions, requests, routes, handleRequest };
 }
 
 export type FakeServer = ReturnType<typeof createFakeServer>;

@@ -5,6 +5,8 @@ export interface Profile {
   displayName: string | null;
   units: Units;
   anonymousDefault: boolean;
+  /** Null until the traveller has been asked. */
+  isVisibleToPals: boolean | null;
 }
 
 export interface User extends Profile {

@@ -1,3 +1,4 @@
+import { useNotificationLinks } from '@features/inbox/useNotificationLinks';
 import { useRefusalSnackbar } from '@features/sync/useRefusalSnackbar';
 import { useColors, useIsDark } from '@ui/theme';
 import { UiProvider } from '@ui/UiProvider';
@@ -24,6 +25,7 @@ export function RootLayout(): ReactElement | null {
 function RootStack(): ReactElement {
   const status = useSessionStatus();
   useRefusalSnackbar();
+  useNotificationLinks();
 
   // Sign-in opens above the app instead of replacing it: signing in needs signal, and the
   // traveller must be able to record without it.

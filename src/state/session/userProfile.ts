@@ -4,9 +4,18 @@ import { parseOptionalTimestamp } from '@data/api/timestamps';
 import type { Command } from '@data/commands/command';
 
 export function parseUser(user: Schemas['User']): User {
-  const { id, email, displayName, units, anonymousDefault, isPro } = user;
+  const { id, email, displayName, units, anonymousDefault, isVisibleToPals, isPro } = user;
   const proExpiresAtMs = parseOptionalTimestamp(user.proExpiresAt);
-  return { id, email, displayName, units, anonymousDefault, isPro, proExpiresAtMs };
+  return {
+    id,
+    email,
+    displayName,
+    units,
+    anonymousDefault,
+    isVisibleToPals,
+    isPro,
+    proExpiresAtMs,
+  };
 }
 
 export function createProfileCommand(
@@ -25,11 +34,12 @@ export function createProfileCommand(
 
 export function applyProfileCommand(user: User, command: Command): User {
   if (command.endpoint !== 'PATCH /me') return user;
-  const { displayName, units, anonymousDefault } = command.body;
+  const { displayName, units, anonymousDefault, isVisibleToPals } = command.body;
   return {
     ...user,
     displayName: displayName ?? user.displayName,
     units: units ?? user.units,
     anonymousDefault: anonymousDefault ?? user.anonymousDefault,
+    isVisibleToPals: isVisibleToPals ?? user.isVisibleToPals,
   };
 }

@@ -1,0 +1,78 @@
+import type { Account } from '@data/accountData';
+import { isRefusal } from '@data/api/apiError';
+import type { Schemas } from '@data/api/apiTypes';
+import { createRetryLoop } from '@data/async/retryLoop';
+import { loadPersistedValue } from '@data/storage/persistedValue';
+
+import type { ServiceContext } from '../context';
+import type { InboxHandler, InboxMessageType, InboxService } from './types';
+
+export const INBOX_POLL_INTERVAL_MS = 30_000;
+const ACKNOWLEDGEMENT = { field: 'messages' } as const;
+
+/** Collects the server's messages and shows each once, as a local notification. */
+export function createInboxService({ adapters, events, getAccount }: ServiceContext): InboxService {
+  const { clock, notifications, system } = adapters;
+  const handlers = new Map<InboxMessageType, InboxHandler>();
+  let cancelPoll: (() => void) | null = null;
+
+  /** Resolves to false if the message must be handled again. */
+  async function handleMessage(
+    { payload }: Schemas['InboxMessage'],
+    account: Account,
+  ): Promise<boolean> {
+    try {
+      const notification = await handlers.get(payload.type)?.(payload, account);
+      if (notification) await notifications.presentNotification(notification);
+      return true;
+    } catch (error) {
+      return isRefusal(error);
+    }
+  }
+
+  async function drainInbox(account: Account): Promise<void> {
+    const { api, storage } = account;
+    let { messages } = await api.send({ endpoint: 'GET /inbox', acknowledgement: ACKNOWLEDGEMENT });
+    while (messages.length > 0) {
+      // Stored, so that a lost acknowledgement does not show a message twice.
+      const handledIds = await loadPersistedValue(
+        storage.getValue<number[]>('inboxHandledIds'),
+        [],
+      );
+      const messageIds = handledIds.get().filter((id) => messages.some((item) => item.id === id));
+      for (const message of messages) {
+        if (messageIds.includes(message.id) || !(await handleMessage(message, account))) continue;
+        messageIds.push(message.id);
+        await handledIds.update(() => [...messageIds]);
+      }
+      if (messageIds.length === 0) return;
+      ({ messages } = await api.send({
+        endpoint: 'POST /inbox/acknowledge',
+        body: { messageIds },
+        acknowledgement: ACKNOWLEDGEMENT,
+      }));
+    }
+  }
+
+  const loop = createRetryLoop({
+    clock,
+    async attempt() {
+      const account = getAccount();
+      // A failure needs no retry of its own: the next poll or upload starts another collection.
+      if (account) await drainInbox(account).catch(() => undefined);
+    },
+    onSettled() {
+      cancelPoll?.();
+      if (!getAccount() || !system.isInForeground()) return;
+      cancelPoll = clock.scheduleTimeout(() => void loop.runNow(), INBOX_POLL_INTERVAL_MS);
+    },
+  });
+
+  events.unreadMessagesReported.subscribe(() => void loop.runNow());
+  events.retryRequested.subscribe(() => void loop.runNow());
+
+  return {
+    setHandler: (type, handler) => void handlers.set(type, handler as unknown as InboxHandler),
+    collectMessages: loop.runNow,
+  };
+}
