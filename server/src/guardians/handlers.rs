@@ -38,7 +38,8 @@ pub async fn save_guardian(
 ) -> ApiResult<Json<TripGuardian>> {
     require_trip(&state.pool, user.id, trip_id).await?;
     require_reachable_contact(&state, &settings.contact)?;
-    if settings.return_at.timestamp_millis() <= settings.changed_at_ms {
+    let changed_at_ms = state.clock.clamp_change_time_ms(settings.changed_at_ms);
+    if settings.return_at.timestamp_millis() <= changed_at_ms {
         let stored = queries::find_guardian(&state.pool, user.id, trip_id, state.clock.now());
         if stored.await?.map(|guardian| guardian.return_at) != Some(settings.return_at) {
             return Err(ApiError::invalid_field(

@@ -85,3 +85,10 @@ async fn the_guardian_of_a_deleted_trip_is_erased() {
     assert_eq!(journey.app.count_rows("guardians").await, 0);
     assert!(journey.list_subjects().is_empty());
 }
+
+#[tokio::test]
+async fn a_change_time_after_the_return_time_from_a_wrong_clock_is_accepted() {
+    let journey = Journey::start_without_guardian().await;
+    let guardian = journey.save_guardian(365 * 24 * 3600, json!({})).await;
+    assert_eq!(guardian["name"], "Tom");
+}
