@@ -11,7 +11,10 @@ export const tripNameFormSchema = z.object({
 });
 export type TripNameForm = z.infer<typeof tripNameFormSchema>;
 
-export const newTripFormSchema = tripNameFormSchema.extend({ tripMode: z.boolean() });
+export const newTripFormSchema = tripNameFormSchema.extend({
+  routeId: z.string().nullish(),
+  tripMode: z.boolean(),
+});
 export type NewTripForm = z.infer<typeof newTripFormSchema>;
 
 /** An empty string clears the field. */

@@ -8,6 +8,8 @@ export type TripState = 'active' | 'finished';
 export interface Trip {
   id: string;
   name: string;
+  /** The followed route. */
+  routeId: string | null;
   tripMode: boolean;
   state: TripState;
   startedAtMs: number;

@@ -13,6 +13,7 @@ function addTrip(snapshot: TripSnapshot, id: string, body: Schemas['NewTrip']): 
   const trip: CachedTrip = {
     id,
     name: body.name,
+    routeId: body.routeId ?? null,
     tripMode: body.tripMode,
     state: 'active',
     startedAtMs: Date.parse(body.startedAt),
@@ -29,6 +30,7 @@ function patchTrip(trip: CachedTrip, patch: Schemas['TripPatch']): CachedTrip {
   return {
     ...trip,
     name: patch.name ?? trip.name,
+    routeId: patch.routeId === undefined ? trip.routeId : patch.routeId,
     tripMode: patch.tripMode ?? trip.tripMode,
     ...(patch.state && { state: patch.state, endedAtMs: parseOptionalTimestamp(patch.endedAt) }),
   };

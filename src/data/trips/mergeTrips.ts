@@ -49,6 +49,8 @@ function summarizeDays(trip: Trip, days: Day[], { unlistedDays }: TripDetail): T
   const unlistedTotals = unlistedDays ? [{ ...unlistedDays.totals, pointCount: 0 }] : [];
   return {
     ...trip,
+    // A day added from a GPX recording can predate its trip.
+    startedAtMs: Math.min(trip.startedAtMs, days[0]?.startedAtMs ?? Infinity),
     dayCount: (unlistedDays?.count ?? 0) + days.length,
     totals: sumTotals([...unlistedTotals, ...days.map(({ totals }) => totals)]),
   };

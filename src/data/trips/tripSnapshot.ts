@@ -24,12 +24,23 @@ export interface TripSnapshot {
 }
 
 export function parseTrip(trip: Schemas['TripListItem']): CachedTrip {
-  const { id, name, tripMode, state, dayCount, totals, thumbnailLines, version } = trip;
+  const { id, name, routeId, tripMode, state, dayCount, totals, thumbnailLines, version } = trip;
   const times = {
     startedAtMs: Date.parse(trip.startedAt),
     endedAtMs: parseOptionalTimestamp(trip.endedAt),
   };
-  return { id, name, tripMode, state, ...times, dayCount, totals, thumbnailLines, version };
+  return {
+    id,
+    name,
+    routeId,
+    tripMode,
+    state,
+    ...times,
+    dayCount,
+    totals,
+    thumbnailLines,
+    version,
+  };
 }
 
 export function parseGeometry({ lines, profile }: Schemas['DayGeometry']): DayGeometry {

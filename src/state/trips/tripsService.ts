@@ -94,6 +94,7 @@ export function createTripsService(context: ServiceContext): TripsService {
     ...createTripLoading(context, store),
     createTrip,
     renameTrip: async (tripId, name) => changeTrip(tripId, tripNameFormSchema.parse({ name })),
+    setTripRoute: (tripId, routeId) => changeTrip(tripId, { routeId }),
     finishTrip,
     reopenTrip,
     deleteTrip: (tripId) => deleteEntity(createTripDeletionCommand(tripId)),

@@ -32,6 +32,8 @@ export interface TripsService {
   /** Finishes `activeTrip`, if any, and resolves to the new trip's id. */
   createTrip(form: NewTripForm): Promise<string>;
   renameTrip(tripId: string, name: string): Promise<void>;
+  /** Null makes the trip follow no route. */
+  setTripRoute(tripId: string, routeId: string | null): Promise<void>;
   /** Ends the trip's open day first. */
   finishTrip(tripId: string): Promise<void>;
   /** Finishes `activeTrip`, if any. */
