@@ -24,15 +24,17 @@ CREATE TABLE closure_submissions (
 );
 CREATE INDEX ON closure_submissions (reporter_id);
 
--- Pairs each unexpired closure with its own route, and with every surveyed or private route that
--- passes within 100 m.
-CREATE FUNCTION route_closures(at_time timestamptz) RETURNS TABLE (route_id uuid, closure_id uuid)
+-- The ids of the route's unexpired closures and, unless it is an overview, of all others within
+-- 100 m. Materialising its sections keeps the planner from visiting those of every private route
+-- on the same path.
+CREATE FUNCTION route_closure_ids(shown_route_id uuid, at_time timestamptz) RETURNS SETOF uuid
 LANGUAGE sql STABLE AS $$
-    SELECT closures.route_id, closures.id FROM closures WHERE expires_at > at_time
+    WITH sections AS MATERIALIZED (
+        SELECT line FROM route_sections JOIN routes ON routes.id = route_id
+        WHERE route_id = shown_route_id AND NOT is_overview
+    )
+    SELECT id FROM closures WHERE route_id = shown_route_id AND expires_at > at_time
     UNION
-    SELECT routes.id, closures.id
-    FROM closures
-    JOIN route_sections ON ST_DWithin(line, position, 100)
-    JOIN routes ON routes.id = route_sections.route_id
-    WHERE expires_at > at_time AND NOT is_overview
+    SELECT id FROM sections JOIN closures ON ST_DWithin(line, position, 100)
+    WHERE expires_at > at_time
 $$;

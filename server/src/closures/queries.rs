@@ -18,7 +18,7 @@ pub async fn list_closures(
         r#"SELECT id, ST_Y(position::geometry) AS "lat!", ST_X(position::geometry) AS "lon!", note,
                   width_px, height_px, reporter_id = $1 AS "is_mine!", created_at, expires_at
            FROM closures
-           WHERE id IN (SELECT closure_id FROM route_closures($3) WHERE route_id = $2)
+           WHERE id IN (SELECT * FROM route_closure_ids($2, $3))
            ORDER BY created_at DESC, id"#,
         user_id,
         route_id,

@@ -57,11 +57,8 @@ pub(super) async fn list_routes(
     sqlx::query!(
         r#"SELECT id AS "id!", route_metadata(route) AS "metadata!: Json<RouteMetadata>",
                   version AS "version!", thumbnail_lines AS "thumbnail_lines!",
-                  coalesce(closure_count, 0) AS "closure_count!"
+                  (SELECT count(*) FROM route_closure_ids(id, $7)) AS "closure_count!"
            FROM matching_routes($1, $2, $3, $4) AS route
-           LEFT JOIN (
-               SELECT route_id, count(*) AS closure_count FROM route_closures($7) GROUP BY route_id
-           ) AS counts ON route_id = id
            ORDER BY owner_id IS NULL, search_text COLLATE "C", id OFFSET $5 LIMIT $6"#,
         filter.user_id,
         filter.search_patterns,

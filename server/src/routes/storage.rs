@@ -79,8 +79,8 @@ fn build_thumbnail(lines: &[LineString]) -> Vec<LineString> {
         .iter()
         .map(|line| {
             let samples = line.0[..line.0.len() - 1].iter().step_by(stride);
-            let sampled: LineString = samples.chain(line.0.last()).copied().collect();
-            (Haversine.length(&sampled), sampled)
+            let thinned_line: LineString = samples.chain(line.0.last()).copied().collect();
+            (Haversine.length(&thinned_line), thinned_line)
         })
         .collect();
     if measured_lines.len() > THUMBNAIL_LINE_LIMIT {

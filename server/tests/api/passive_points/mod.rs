@@ -62,8 +62,10 @@ async fn record_day(client: &Client, trip: &Entity, start_hour: i32, end_hour: i
         .await;
 }
 
+/// The clock is two days after `START_TIME`, so that every point and change is in the past.
 async fn start_with_trip() -> (TestApp, Client, Entity) {
     let (app, client) = TestApp::start_signed_in().await;
+    app.fakes.clock.advance(TimeDelta::days(2));
     let trip = client.create_trip().await;
     (app, client, trip)
 }
@@ -173,9 +175,8 @@ async fn passive_points_change_the_version_but_not_the_totals() {
 
 #[tokio::test]
 async fn points_uploaded_after_a_lapse_are_drawn_up_to_it_and_in_full_after_a_renewal() {
-    let (app, client, _free_trip) = start_with_trip().await;
+    let (_app, client, _free_trip) = start_with_trip().await;
     purchase_pro(&client, 1).await;
-    app.fakes.clock.advance(TimeDelta::days(2));
     let trip = client.create_trip().await;
 
     upload_passive_points(&client, &trip, &build_hourly_points(&[22, 23, 25])).await;
