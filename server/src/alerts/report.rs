@@ -184,6 +184,11 @@ fn describe_outcome(
 ) -> Option<Outcome> {
     let name = &wording.traveller;
     let (headline, event) = match alert.resolution? {
+        // Movement also cancels a prompt, and the cancellation can arrive after the deadline.
+        AlertResolution::Ok if alert.kind == AlertKind::Inactivity => (
+            format!("{name} is OK"),
+            format!("{name} has answered or is moving again"),
+        ),
         AlertResolution::Ok => (
             format!("{name} is OK"),
             format!("{name} told us all is well"),

@@ -39,6 +39,10 @@ pub enum AlertResolution {
 
 #[derive(Serialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
+#[expect(
+    clippy::struct_field_names,
+    reason = "alertPals is the name in the API"
+)]
 pub struct Alert {
     pub id: Uuid,
     #[schema(required)]

@@ -56,6 +56,7 @@ function startPolling(): void {
     await showPosition();
   }
   setInterval(() => void refreshPage(), POLL_INTERVAL_MS);
+  addEventListener('online', () => void refreshPage());
   document.addEventListener('visibilitychange', () => {
     if (!document.hidden) void refreshPage();
   });

@@ -31,7 +31,7 @@ pub async fn apply_form(
     let mut transaction = SafetyTransaction::begin(state, guardian.owner_id).await?;
     match form.action {
         Action::Accept => {
-            record_answer(&mut transaction, guardian, GuardianAnswer::Accepted).await?
+            record_answer(&mut transaction, guardian, GuardianAnswer::Accepted).await?;
         }
         Action::Decline => {
             record_answer(&mut transaction, guardian, GuardianAnswer::Declined).await?;

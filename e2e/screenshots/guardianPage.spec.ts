@@ -1,0 +1,57 @@
+import { capturePageSizes, triggerPoll } from '../harness/browserPages';
+import { expect, test } from '../harness/fixtures';
+import { GuardedTrip } from '../harness/guardedTrip';
+import { capturePage } from '../harness/phone';
+
+const EMAIL_SIZE = { width: 390, height: 1000 };
+
+async function captureState(page, text, name) {
+  await triggerPoll(page);
+  await expect(page.getByText(text).first()).toBeVisible();
+  await capturePageSizes(page, `guardian-page-${name}`);
+}
+
+async function captureEmail(page, message, name) {
+  await page.setViewportSize(EMAIL_SIZE);
+  await page.setContent(message.html);
+  await capturePage(page, `guardian-email-${name}`);
+}
+
+test('Guardian page and e-mails', async ({ createAccount, createBrowserPage }) => {
+  const trip = await GuardedTrip.create(await createAccount('Maya'));
+  const page = await createBrowserPage();
+  const mailPage = await createBrowserPage();
+  await captureEmail(mailPage, await trip.waitForMessage('Guardian'), 'invitation');
+  await page.goto(trip.pageUrl);
+  await captureState(page, 'Will you be', 'invitation');
+  await page.getByRole('button', { name: 'Yes, I’ll be the Guardian' }).click();
+  await captureState(page, 'No alerts', 'no-alert');
+
+  await trip.sendSos({ lat: 28.18835, lon: 85.44549 });
+  await captureEmail(mailPage, await trip.waitForMessage('SOS'), 'alert');
+  await triggerPoll(page);
+  await expect(page.locator('.position-dot')).toBeVisible();
+  await captureState(page, 'Alert open', 'alert');
+  await page.getByRole('button', { name: 'I’ve seen this' }).click();
+  await expect(page.locator('.position-dot')).toBeVisible();
+  await captureState(page, 'You’ve seen this', 'seen');
+
+  await trip.resolveSos();
+  await captureEmail(mailPage, await trip.waitForMessage('is OK'), 'resolved');
+  await captureState(page, 'Alert over', 'resolved');
+  await page.getByText('Stop messages about').click();
+  await page.getByRole('button', { name: 'Stop being a Guardian' }).click();
+  await captureState(page, 'You’ve declined', 'declined');
+});
+
+test('Guardian page with long names and no position', async ({
+  createAccount,
+  createBrowserPage,
+}) => {
+  const account = await createAccount('A traveller with a very long name indeed');
+  const trip = await GuardedTrip.create(account, 'The very long way round to John o’ Groats');
+  await trip.sendSos(null);
+  const page = await createBrowserPage();
+  await page.goto(trip.pageUrl);
+  await captureState(page, 'No position is known', 'no-position');
+});
