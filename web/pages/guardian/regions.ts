@@ -14,9 +14,10 @@ export async function fetchPage(timeoutMs: number): Promise<Document | null> {
 /** Replaces the regions whose text has changed, so that the others keep their focus and state. */
 export function updateRegions(shownPage: Document, nextPage: Document): void {
   document.title = nextPage.title;
-  for (const region of nextPage.querySelectorAll('[data-region]')) {
+  for (const region of Array.from(nextPage.querySelectorAll('[data-region]'))) {
     if (region.textContent === shownPage.getElementById(region.id)?.textContent) continue;
-    getElement(region.id).replaceChildren(...document.importNode(region, true).childNodes);
+    const { childNodes } = document.importNode(region, true);
+    getElement(region.id).replaceChildren(...Array.from(childNodes));
   }
   // "I’ve seen this" covers the alerts of the copy on show.
   const selector = 'input[name="rendered_at_ms"]';

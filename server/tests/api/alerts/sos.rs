@@ -226,3 +226,26 @@ async fn an_sos_raised_and_resolved_offline_arrives_as_one_resolved_notice() {
     assert_eq!(journey.list_subjects(), ["Maya is OK"]);
     assert_contains(&journey.get_last_email().text, &["The SOS of Fri 1 May"]);
 }
+
+#[tokio::test]
+async fn a_passive_point_is_the_position_only_if_it_is_clearly_newer_than_the_last_fix() {
+    for (delay_min, expected) in [
+        (5, "28.18835° N"),
+        (60, "29.00000° N, 86.00000° E (±500 m)"),
+    ] {
+        let journey = Journey::start(json!({})).await;
+        upload_fix(&journey.app, &journey.owner, &journey.day, LAT, LON).await;
+        journey.advance_minutes(delay_min).await;
+        let time_ms = START_TIME_MS + delay_min * 60_000;
+        let point = json!({
+            "sequence": 1, "segmentIndex": 0, "lat": 29, "lon": 86, "accuracyM": 300, "timeMs": time_ms,
+        });
+        let path = format!("{}/passive-points", journey.trip.path);
+        let response = journey.owner.post(&path, json!({ "points": [point] }));
+        response.await.expect_ok();
+
+        journey.send_sos(json!({ "fix": null })).await;
+
+        assert_contains(&journey.get_last_email().text, &[expected]);
+    }
+}
