@@ -1,9 +1,14 @@
 import type { ApiSession } from './apiSession';
 import { loadFinishedTrips } from './finishedTrips';
+import { loadLangtangPhotos } from './langtangPhotos';
 import { loadLangtangTrip } from './langtangTrip';
 
 /** One loader for each kind of data, in dependency order. Each leaves existing data unchanged. */
-const LOADERS: ((session: ApiSession) => Promise<void>)[] = [loadFinishedTrips, loadLangtangTrip];
+const LOADERS: ((session: ApiSession) => Promise<void>)[] = [
+  loadFinishedTrips,
+  loadLangtangTrip,
+  loadLangtangPhotos,
+];
 
 /** Fills the account through the API. */
 export async function loadDemoData(session: ApiSession): Promise<void> {

@@ -11,6 +11,8 @@ import { createNotificationLinkService } from './inbox/notificationLinkService';
 import type { InboxService, NotificationLinkService } from './inbox/types';
 import { createPermissionsService } from './permissions/permissionsService';
 import type { PermissionsService } from './permissions/types';
+import { createPhotosService } from './photos/photosService';
+import type { PhotosService } from './photos/types';
 import { createPreferencesService } from './preferences/preferencesService';
 import type { PreferencesService } from './preferences/types';
 import { createFixHandler } from './recording/fixHandler';
@@ -20,6 +22,8 @@ import type { RecordingService } from './recording/types';
 import { createContextApiClient } from './session/accountLifecycle';
 import { createSessionService } from './session/sessionService';
 import type { SessionService } from './session/types';
+import { createShareService } from './share/shareService';
+import type { ShareService } from './share/types';
 import { createSyncService } from './sync/syncService';
 import type { SyncService } from './sync/types';
 import { createTripsService } from './trips/tripsService';
@@ -36,9 +40,11 @@ export interface Services {
   inbox: InboxService;
   notificationLinks: NotificationLinkService;
   permissions: PermissionsService;
+  photos: PhotosService;
   preferences: PreferencesService;
   recording: RecordingService;
   session: SessionService;
+  shares: ShareService;
   sync: SyncService;
   tracking: TrackingService;
   trips: TripsService;
@@ -95,6 +101,8 @@ export function createServices(adapters: Adapters): Services {
   const recording = createRecordingService(context, { permissions, tracking, trips });
   const sync = createSyncService(context);
   const session = createSessionService(context, sync);
+  const shares = createShareService(context, { session, sync, trips });
+  const photos = createPhotosService(context, { recording, session, sync, trips });
 
   const { ready, loop: startUpLoop } = runStartUp(adapters, async () => {
     await Promise.all([preferences.loadPreferences(), permissions.refreshPermissions()]);
@@ -125,9 +133,11 @@ export function createServices(adapters: Adapters): Services {
     inbox,
     notificationLinks,
     permissions,
+    photos,
     preferences,
     recording,
     session,
+    shares,
     sync,
     tracking,
     trips,

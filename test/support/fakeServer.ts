@@ -3,6 +3,8 @@ import { randomUUID } from 'node:crypto';
 import type { Schemas } from '@data/api/apiTypes';
 
 import { createFakeInbox } from './fakeInbox';
+import { createPhotoRoutes } from './fakePhotoRoutes';
+import { createShareRoutes, type FakeShare } from './fakeShareRoutes';
 import { createError, createTripRoutes, createTripTables } from './fakeTripRoutes';
 
 export const SIGN_IN_CODE = '123456';
@@ -35,6 +37,8 @@ export function createFakeServer() {
   const sessions = new Map<string, Schemas['User']>();
   const tables = createTripTables();
   const inbox = createFakeInbox();
+  const photos = new Map<string, Schemas['Photo']>();
+  const shares = new Map<string, FakeShare>();
   const requests: FakeRequest[] = [];
 
   function verifyCode({ body: { email, code } }: RouteInput) {
@@ -65,6 +69,8 @@ export function createFakeServer() {
     'PATCH /me': ({ user, body }) => tables.applyPatch(user, body),
     ...inbox.routes,
     ...createTripRoutes(tables),
+    ...createPhotoRoutes(photos, tables),
+    ...createShareRoutes(shares),
   };
 
   function routeRequest(request: FakeRequest): unknown {
@@ -88,7 +94,7 @@ export function createFakeServer() {
     }
   }
 
-  return { ...tables, inbox, users, sessions, requests, routes, handleRequest };
+  return { ...tables, inbox, photos, shares, users, sessions, requests, routes, handleRequest };
 }
 
 export type FakeServer = ReturnType<typeof createFakeServer>;

@@ -2,6 +2,8 @@ import { getDayColor } from '@core/map/trackOverlays';
 import type { Day } from '@core/trip/trip';
 import { ProfileChart } from '@features/charts/ProfileChart';
 import { MapDetailLayout } from '@features/map/MapDetailLayout';
+import { DayPhotos } from '@features/photos/DayPhotos';
+import { useDayPhotos } from '@features/photos/useTripPhotos';
 import { ResumeDayButton } from '@features/record/ResumeDayButton';
 import { MissingItemScreen } from '@features/trips/MissingItemScreen';
 import { formatDayTitle } from '@features/trips/tripText';
@@ -29,6 +31,7 @@ function DayDetail({ day }: { day: Day }): ReactElement {
   const [isEditing, setIsEditing] = useState(false);
   const days = useMemo(() => [day], [day]);
   const markers = useSelectionMarkers(day, selectedDistanceM);
+  const photos = useDayPhotos(day);
   const showMenu = useActionMenu();
   const actions = useDayMenuActions(day, () => setIsEditing(true));
   const title = formatDayTitle(day);
@@ -36,7 +39,7 @@ function DayDetail({ day }: { day: Day }): ReactElement {
     <>
       <MapDetailLayout
         title={title}
-        map={{ days, markers }}
+        map={{ days, markers, photos }}
         menuAction={{
           icon: 'dots-horizontal',
           label: 'Day options',
@@ -56,6 +59,7 @@ function DayDetail({ day }: { day: Day }): ReactElement {
           )}
         </DayOverview>
         <ResumeDayButton day={day} onResumed={() => router.dismissTo('/record')} />
+        <DayPhotos photos={photos} timeZone={day.timeZone} />
         <DayJournal day={day} onEdit={() => setIsEditing(true)} />
       </MapDetailLayout>
       {isEditing && <EditDaySheet day={day} onClose={() => setIsEditing(false)} />}

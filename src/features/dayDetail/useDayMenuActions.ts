@@ -15,7 +15,8 @@ export function useDayMenuActions(day: Day, onEdit: () => void): MenuAction[] {
   async function deleteDay(): Promise<void> {
     const isConfirmed = await confirm({
       title: `Delete day ${day.dayNumber}?`,
-      message: 'Its track will be removed and taken out of the trip’s totals. You can’t undo this.',
+      message:
+        'Its track and photos will be removed, and it will leave the trip’s totals. You can’t undo this.',
       confirmLabel: 'Delete day',
       isDestructive: true,
     });

@@ -7,7 +7,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { TrackMap, type TrackMapProps } from './TrackMap';
 
-export type MapContent = Pick<TrackMapProps, 'days' | 'overlays' | 'markers' | 'onPress'>;
+export type MapContent = Pick<
+  TrackMapProps,
+  'days' | 'overlays' | 'markers' | 'photos' | 'onPress'
+>;
 
 interface FullScreenMapProps {
   content: MapContent;

@@ -1,7 +1,10 @@
 import type { MapMarker } from '@adapters/map';
 import type { MapOverlay } from '@core/map/overlay';
+import type { Photo } from '@core/photo/photo';
 import type { Position } from '@core/position';
 import type { Day } from '@core/trip/trip';
+import { PHOTO_PIN_HEIGHT } from '@features/photos/PhotoPin';
+import { usePhotoMarkers } from '@features/photos/usePhotoMarkers';
 import { useFocusedRecording } from '@features/record/useFocusedRecording';
 import { type ReactElement, useState } from 'react';
 
@@ -29,6 +32,8 @@ export interface TrackMapProps {
   overlays?: readonly MapOverlay[];
   /** Drawn over the day ends and under the position. */
   markers?: readonly MapMarker[];
+  /** Drawn as clustered pins. */
+  photos?: readonly Photo[];
   railActions?: readonly RailAction[];
   onPress?: (position: Position) => void;
 }
@@ -41,6 +46,7 @@ export function TrackMap({
   bottomInset = 0,
   overlays = [],
   markers = [],
+  photos = [],
   railActions = [],
   onPress,
 }: TrackMapProps): ReactElement {
@@ -53,12 +59,16 @@ export function TrackMap({
   );
   const trackOverlays = useTrackOverlays(geometry, isFollowMode);
   const trackMarkers = useTrackMarkers(geometry, zoom, position);
-  const bounds = useTrackBounds(geometry);
+  const { photoMarkers, photoBounds, setViewport } = usePhotoMarkers(
+    photos,
+    mode !== 'preview' && !onPress,
+  );
+  const bounds = useTrackBounds(geometry) ?? photoBounds;
   const { camera, releaseCamera, restoreCamera } = useMapCamera({
     position: isFollowMode || !bounds ? position : null,
     bounds,
     hasRail: mode !== 'preview',
-    topInset,
+    topInset: topInset + (photoBounds && mode === 'preview' ? PHOTO_PIN_HEIGHT / 2 : 0),
     bottomInset,
   });
 
@@ -77,6 +87,7 @@ export function TrackMap({
       <BaseMap
         overlays={[...overlays, ...trackOverlays]}
         markers={[
+          ...photoMarkers,
           ...trackMarkers,
           ...markers,
           ...(position ? [createPositionMarker(position)] : []),
@@ -86,7 +97,10 @@ export function TrackMap({
         bottomInset={bottomInset}
         onPress={onPress}
         onUserMove={releaseCamera}
-        onViewportChange={(viewport) => setZoom(viewport.zoom)}
+        onViewportChange={(viewport) => {
+          setZoom(viewport.zoom);
+          setViewport(viewport);
+        }}
       />
       {mode !== 'preview' && <MapRail cameraAction={cameraAction} actions={railActions} />}
     </>

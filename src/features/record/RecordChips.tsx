@@ -1,3 +1,4 @@
+import { LiveChip } from '@features/share/LiveChip';
 import { SyncStatus } from '@features/sync/SyncStatus';
 import { spacing } from '@ui/tokens';
 import type { ReactElement } from 'react';
@@ -6,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 export function RecordChips(): ReactElement {
   return (
     <View style={styles.row}>
+      <LiveChip />
       <SyncStatus isProblemOnly isFloating />
     </View>
   );

@@ -1,3 +1,4 @@
+import { CameraButton } from '@features/photos/CameraButton';
 import { useServices } from '@features/shell/ServicesContext';
 import { Button } from '@ui/Button';
 import { HoldButton } from '@ui/HoldButton';
@@ -22,6 +23,7 @@ export function RecordControls({ isPaused }: { isPaused: boolean }): ReactElemen
         onPress={togglePause}
         style={styles.control}
       />
+      <CameraButton />
       <HoldButton
         label="End day"
         icon="flag-checkered"

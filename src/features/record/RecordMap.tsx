@@ -1,5 +1,6 @@
 import type { RailAction } from '@features/map/MapRail';
 import { TrackMap } from '@features/map/TrackMap';
+import { useTripPhotos } from '@features/photos/useTripPhotos';
 import { useServices } from '@features/shell/ServicesContext';
 import { NO_DAYS, useTripDays } from '@features/trips/useTripDays';
 import { useFocusEffect } from 'expo-router';
@@ -14,12 +15,20 @@ interface RecordMapProps {
 
 export function RecordMap({ fullScreenAction, ...insets }: RecordMapProps): ReactElement {
   const { permissions, recording, trips } = useServices();
-  const days = useTripDays(useStore(trips.store, (state) => state.activeTrip?.id));
+  const tripId = useStore(trips.store, (state) => state.activeTrip?.id);
+  const days = useTripDays(tripId);
+  const photos = useTripPhotos(tripId);
   const canRecord = useStore(permissions.store, (state) => state.canRecord);
   useFocusEffect(
     useCallback(() => (canRecord ? recording.watchPosition() : undefined), [canRecord, recording]),
   );
   return (
-    <TrackMap {...insets} days={days ?? NO_DAYS} mode="follow" railActions={[fullScreenAction]} />
+    <TrackMap
+      {...insets}
+      days={days ?? NO_DAYS}
+      photos={photos}
+      mode="follow"
+      railActions={[fullScreenAction]}
+    />
   );
 }

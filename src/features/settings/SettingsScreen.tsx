@@ -1,3 +1,4 @@
+import { AnonymitySection } from '@features/share/AnonymitySection';
 import { navigateBack } from '@features/shell/navigateBack';
 import { SyncSection } from '@features/sync/SyncSection';
 import { Screen } from '@ui/Screen';
@@ -16,6 +17,7 @@ export function SettingsScreen(): ReactElement {
     <Screen title="Settings" onBack={navigateBack} contentStyle={styles.content}>
       <ProfileSection />
       <UnitsSection />
+      <AnonymitySection />
       <SyncSection />
       <RecordingSection />
       <AccountSection />

@@ -39,6 +39,10 @@ function RootStack(): ReactElement {
         <Stack.Screen name="(tabs)" />
         <Stack.Screen name="trips/new" />
         <Stack.Screen name="trips/[tripId]/index" />
+        <Stack.Screen name="trips/[tripId]/share" />
+        <Stack.Screen name="trips/[tripId]/photos/index" />
+        <Stack.Screen name="trips/[tripId]/photos/[photoId]" options={{ animation: 'fade' }} />
+        <Stack.Screen name="trips/[tripId]/place-photo" />
         <Stack.Screen name="days/[dayId]" />
         <Stack.Screen name="recording-checklist" />
         <Stack.Screen name="settings" />

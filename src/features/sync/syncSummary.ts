@@ -53,6 +53,15 @@ export function summarizeSync(state: SyncState, isSessionExpired: boolean): Sync
       detail: `${points} only on this phone. We’ll try again each time you open Daymark.`,
     };
   }
+  if (state.status === 'saved' && state.heldPhotoCount > 0) {
+    return {
+      kind: 'saved',
+      icon: 'cloud-outline',
+      tone: 'neutral',
+      label: `${formatCountWithNoun(state.heldPhotoCount, 'photo')} not uploaded`,
+      detail: 'Everything else is saved. Open your trip’s photos to see why.',
+    };
+  }
   switch (state.status) {
     case 'offline':
       return {

@@ -2,6 +2,7 @@ import { formatDayDate } from '@core/format/dateTime';
 import { getDayColor } from '@core/map/trackOverlays';
 import type { Day } from '@core/trip/trip';
 import { ProfileThumbnail } from '@features/charts/ProfileThumbnail';
+import { TimelinePhotos } from '@features/photos/TimelinePhotos';
 import { DayStateBadge } from '@features/trips/DayStateBadge';
 import { InlineTotals } from '@features/trips/InlineTotals';
 import { formatDayTitle } from '@features/trips/tripText';
@@ -55,6 +56,7 @@ export const DayRow = memo(function DayRow({ day }: { day: Day }): ReactElement 
         ) : null}
         <View style={styles.media}>
           {day.profile.length >= 2 && <ProfileThumbnail profile={day.profile} color={color} />}
+          <TimelinePhotos day={day} />
         </View>
       </View>
     </Touchable>

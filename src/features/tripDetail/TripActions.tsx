@@ -1,11 +1,18 @@
 import type { Trip } from '@core/trip/trip';
+import { ImportPhotosAction } from '@features/photos/ImportPhotosAction';
+import { ShareAction } from '@features/share/ShareAction';
 import { spacing } from '@ui/tokens';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 /** The row of round actions. Each feature supplies a component that draws a `TripActionButton`. */
 export function TripActions({ trip }: { trip: Trip }): ReactElement {
-  return <View role="toolbar" aria-label={`Actions for ${trip.name}`} style={styles.row}></View>;
+  return (
+    <View role="toolbar" aria-label="Trip actions" style={styles.row}>
+      <ShareAction trip={trip} />
+      <ImportPhotosAction tripId={trip.id} />
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({

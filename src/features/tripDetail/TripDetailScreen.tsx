@@ -1,12 +1,12 @@
 import type { Day, Trip } from '@core/trip/trip';
 import { MapDetailLayout } from '@features/map/MapDetailLayout';
-import { useServices } from '@features/shell/ServicesContext';
-import { MissingItemScreen } from '@features/trips/MissingItemScreen';
+import { GalleryRow } from '@features/photos/GalleryRow';
+import { useTripPhotos } from '@features/photos/useTripPhotos';
+import { TripLoader } from '@features/trips/TripLoader';
 import { NO_DAYS, useTripDays } from '@features/trips/useTripDays';
 import { Text } from '@ui/Text';
 import { useActionMenu } from '@ui/useActionMenu';
 import { type ReactElement, useState } from 'react';
-import { useStore } from 'zustand';
 
 import { DayRow } from './DayRow';
 import { DaysPlaceholder } from './DaysPlaceholder';
@@ -15,15 +15,12 @@ import { TripOverview } from './TripOverview';
 import { useTripMenuActions } from './useTripMenuActions';
 
 export function TripDetailScreen({ tripId }: { tripId: string }): ReactElement {
-  const { store } = useServices().trips;
-  const trip = useStore(store, (state) => state.trips.find(({ id }) => id === tripId));
-  const isLoading = useStore(store, (state) => state.listStatus === 'loading');
-  if (!trip) return <MissingItemScreen itemName="trip" isLoading={isLoading} />;
-  return <TripDetail trip={trip} />;
+  return <TripLoader tripId={tripId}>{(trip) => <TripDetail trip={trip} />}</TripLoader>;
 }
 
 function TripDetail({ trip }: { trip: Trip }): ReactElement {
   const days = useTripDays(trip.id);
+  const photos = useTripPhotos(trip.id);
   const [isRenaming, setIsRenaming] = useState(false);
   const showMenu = useActionMenu();
   const actions = useTripMenuActions(trip, () => setIsRenaming(true));
@@ -31,7 +28,7 @@ function TripDetail({ trip }: { trip: Trip }): ReactElement {
     <>
       <MapDetailLayout<Day>
         title={trip.name}
-        map={{ days: days ?? NO_DAYS }}
+        map={{ days: days ?? NO_DAYS, photos }}
         menuAction={{
           icon: 'dots-horizontal',
           label: 'Trip options',
@@ -45,6 +42,7 @@ function TripDetail({ trip }: { trip: Trip }): ReactElement {
         }}
       >
         <TripOverview trip={trip} days={days} />
+        <GalleryRow photos={photos} />
         <Text role="heading" variant="title">
           Days
         </Text>

@@ -1,5 +1,6 @@
 import { useAdapters } from '@adapters/AdaptersContext';
 import type { Day, Trip } from '@core/trip/trip';
+import { LiveBadge } from '@features/share/LiveBadge';
 import { useServices } from '@features/shell/ServicesContext';
 import { DetailHeading } from '@features/trips/DetailHeading';
 import { NextActionButton } from '@features/trips/NextActionButton';
@@ -32,8 +33,10 @@ export function TripOverview({ trip, days }: TripOverviewProps): ReactElement {
         title={trip.name}
         subtitle={formatTripSummary(trip, days?.[0]?.timeZone ?? clock.getTimeZone())}
         badge={
-          trip.state === 'finished' && (
+          trip.state === 'finished' ? (
             <Badge label="Finished" tone="neutral" icon="flag-checkered" />
+          ) : (
+            <LiveBadge trip={trip} />
           )
         }
       />

@@ -31,7 +31,8 @@ export function useTripMenuActions(trip: Trip, onRename: () => void): MenuAction
   async function deleteTrip(): Promise<void> {
     const isConfirmed = await confirm({
       title: `Delete “${trip.name}”?`,
-      message: 'The trip and all its days will be removed from your account. You can’t undo this.',
+      message:
+        'The trip and all its days and photos will be removed from your account. You can’t undo this.',
       confirmLabel: 'Delete trip',
       isDestructive: true,
     });

@@ -1,6 +1,7 @@
 import { useAdapters } from '@adapters/AdaptersContext';
 import type { Day, DayState, Trip } from '@core/trip/trip';
 import { TrackMap } from '@features/map/TrackMap';
+import { useTripPhotos } from '@features/photos/useTripPhotos';
 import { Badge } from '@ui/Badge';
 import { Card } from '@ui/Card';
 import { Icon } from '@ui/Icon';
@@ -33,6 +34,7 @@ function formatProgress(trip: Trip, latestDay: Day | undefined): string {
 export function ActiveTripCard({ trip }: { trip: Trip }): ReactElement {
   const { clock } = useAdapters();
   const days = useTripDays(trip.id);
+  const photos = useTripPhotos(trip.id);
   const totals = useLiveTripTotals(trip, days);
   const latestDay = days?.at(-1);
   const currentPlace = latestDay?.state === 'ended' ? latestDay.endPlace : null;
@@ -44,7 +46,7 @@ export function ActiveTripCard({ trip }: { trip: Trip }): ReactElement {
         onPress={() => router.navigate(`/trips/${trip.id}`)}
       >
         <View style={styles.map}>
-          <TrackMap days={days ?? NO_DAYS} mode="preview" topInset={spacing.lg} />
+          <TrackMap days={days ?? NO_DAYS} photos={photos} mode="preview" topInset={spacing.lg} />
           <Badge label={progress} tone="primary" hasDot style={styles.badge} />
         </View>
         <View style={styles.titleRow}>

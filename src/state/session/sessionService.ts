@@ -77,9 +77,9 @@ export function createSessionService(
 
   function countUnsentItems(): number {
     const recordings = getAccount()?.recorder.getWrittenRecordings() ?? [];
-    const { pendingCommandCount, pendingOtherCount } = sync.store.getState();
+    const { heldPhotoCount, pendingCommandCount, pendingOtherCount } = sync.store.getState();
     const pointCount = recordings.reduce((sum, day) => sum + countPendingPoints(day), 0);
-    return pendingCommandCount + pendingOtherCount + pointCount;
+    return heldPhotoCount + pendingCommandCount + pendingOtherCount + pointCount;
   }
 
   async function signOut(): Promise<void> {

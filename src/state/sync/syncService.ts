@@ -16,10 +16,16 @@ const SIGNED_OUT_STATE: SyncState = {
   pendingPointCount: 0,
   refusedPointCount: 0,
   pendingOtherCount: 0,
+  heldPhotoCount: 0,
   refusals: [],
 };
 
-function computeState(account: AccountData, isOnline: boolean, otherCount: number): SyncState {
+function computeState(
+  account: AccountData,
+  isOnline: boolean,
+  otherCount: number,
+  heldPhotoCount: number,
+): SyncState {
   const { commands, pointUploader, refusals } = account;
   const recordings = pointUploader.getPendingRecordings();
   const commandCount = commands.getPending().length;
@@ -37,6 +43,7 @@ function computeState(account: AccountData, isOnline: boolean, otherCount: numbe
     pendingPointCount: pointCount,
     refusedPointCount: pointUploader.countRefusedPoints(),
     pendingOtherCount: otherCount,
+    heldPhotoCount,
     refusals: refusals.getAll(),
   };
 }
@@ -45,12 +52,13 @@ export function createSyncService(context: ServiceContext): SyncService {
   const { events, getAccount } = context;
   const store = createStore<SyncState>(() => SIGNED_OUT_STATE);
   const pendingCounters: (() => number)[] = [];
+  let heldPhotoCount = 0;
 
   function refreshStatus(): void {
     const { account, isOnline } = context.store.getState();
     const otherCount = pendingCounters.reduce((sum, countItems) => sum + countItems(), 0);
     const state = account
-      ? computeState(account, isOnline, otherCount)
+      ? computeState(account, isOnline, otherCount, heldPhotoCount)
       : { ...SIGNED_OUT_STATE, isOnline };
     if (!shallow(state, store.getState())) store.setState(state);
   }
@@ -83,6 +91,10 @@ export function createSyncService(context: ServiceContext): SyncService {
       if (isRequested) void getAccount()?.pointUploader.loop.runIfDue();
     },
     addPendingCounter: (countPendingItems) => void pendingCounters.push(countPendingItems),
+    setHeldPhotoCount(count) {
+      heldPhotoCount = count;
+      refreshStatus();
+    },
     refreshStatus,
   };
 }

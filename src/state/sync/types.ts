@@ -20,6 +20,8 @@ export interface SyncState {
   refusedPointCount: number;
   /** The sum of the pending counters. */
   pendingOtherCount: number;
+  /** Photos that are only on this phone and wait for the user, not for the network. */
+  heldPhotoCount: number;
   refusals: Refusal[];
 }
 
@@ -32,6 +34,8 @@ export interface SyncService {
   requestFastUploads(requesterId: string, isRequested: boolean): void;
   /** Counts another queue's items as waiting, so that sign-out warns and keeps them. */
   addPendingCounter(countPendingItems: () => number): void;
+  /** Sign-out warns about these and keeps them, but they do not make the status `uploading`. */
+  setHeldPhotoCount(count: number): void;
   /** Call it when the result of a pending counter has changed. */
   refreshStatus(): void;
 }

@@ -1,0 +1,42 @@
+import { useServices } from '@features/shell/ServicesContext';
+import { useSessionStatus } from '@features/shell/useSession';
+import type { Share } from '@state/share/types';
+import { Banner } from '@ui/Banner';
+import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
+
+/** Says which change the server has yet to confirm, and what it is waiting for. */
+export function PendingShareBanner({ share }: { share: Share }): ReactElement | null {
+  const isOffline = useStore(useServices().sync.store, (state) => state.status === 'offline');
+  const isExpired = useSessionStatus() === 'expired';
+  const blockedUntil = isExpired ? 'you sign in again' : isOffline && 'you have signal';
+
+  if (share.status === 'revoking') {
+    return (
+      <Banner
+        icon="clock-alert-outline"
+        tone="warning"
+        title="Revoke pending"
+        message={`The link still works until ${blockedUntil || 'this is confirmed'}.`}
+      />
+    );
+  }
+  if (share.status === 'creating') {
+    return (
+      <Banner
+        icon={blockedUntil ? 'cloud-off-outline' : 'link-variant'}
+        tone="neutral"
+        title={blockedUntil ? 'Your link isn’t ready yet' : 'Creating your link'}
+        message={blockedUntil ? `It will appear here once ${blockedUntil}.` : 'Just a moment.'}
+      />
+    );
+  }
+  if (!share.isAnonymityPending || !blockedUntil) return null;
+  return (
+    <Banner
+      icon="clock-alert-outline"
+      tone="warning"
+      message={`Your name stays ${share.anonymous ? 'visible' : 'hidden'} until ${blockedUntil}.`}
+    />
+  );
+}
