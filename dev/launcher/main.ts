@@ -3,6 +3,7 @@ import { once } from 'node:events';
 import { buildWebPages } from '../../web/build/buildWebPages';
 import { signInThroughOutbox } from '../demo/apiSession';
 import { DEMO_DISPLAY_NAME, DEMO_EMAIL } from '../demo/demoAccount';
+import { loadDemoGuardian } from '../demo/demoGuardian';
 import { loadDemoData } from '../demo/loadDemoData';
 import { createServerControl } from '../simulator/serverControl';
 import { createTileConfiguration } from '../simulator/developmentConfiguration';
@@ -59,7 +60,9 @@ async function superviseServices(services: Service[], settings: LauncherSettings
   const { host, ports } = settings;
   const apiUrl = `http://127.0.0.1:${ports.API_PORT}`;
   await Promise.all(services.map((service) => service.waitUntilReady()));
-  await loadDemoData(await signInThroughOutbox(apiUrl, DEMO_EMAIL, DEMO_DISPLAY_NAME));
+  const demoSession = await signInThroughOutbox(apiUrl, DEMO_EMAIL, DEMO_DISPLAY_NAME);
+  await loadDemoData(demoSession);
+  await loadDemoGuardian(demoSession);
 
   console.log(`
 Daymark is running. Ctrl-C stops it.

@@ -94,9 +94,16 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
     expect(pageErrors).toEqual([]);
   },
   createAccount: ({ backend }, provide) =>
-    provide((displayName = 'Test Traveller') =>
-      signInThroughOutbox(backend.apiUrl, createEmailAddress(), displayName),
-    ),
+    provide(async (displayName = 'Test Traveller') => {
+      const session = await signInThroughOutbox(backend.apiUrl, createEmailAddress(), displayName);
+      // Answers the presence question, whose sheet would cover Record. Any later change wins.
+      const user = await session.api.send({
+        endpoint: 'PATCH /me',
+        body: { isVisibleToPals: false, changedAtMs: 1 },
+        acknowledgement: { field: 'id' },
+      });
+      return { ...session, user };
+    }),
   account: async ({ createAccount }, provide) => provide(await createAccount()),
   phone: async ({ page, backend, tileUrl, pageErrors }, provide) => {
     await prepareContext(page.context(), pageErrors, tileUrl);

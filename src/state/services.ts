@@ -19,6 +19,8 @@ import { createFixHandler } from './recording/fixHandler';
 import { createRecordingService } from './recording/recordingService';
 import { createTrackingService, type TrackingService } from './recording/trackingService';
 import type { RecordingService } from './recording/types';
+import { createSafetyServices } from './safety/safetyServices';
+import type { SafetyServices } from './safety/types';
 import { createContextApiClient } from './session/accountLifecycle';
 import { createSessionService } from './session/sessionService';
 import type { SessionService } from './session/types';
@@ -29,7 +31,7 @@ import type { SyncService } from './sync/types';
 import { createTripsService } from './trips/tripsService';
 import type { TripsService } from './trips/types';
 
-export interface Services {
+export interface Services extends SafetyServices {
   /** Resolves when stored data has been read and an open day has resumed. */
   ready: Promise<void>;
   /** A client that sends no token. A signed-in request uses the account's `api`. */
@@ -112,6 +114,14 @@ export function createServices(adapters: Adapters): Services {
   });
 
   const notificationLinks = createNotificationLinkService(adapters, ready);
+  const safety = createSafetyServices(context, {
+    inbox,
+    notificationLinks,
+    recording,
+    sync,
+    tracking,
+    trips,
+  });
 
   function waitForStartUp(): Promise<void> {
     void startUpLoop.runIfDue();
@@ -126,6 +136,7 @@ export function createServices(adapters: Adapters): Services {
   emitSystemEvents(context);
 
   return {
+    ...safety,
     ready,
     anonymousApi: createContextApiClient(context),
     events,

@@ -1,4 +1,5 @@
 import type { Trip } from '@core/trip/trip';
+import { NoContactNotice } from '@features/guardian/NoContactNotice';
 import { useServices } from '@features/shell/ServicesContext';
 import { DayStateBadge } from '@features/trips/DayStateBadge';
 import { TotalsRow } from '@features/trips/TotalsRow';
@@ -38,6 +39,7 @@ export function ReadyPanel({ trip }: { trip: Trip }): ReactElement {
       ) : (
         <PanelHeading title={trip.name} message={progress} trailing={gpsStatus} />
       )}
+      <NoContactNotice tripId={trip.id} />
       <View style={styles.buttons}>
         {endedDay && <ResumeDayButton day={endedDay} style={styles.button} />}
         <Button

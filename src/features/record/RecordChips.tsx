@@ -1,3 +1,4 @@
+import { GuardianChip } from '@features/guardian/GuardianChip';
 import { LiveChip } from '@features/share/LiveChip';
 import { SyncStatus } from '@features/sync/SyncStatus';
 import { spacing } from '@ui/tokens';
@@ -8,6 +9,7 @@ export function RecordChips(): ReactElement {
   return (
     <View style={styles.row}>
       <LiveChip />
+      <GuardianChip />
       <SyncStatus isProblemOnly isFloating />
     </View>
   );

@@ -1,3 +1,4 @@
+import { SosSlider } from '@features/alerts/SosSlider';
 import { useServices } from '@features/shell/ServicesContext';
 import { useRunAction } from '@features/shell/useRunAction';
 import { useColors } from '@ui/theme';
@@ -21,6 +22,7 @@ export function RecordPanel(): ReactElement {
     <View style={[styles.edge, { backgroundColor: isPaused ? highlight : surface }]}>
       <View style={[styles.panel, { backgroundColor: surface }]}>
         <PanelContent />
+        <SosSlider />
       </View>
     </View>
   );

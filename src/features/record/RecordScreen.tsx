@@ -1,3 +1,4 @@
+import { SosSlider } from '@features/alerts/SosSlider';
 import { RAIL_WIDTH } from '@features/map/MapRail';
 import { useHiddenTabBar } from '@features/shell/useHiddenTabBar';
 import { spacing } from '@ui/tokens';
@@ -43,7 +44,7 @@ export function RecordScreen(): ReactElement {
         onLayout={(event) => setBottomHeight(event.nativeEvent.layout.height)}
         style={[styles.bottom, { paddingBottom: insets.bottom }]}
       >
-        {!isFullScreen && <RecordPanel />}
+        {isFullScreen ? <SosSlider isFloating /> : <RecordPanel />}
       </View>
     </View>
   );

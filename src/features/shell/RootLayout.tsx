@@ -1,3 +1,5 @@
+import { PresenceConsentSheet } from '@features/alerts/PresenceConsentSheet';
+import { SafetyLayer } from '@features/alerts/SafetyLayer';
 import { useNotificationLinks } from '@features/inbox/useNotificationLinks';
 import { useRefusalSnackbar } from '@features/sync/useRefusalSnackbar';
 import { useColors, useIsDark } from '@ui/theme';
@@ -14,10 +16,13 @@ export function RootLayout(): ReactElement | null {
   if (!useIsAppReady()) return null;
   return (
     <ThemeProvider value={navigationTheme}>
-      <UiProvider>
-        <StatusBar style="auto" />
-        <RootStack />
-      </UiProvider>
+      <StatusBar style="auto" />
+      <SafetyLayer>
+        <UiProvider>
+          <RootStack />
+          <PresenceConsentSheet />
+        </UiProvider>
+      </SafetyLayer>
     </ThemeProvider>
   );
 }
@@ -43,6 +48,9 @@ function RootStack(): ReactElement {
         <Stack.Screen name="trips/[tripId]/photos/index" />
         <Stack.Screen name="trips/[tripId]/photos/[photoId]" options={{ animation: 'fade' }} />
         <Stack.Screen name="trips/[tripId]/place-photo" />
+        <Stack.Screen name="trips/[tripId]/guardian" />
+        <Stack.Screen name="trips/[tripId]/check-in" />
+        <Stack.Screen name="nearby-alerts/[alertId]" />
         <Stack.Screen name="days/[dayId]" />
         <Stack.Screen name="recording-checklist" />
         <Stack.Screen name="settings" />

@@ -1,4 +1,5 @@
 import type { Trip } from '@core/trip/trip';
+import { GuardianAction } from '@features/guardian/GuardianAction';
 import { ImportPhotosAction } from '@features/photos/ImportPhotosAction';
 import { ShareAction } from '@features/share/ShareAction';
 import { spacing } from '@ui/tokens';
@@ -10,6 +11,7 @@ export function TripActions({ trip }: { trip: Trip }): ReactElement {
   return (
     <View role="toolbar" aria-label="Trip actions" style={styles.row}>
       <ShareAction trip={trip} />
+      <GuardianAction trip={trip} />
       <ImportPhotosAction tripId={trip.id} />
     </View>
   );

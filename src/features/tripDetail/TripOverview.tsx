@@ -1,5 +1,6 @@
 import { useAdapters } from '@adapters/AdaptersContext';
 import type { Day, Trip } from '@core/trip/trip';
+import { SosSlider } from '@features/alerts/SosSlider';
 import { LiveBadge } from '@features/share/LiveBadge';
 import { useServices } from '@features/shell/ServicesContext';
 import { DetailHeading } from '@features/trips/DetailHeading';
@@ -45,6 +46,7 @@ export function TripOverview({ trip, days }: TripOverviewProps): ReactElement {
       {isCurrent && (
         <NextActionButton trip={trip} onOpenRecord={() => router.dismissTo('/record')} />
       )}
+      {isCurrent && <SosSlider />}
     </>
   );
 }

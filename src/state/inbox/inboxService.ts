@@ -1,4 +1,5 @@
 import type { Account } from '@data/accountData';
+import type { ApiClient } from '@data/api/apiClient';
 import { isRefusal } from '@data/api/apiError';
 import type { Schemas } from '@data/api/apiTypes';
 import { createRetryLoop } from '@data/async/retryLoop';
@@ -10,11 +11,17 @@ import type { InboxHandler, InboxMessageType, InboxService } from './types';
 export const INBOX_POLL_INTERVAL_MS = 30_000;
 const ACKNOWLEDGEMENT = { field: 'messages' } as const;
 
+function acknowledgeMessages(api: ApiClient, messageIds: number[]): Promise<Schemas['Inbox']> {
+  const body = { messageIds };
+  return api.send({ endpoint: 'POST /inbox/acknowledge', body, acknowledgement: ACKNOWLEDGEMENT });
+}
+
 /** Collects the server's messages and shows each once, as a local notification. */
 export function createInboxService({ adapters, events, getAccount }: ServiceContext): InboxService {
   const { clock, notifications, system } = adapters;
   const handlers = new Map<InboxMessageType, InboxHandler>();
   let cancelPoll: (() => void) | null = null;
+  let isUnreadReported = false;
 
   /** Resolves to false if the message must be handled again. */
   async function handleMessage(
@@ -32,7 +39,11 @@ export function createInboxService({ adapters, events, getAccount }: ServiceCont
 
   async function drainInbox(account: Account): Promise<void> {
     const { api, storage } = account;
-    let { messages } = await api.send({ endpoint: 'GET /inbox', acknowledgement: ACKNOWLEDGEMENT });
+    // Only an acknowledgement clears the server's unread flag, also when its messages have expired.
+    let { messages } = await (isUnreadReported
+      ? acknowledgeMessages(api, [])
+      : api.send({ endpoint: 'GET /inbox', acknowledgement: ACKNOWLEDGEMENT }));
+    isUnreadReported = false;
     while (messages.length > 0) {
       // Stored, so that a lost acknowledgement does not show a message twice.
       const handledIds = await loadPersistedValue(
@@ -46,11 +57,7 @@ export function createInboxService({ adapters, events, getAccount }: ServiceCont
         await handledIds.update(() => [...messageIds]);
       }
       if (messageIds.length === 0) return;
-      ({ messages } = await api.send({
-        endpoint: 'POST /inbox/acknowledge',
-        body: { messageIds },
-        acknowledgement: ACKNOWLEDGEMENT,
-      }));
+      ({ messages } = await acknowledgeMessages(api, messageIds));
     }
   }
 
@@ -68,7 +75,10 @@ export function createInboxService({ adapters, events, getAccount }: ServiceCont
     },
   });
 
-  events.unreadMessagesReported.subscribe(() => void loop.runNow());
+  events.unreadMessagesReported.subscribe(() => {
+    isUnreadReported = true;
+    void loop.runNow();
+  });
   events.retryRequested.subscribe(() => void loop.runNow());
 
   return {

@@ -1,0 +1,89 @@
+import { randomUUID } from 'node:crypto';
+
+import { signInThroughOutbox } from '../../dev/demo/apiSession';
+import { createLangtangDescent } from '../../dev/simulator/demoTracks';
+import { createTrip, endDay, openTab, openTrip, pressButton } from '../harness/actions';
+import { createEmailAddress, expect, test } from '../harness/fixtures';
+import { addGuardian, dragSosHandle, slideSos } from '../harness/safety';
+
+const SMALL_PHONE = { width: 360, height: 640 };
+
+for (const [suffix, viewport] of [
+  ['', undefined],
+  ['-small', SMALL_PHONE],
+]) {
+  test(`safety${suffix}`, async ({ page, phone, backend, account, captureScreen }) => {
+    const capture = (name) => captureScreen(`safety-${name}${suffix}`);
+    const waitForText = (text) => expect(page.getByText(text).last()).toBeVisible();
+    if (viewport) await page.setViewportSize(viewport);
+    const traveller = await signInThroughOutbox(backend.apiUrl, createEmailAddress(), 'Maya');
+    await phone.launchApp({ account: traveller, permissions: { background: 'denied' } });
+    await createTrip(page, 'Langtang Valley');
+    await pressButton(page, 'Add a Guardian');
+    await pressButton(page, 'Save Guardian');
+    await capture('guardian-errors');
+    await pressButton(page, 'Back');
+    await phone.setPermissions({ background: 'granted' });
+    await phone.restartApp('/record');
+    await addGuardian(page);
+    await pressButton(page, 'Guardian: Tom');
+    await pressButton(page, 'Increase time without contact');
+    await page.getByText('Tom is invited').scrollIntoViewIfNeeded();
+    await capture('guardian');
+    await pressButton(page, 'Save Guardian');
+
+    await pressButton(page, 'Start day 1');
+    await waitForText('Be visible');
+    await capture('consent');
+    await pressButton(page, 'Be visible');
+    await phone.moveAlongTrack(1200);
+    await capture('record');
+    await pressButton(page, 'Full-screen map');
+    await dragSosHandle(page, 0.6);
+    await capture('sliding');
+    await page.mouse.up();
+    await pressButton(page, 'Leave full screen');
+
+    await phone.standStill(15 * 60);
+    await phone.standStill(78);
+    await waitForText('Are you OK?');
+    await capture('prompt');
+    await phone.setState({ isOnline: false });
+    await pressButton(page, 'I’m OK');
+    await pressButton(page, /may still be alerted/);
+    await capture('unsent-answer');
+    await pressButton(page, 'Got it');
+    await slideSos(page);
+    await waitForText('Waiting for signal');
+    await capture('sos-offline');
+    await phone.setState({ isOnline: true });
+    await waitForText('SOS sent');
+    await capture('sos-sent');
+    await pressButton(page, 'Hide this screen');
+    await openTrip(page, 'Langtang Valley');
+    await capture('banner');
+    await pressButton(page, 'SOS sent');
+    await pressButton(page, 'I’m OK');
+    await pressButton(page, 'End SOS');
+    await pressButton(page, 'Back');
+    await openTab(page, 'Record');
+
+    const { lat, lon } = createLangtangDescent().samples[0];
+    const alert = { id: randomUUID(), kind: 'sos', alertPals: true } as const;
+    const fix = { lat, lon, altM: 3860, accuracyM: 8, timeMs: await phone.getNowMs() };
+    const request = { endpoint: 'POST /alerts', acknowledgement: { field: 'id' } } as const;
+    await account.api.send({ ...request, body: { ...alert, fix, state: 'sent' } });
+    await phone.standStill(60);
+    await page.getByRole('button', { name: /^Near you/ }).click({ timeout: 60_000 });
+    await capture('nearby');
+    await account.api.send({ ...request, body: { ...alert, state: 'resolved' } });
+    await phone.standStill(60);
+    await waitForText('This alert has ended');
+    await pressButton(page, 'Done');
+
+    await endDay(page);
+    await capture('day-ended');
+    await pressButton(page, 'Extend');
+    await capture('check-in');
+  });
+}

@@ -1,0 +1,142 @@
+import type { Clock } from '@adapters/clock';
+import {
+  type ConfirmedGuardian,
+  type Guardian,
+  NO_GUARDIAN,
+  type TripGuardian,
+} from '@core/safety/guardian';
+
+import type { Account } from '../accountData';
+import type { Schemas } from '../api/apiTypes';
+import { formatTimestamp, parseOptionalTimestamp } from '../api/timestamps';
+import { type Command, isAcknowledgementOf } from '../commands/command';
+import { loadPersistedValue } from '../storage/persistedValue';
+
+/** The Guardians that the server has confirmed, and the changes that wait in the command queue. */
+export interface GuardianRepository {
+  getAll(): Record<string, TripGuardian>;
+  save(tripId: string, guardian: Guardian): Promise<void>;
+  remove(tripId: string, changedAtMs: number): Promise<void>;
+  /** Counts as contact if this phone records the trip, and fetches the trip's Guardian. */
+  reportContact(tripId: string): Promise<void>;
+  removeTrip(tripId: string): Promise<void>;
+}
+
+type ApiSettings = Schemas['GuardianSettings'];
+
+export function formatGuardian(guardian: Guardian): ApiSettings {
+  const { returnAtMs, ...fields } = guardian;
+  return { ...fields, returnAt: formatTimestamp(returnAtMs) };
+}
+
+function parseGuardian(settings: ApiSettings): Guardian {
+  const { name, contact, inactivityMin, changedAtMs, timeZone } = settings;
+  const { noContactH = null, alertPals = false, notifyDayEnd = false } = settings;
+  const returnAtMs = Date.parse(settings.returnAt);
+  const options = { noContactH, alertPals, notifyDayEnd };
+  return { name, contact, returnAtMs, inactivityMin, changedAtMs, timeZone, ...options };
+}
+
+function parseConfirmation(
+  { guardian, serverTime }: Schemas['TripGuardian'],
+  nowMs: number,
+): ConfirmedGuardian | null {
+  if (!guardian) return null;
+  const deadlineMs = parseOptionalTimestamp(guardian.noContactDeadlineAt);
+  return {
+    ...parseGuardian(guardian),
+    invitationState: guardian.invitationState,
+    noContactDeadlineMs: deadlineMs === null ? null : nowMs + deadlineMs - Date.parse(serverTime),
+  };
+}
+
+function applyCommand(
+  guardians: Record<string, TripGuardian>,
+  command: Command,
+): Record<string, TripGuardian> {
+  const isSave = command.endpoint === 'PUT /trips/{id}/guardian';
+  if (!isSave && command.endpoint !== 'DELETE /trips/{id}/guardian') return guardians;
+  const { confirmed } = guardians[command.params.id] ?? NO_GUARDIAN;
+  const current = isSave ? parseGuardian(command.body) : null;
+  const pendingChangeAtMs = (isSave ? command.body : command.query).changedAtMs;
+  return { ...guardians, [command.params.id]: { current, confirmed, pendingChangeAtMs } };
+}
+
+export async function loadGuardianRepository(
+  { api, commands, installation, storage }: Account,
+  clock: Clock,
+): Promise<GuardianRepository> {
+  const confirmations = await loadPersistedValue(
+    storage.getValue<Record<string, ConfirmedGuardian>>('guardians'),
+    {},
+  );
+  let acknowledgementCount = 0;
+
+  async function storeConfirmation(
+    tripId: string,
+    guardian: ConfirmedGuardian | null,
+  ): Promise<void> {
+    await confirmations.update((current) => {
+      const { [tripId]: previous, ...others } = current;
+      if (guardian) return { ...others, [tripId]: guardian };
+      return previous ? others : current;
+    });
+  }
+
+  function storeResponse(response: Schemas['TripGuardian']): Promise<void> {
+    return storeConfirmation(response.tripId, parseConfirmation(response, clock.getNowMs()));
+  }
+
+  function createRequestFields(
+    tripId: string,
+  ): Pick<Command<'PUT /trips/{id}/guardian'>, 'params' | 'acknowledgement' | 'tripId'> {
+    return { params: { id: tripId }, acknowledgement: { field: 'tripId', value: tripId }, tripId };
+  }
+
+  commands.addOutcomeListener(async (outcome) => {
+    if (
+      isAcknowledgementOf(outcome, 'PUT /trips/{id}/guardian') ||
+      isAcknowledgementOf(outcome, 'DELETE /trips/{id}/guardian')
+    ) {
+      acknowledgementCount += 1;
+      await storeResponse(outcome.response);
+    }
+  });
+
+  return {
+    getAll() {
+      const entries = Object.entries(confirmations.get()).map(
+        ([tripId, confirmed]): [string, TripGuardian] => [
+          tripId,
+          { current: confirmed, confirmed, pendingChangeAtMs: null },
+        ],
+      );
+      return commands.getPending().reduce(applyCommand, Object.fromEntries(entries));
+    },
+    save: (tripId, guardian) =>
+      commands.enqueue({
+        ...createRequestFields(tripId),
+        endpoint: 'PUT /trips/{id}/guardian',
+        body: formatGuardian(guardian),
+        refusalMessage: `${guardian.name} could not be saved as your Guardian. Check the details and save again.`,
+      }),
+    remove: (tripId, changedAtMs) =>
+      commands.enqueue({
+        ...createRequestFields(tripId),
+        endpoint: 'DELETE /trips/{id}/guardian',
+        query: { changedAtMs },
+        refusalMessage: 'Your Guardian could not be removed.',
+      }),
+    async reportContact(tripId) {
+      const countBeforeRequest = acknowledgementCount;
+      const response = await api.send({
+        ...createRequestFields(tripId),
+        endpoint: 'POST /trips/{id}/contact',
+        body: { installationId: installation.id },
+      });
+      // A change that was acknowledged meanwhile may be newer than this response.
+      if (acknowledgementCount === countBeforeRequest) await storeResponse(response);
+    },
+    removeTrip: (tripId) => storeConfirmation(tripId, null),
+  };
+}

@@ -1,0 +1,101 @@
+import { type Alert, isOpen } from '@core/safety/alert';
+import { formatRecipients } from '@core/safety/guardian';
+import { useServices } from '@features/shell/ServicesContext';
+import { Button } from '@ui/Button';
+import { Text } from '@ui/Text';
+import { useColors } from '@ui/theme';
+import { radii, spacing } from '@ui/tokens';
+import { useAndroidBack } from '@ui/useAndroidBack';
+import { useConfirm } from '@ui/useConfirm';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { AlertHeader } from './AlertHeader';
+import { describeAlert, SAFETY_LIMITS } from './alertText';
+import { EmergencyCallButton } from './EmergencyCallButton';
+import { OwnPosition } from './OwnPosition';
+import { RecipientList } from './RecipientList';
+import { useAlerts } from './useAlerts';
+
+/** A raised alert with its recipients, or an "I'm OK" that has not reached the server. */
+export function AlertScreen({ alert }: { alert: Alert }): ReactElement {
+  const { alerts } = useServices();
+  const backgroundColor = useColors().background;
+  const paddingBottom = useSafeAreaInsets().bottom + spacing.md;
+  const hasUploadFailed = useAlerts((state) => state.hasUploadFailed);
+  const confirm = useConfirm();
+  const isAnswered = !isOpen(alert);
+  const isOverdue = alert.kind === 'overdue' && !isAnswered;
+  const hideScreen = (): void => alerts.showAlert(null);
+  useAndroidBack(true, hideScreen);
+
+  async function answerOk(): Promise<void> {
+    const isIntended =
+      alert.kind !== 'sos' ||
+      (await confirm({
+        title: 'End your SOS?',
+        message: `We’ll tell ${formatRecipients(alert)} that you no longer need help.`,
+        confirmLabel: 'End SOS',
+        cancelLabel: 'Keep it open',
+      }));
+    if (isIntended) await alerts.answerOk(alert.id);
+  }
+
+  function dismissWarning(): void {
+    hideScreen();
+    void alerts.dismissWarning(alert.id);
+  }
+
+  function openCheckIn(): void {
+    hideScreen();
+    router.navigate(`/trips/${alert.tripId}/check-in`);
+  }
+
+  return (
+    <>
+      <ScrollView bounces={false}>
+        <AlertHeader
+          {...describeAlert(alert, hasUploadFailed)}
+          tone={isAnswered ? 'warning' : 'danger'}
+          onClose={hideScreen}
+        />
+        <View style={[styles.content, { backgroundColor }]}>
+          {isAnswered ? (
+            <Text>
+              If you can call or send a message another way, let them know that you’re all right.
+              Daymark sends your answer as soon as it has signal.
+            </Text>
+          ) : (
+            <RecipientList alert={alert} />
+          )}
+          {!isAnswered && !alert.isRemote && <OwnPosition />}
+          <Text variant="secondary" color="textMuted" align="center">
+            {SAFETY_LIMITS}
+          </Text>
+        </View>
+      </ScrollView>
+      <View style={[styles.footer, { paddingBottom }]}>
+        {isOverdue && <Button label="Extend or finish trip" onPress={openCheckIn} />}
+        <EmergencyCallButton variant={isAnswered || isOverdue ? 'dangerOutline' : 'danger'} />
+        {isAnswered ? (
+          <Button label="Got it" onPress={dismissWarning} />
+        ) : (
+          <Button label="I’m OK" variant="outline" size="medium" onPress={() => void answerOk()} />
+        )}
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    gap: spacing.lg,
+    marginTop: -radii.xl,
+    padding: spacing.lg,
+    borderTopLeftRadius: radii.xl,
+    borderTopRightRadius: radii.xl,
+  },
+  footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
+});

@@ -1,0 +1,63 @@
+import { useRecording } from '@features/record/useRecording';
+import { useServices } from '@features/shell/ServicesContext';
+import { useRunAction } from '@features/shell/useRunAction';
+import { useUser } from '@features/shell/useSession';
+import { Button } from '@ui/Button';
+import { ListGroup } from '@ui/ListGroup';
+import { ListRow } from '@ui/ListRow';
+import { Sheet } from '@ui/Sheet';
+import { Text } from '@ui/Text';
+import { spacing } from '@ui/tokens';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+/** Asks once, when the first day is already recording. Closing it counts as no. */
+export function PresenceConsentSheet(): ReactElement {
+  const { session } = useServices();
+  const user = useUser();
+  const isRecording = useRecording((state) => state.openDay?.state === 'recording');
+  // If the answer cannot be stored, the sheet must still leave the recording controls free.
+  const [answeredUserId, setAnsweredUserId] = useState<string>();
+  const runAction = useRunAction();
+  const shownName = user?.anonymousDefault ? '“Traveller”' : 'Your name';
+
+  function saveAnswer(isVisibleToPals: boolean): void {
+    setAnsweredUserId(user?.id);
+    runAction(() => session.updateProfile({ isVisibleToPals }));
+  }
+
+  return (
+    <Sheet
+      isVisible={isRecording && user?.isVisibleToPals === null && answeredUserId !== user.id}
+      title="Let nearby travellers see you?"
+      onClose={() => saveAnswer(false)}
+    >
+      <ListGroup dividerInset={52}>
+        <ListRow
+          icon="eye-outline"
+          title="What they see"
+          subtitle={`${shownName}, roughly how far away you are and whether you’re on their route. Not your position.`}
+        />
+        <ListRow
+          icon="alarm-light-outline"
+          title="Their alerts reach you"
+          subtitle="If someone within 10 km needs help, we can tell you."
+        />
+        <ListRow
+          icon="tent"
+          title="Only while a day is open"
+          subtitle="You disappear when you end the day."
+        />
+      </ListGroup>
+      <View style={styles.answers}>
+        <Button label="Be visible" onPress={() => saveAnswer(true)} />
+        <Button label="Stay hidden" variant="tonal" onPress={() => saveAnswer(false)} />
+        <Text variant="caption" color="textMuted" align="center">
+          Your day is recording. You can change this in Settings.
+        </Text>
+      </View>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({ answers: { gap: spacing.sm } });

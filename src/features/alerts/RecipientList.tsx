@@ -1,0 +1,78 @@
+import { useAdapters } from '@adapters/AdaptersContext';
+import { formatTime } from '@core/format/dateTime';
+import { type Alert, type AlertConfirmation, isConfirmed } from '@core/safety/alert';
+import { Avatar } from '@ui/Avatar';
+import { Badge } from '@ui/Badge';
+import { ListGroup } from '@ui/ListGroup';
+import { ListRow } from '@ui/ListRow';
+import { Section } from '@ui/Section';
+import type { ComponentProps, ReactElement } from 'react';
+
+import { useAlerts } from './useAlerts';
+
+type Status = ComponentProps<typeof Badge>;
+type FormatStatus = (word: string, timeMs: number | null) => string;
+
+const SENDING: Status = { label: 'Sending', icon: 'clock-outline', tone: 'neutral' };
+const WAITING: Status = { label: 'Waiting for signal', icon: 'signal-off', tone: 'warning' };
+
+function getGuardianStatus({ guardian }: AlertConfirmation, format: FormatStatus): Status {
+  switch (guardian?.state) {
+    case 'seen':
+      return { label: format('Seen', guardian.seenAtMs), icon: 'check-all', tone: 'accent' };
+    case 'sent':
+      return { label: format('Sent', guardian.sentAtMs), icon: 'check', tone: 'neutral' };
+    case 'sending':
+      return SENDING;
+    case 'failed':
+      return { label: 'Failed, retrying', icon: 'alert-outline', tone: 'warning' };
+    case 'declined':
+      return { label: 'Declined', icon: 'close', tone: 'warning' };
+    case undefined:
+      return { label: 'Not reached', icon: 'close', tone: 'warning' };
+  }
+}
+
+function getPalStatus({ pals }: AlertConfirmation, format: FormatStatus): Status {
+  if (pals.sentCount > 0) {
+    return { label: format('Sent', pals.sentAtMs), icon: 'check', tone: 'neutral' };
+  }
+  return pals.foundCount > 0 ? SENDING : { label: 'None nearby', icon: 'close', tone: 'warning' };
+}
+
+export function RecipientList({ alert }: { alert: Alert }): ReactElement {
+  const timeZone = useAdapters().clock.getTimeZone();
+  const unconfirmedStatus = useAlerts((state) => (state.hasUploadFailed ? WAITING : SENDING));
+  const confirmation = isConfirmed(alert) ? alert.confirmation : null;
+  const palCount = confirmation?.pals.foundCount ?? 0;
+  const format: FormatStatus = (word, timeMs) =>
+    timeMs === null ? word : `${word} ${formatTime(timeMs, timeZone)}`;
+  return (
+    <Section label="Who we’re telling">
+      <ListGroup dividerInset={68}>
+        {alert.guardianName !== null && (
+          <ListRow
+            title={alert.guardianName}
+            subtitle="Your Guardian"
+            leading={<Avatar name={alert.guardianName} size={40} />}
+            trailing={
+              <Badge
+                {...(confirmation ? getGuardianStatus(confirmation, format) : unconfirmedStatus)}
+              />
+            }
+          />
+        )}
+        {(alert.alertPals || palCount > 0) && (
+          <ListRow
+            title="Nearby pals"
+            subtitle={palCount > 0 ? `${palCount} within 10 km` : 'Within 10 km'}
+            leading={<Avatar icon="account-multiple" tone="neutral" size={40} />}
+            trailing={
+              <Badge {...(confirmation ? getPalStatus(confirmation, format) : unconfirmedStatus)} />
+            }
+          />
+        )}
+      </ListGroup>
+    </Section>
+  );
+}

@@ -1,0 +1,71 @@
+import { useAdapters } from '@adapters/AdaptersContext';
+import { type GuardianSettings, HOUR_MS, INACTIVITY_STEPS_MIN } from '@core/safety/guardian';
+import { ListGroup } from '@ui/ListGroup';
+import { Section } from '@ui/Section';
+import { SwitchRow } from '@ui/SwitchRow';
+import { type ReactElement, useState } from 'react';
+import { type Control, useController } from 'react-hook-form';
+
+import { ReturnTimeField } from './ReturnTimeField';
+import { NoContactRow, StepperRow } from './StepperRow';
+
+const LIMITS =
+  'We check for movement while a day is recording. If your phone is off or stops Daymark, only the return time and silence can raise an alert.';
+
+export function AlertSettingsFields({
+  control,
+}: {
+  control: Control<GuardianSettings>;
+}): ReactElement {
+  const { clock } = useAdapters();
+  const [openedAtMs] = useState(() => clock.getNowMs());
+  const returnAt = useController({ control, name: 'returnAtMs' });
+  const inactivity = useController({ control, name: 'inactivityMin' });
+  const noContact = useController({ control, name: 'noContactH' }).field;
+  const alertPals = useController({ control, name: 'alertPals' }).field;
+  const notifyDayEnd = useController({ control, name: 'notifyDayEnd' }).field;
+  const isNoContactSuggested =
+    noContact.value === null && returnAt.field.value - openedAtMs > 24 * HOUR_MS;
+  return (
+    <Section label="When to tell them" footnote={LIMITS}>
+      <ReturnTimeField
+        valueMs={returnAt.field.value}
+        error={returnAt.fieldState.error?.message}
+        onChange={returnAt.field.onChange}
+      />
+      <ListGroup>
+        <StepperRow
+          title="Ask if I’m OK after"
+          subtitle="15 to 180 minutes without moving"
+          error={inactivity.fieldState.error?.message}
+          label="minutes without moving"
+          steps={INACTIVITY_STEPS_MIN}
+          value={inactivity.field.value}
+          formatValue={(minutes) => ({ value: String(minutes), unit: 'min' })}
+          onChange={inactivity.field.onChange}
+        />
+        <NoContactRow
+          valueH={noContact.value}
+          subtitle={
+            isNoContactSuggested
+              ? 'Recommended for a trip this long'
+              : 'Covers a flat or broken phone'
+          }
+          onChange={noContact.onChange}
+        />
+        <SwitchRow
+          title="Also alert nearby pals"
+          subtitle="Strangers within 10 km will see your position in an alert"
+          value={alertPals.value}
+          onChange={alertPals.onChange}
+        />
+        <SwitchRow
+          title="Tell them when I end a day"
+          subtitle="A short message, without your position"
+          value={notifyDayEnd.value}
+          onChange={notifyDayEnd.onChange}
+        />
+      </ListGroup>
+    </Section>
+  );
+}

@@ -1,0 +1,39 @@
+import type { TripGuardian } from '@core/safety/guardian';
+import type { Trip } from '@core/trip/trip';
+import { navigateBack } from '@features/shell/navigateBack';
+import { useServices } from '@features/shell/ServicesContext';
+import { MissingItemScreen } from '@features/trips/MissingItemScreen';
+import { EmptyState } from '@ui/EmptyState';
+import { Screen } from '@ui/Screen';
+import { type ReactElement, useEffect } from 'react';
+import { useStore } from 'zustand';
+
+import { useTripGuardian } from './useTripGuardian';
+
+interface GuardedTripProps {
+  tripId: string;
+  renderScreen: (trip: Trip, guardian: TripGuardian) => ReactElement;
+}
+
+/** Refreshes the trip's Guardian, and stands in for the screen if the trip is missing or finished. */
+export function GuardedTrip({ tripId, renderScreen }: GuardedTripProps): ReactElement {
+  const { guardians, trips } = useServices();
+  const trip = useStore(trips.store, (state) => state.trips.find(({ id }) => id === tripId));
+  const isLoading = useStore(trips.store, (state) => state.listStatus === 'loading');
+  const guardian = useTripGuardian(tripId);
+  useEffect(() => void guardians.refreshGuardian(tripId), [guardians, tripId]);
+
+  if (!trip) return <MissingItemScreen itemName="trip" isLoading={isLoading} />;
+  if (trip.state === 'active') return renderScreen(trip, guardian);
+  return (
+    <Screen title="Guardian" onBack={navigateBack}>
+      <EmptyState
+        icon="flag-checkered"
+        tone="accent"
+        title="This trip is finished"
+        message="Your Guardian stands down once this reaches us. If you have no signal, tell them another way."
+        action={{ label: 'Done', onPress: navigateBack }}
+      />
+    </Screen>
+  );
+}
