@@ -13,24 +13,24 @@ export const DEMO_PHOTO_DIRECTORY = path.join(__dirname, 'photos');
 /** For each day, the image and the fraction of the day's points that precede it. */
 const PHOTOS_BY_DAY: [name: string, fraction: number][][] = [
   [
-    ['life', 0.3],
-    ['seeding', 0.36],
-    ['sunset', 0.42],
+    ['life', 0.25],
+    ['seeding', 0.45],
+    ['sunset', 0.6],
   ],
   [
     ['seeding', 0.4],
-    ['life', 0.45],
+    ['life', 0.7],
   ],
   [
-    ['picosdeeuropa', 0.3],
-    ['aitzgorri', 0.35],
-    ['seeding', 0.4],
-    ['life', 0.45],
+    ['picosdeeuropa', 0.25],
+    ['aitzgorri', 0.45],
+    ['seeding', 0.5],
+    ['life', 0.75],
   ],
   [
     ['aitzgorri', 0.5],
-    ['sunset', 0.55],
-    ['picosdeeuropa', 0.6],
+    ['sunset', 0.65],
+    ['picosdeeuropa', 0.8],
   ],
 ];
 

@@ -19,6 +19,10 @@ for (const [suffix, viewport] of PHONE_SIZES) {
     await page.locator('.maplibregl-marker img').first().waitFor();
     await captureScreen(`photos-trips${suffix}`);
     await openTrip(page, LANGTANG_TRIP_NAME);
+    await page
+      .getByRole('button', { name: /^12 photos/ })
+      .locator('img')
+      .waitFor();
     await captureScreen(`photos-trip${suffix}`);
     await getDayRow(page, 4).scrollIntoViewIfNeeded();
     await captureScreen(`photos-timeline${suffix}`);

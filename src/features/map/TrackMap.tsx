@@ -25,6 +25,8 @@ export interface TrackMapProps {
    * control rail. `follow` has the rail and keeps the traveller's position in the centre.
    */
   mode: 'preview' | 'explore' | 'follow';
+  /** The camera shows this position instead of the whole track. */
+  center?: Position;
   /** The heights that other content covers. */
   topInset?: number;
   bottomInset?: number;
@@ -42,6 +44,7 @@ export interface TrackMapProps {
 export function TrackMap({
   days,
   mode,
+  center,
   topInset = 0,
   bottomInset = 0,
   overlays = [],
@@ -65,7 +68,7 @@ export function TrackMap({
   );
   const bounds = useTrackBounds(geometry) ?? photoBounds;
   const { camera, releaseCamera, restoreCamera } = useMapCamera({
-    position: isFollowMode || !bounds ? position : null,
+    position: center ?? (isFollowMode || !bounds ? position : null),
     bounds,
     hasRail: mode !== 'preview',
     topInset: topInset + (photoBounds && mode === 'preview' ? PHOTO_PIN_HEIGHT / 2 : 0),
@@ -77,9 +80,10 @@ export function TrackMap({
   }
 
   const followIcon = camera ? 'crosshairs-gps' : 'crosshairs';
+  const exploreLabel = center ? 'Centre the map' : 'Show the whole track';
   const cameraAction: RailAction = {
     icon: isFollowMode ? followIcon : 'fit-to-screen-outline',
-    label: isFollowMode ? 'Centre on my position' : 'Show the whole track',
+    label: isFollowMode ? 'Centre on my position' : exploreLabel,
     onPress: () => restoreCamera(zoom),
   };
   return (

@@ -43,10 +43,15 @@ export function PhotoPage({ photo, width, height }: PhotoPageProps): ReactElemen
     <GestureDetector gesture={pinch} touchAction="pan-x">
       <View style={[styles.page, { width, height }]}>
         {uri !== null && (
-          <Animated.View style={[StyleSheet.absoluteFill, zoomStyle]}>
+          <Animated.View
+            accessible
+            role="img"
+            aria-label="Trip photo"
+            style={[StyleSheet.absoluteFill, zoomStyle]}
+          >
             <Image
               source={{ uri }}
-              alt="Trip photo"
+              alt=""
               contentFit="contain"
               cachePolicy="none"
               allowDownscaling={false}

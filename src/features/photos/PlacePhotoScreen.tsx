@@ -68,9 +68,9 @@ function Placement({ photo, remainingCount, onSave, onSkip }: PlacementProps): R
     const day = tripDays.find(({ id }) => id === photo.dayId);
     return day ? [day] : tripDays;
   }, [tripDays, photo.dayId]);
-  const storedPin = useMemo(() => (chosen ? [] : [photo]), [chosen, photo]);
-  const markers: MapMarker[] = chosen
-    ? [{ id: 'placement', position: chosen, anchor: 'bottom', element: <PhotoPin photo={photo} /> }]
+  const position = chosen ?? photo.position;
+  const markers: MapMarker[] = position
+    ? [{ id: 'placement', position, anchor: 'bottom', element: <PhotoPin photo={photo} /> }]
     : [];
   // A map that shows several copies of the world reports longitudes beyond 180.
   const choosePosition = ({ lat, lon }: Position): void =>
@@ -81,7 +81,12 @@ function Placement({ photo, remainingCount, onSave, onSkip }: PlacementProps): R
       <View style={styles.fill}>
         <SafeAreaInsetsContext value={{ ...insets, bottom: 0 }}>
           <FullScreenMap
-            content={{ days, photos: storedPin, markers, onPress: choosePosition }}
+            content={{
+              days,
+              center: photo.position ?? undefined,
+              markers,
+              onPress: choosePosition,
+            }}
             onClose={navigateBack}
           />
         </SafeAreaInsetsContext>

@@ -12,12 +12,13 @@ export function PendingShareBanner({ share }: { share: Share }): ReactElement | 
   const blockedUntil = isExpired ? 'you sign in again' : isOffline && 'you have signal';
 
   if (share.status === 'revoking') {
+    const subject = share.url === null ? 'This is waiting' : 'The link still works';
     return (
       <Banner
         icon="clock-alert-outline"
         tone="warning"
         title="Revoke pending"
-        message={`The link still works until ${blockedUntil || 'this is confirmed'}.`}
+        message={`${subject} until ${blockedUntil || 'this is confirmed'}.`}
       />
     );
   }

@@ -78,7 +78,7 @@ function ShareControls({ trip, share }: { trip: Trip; share: Share | undefined }
         <PendingShareBanner share={share} />
       ) : (
         <Text variant="secondary" color="textMuted" align="center">
-          Nobody can follow you live. Switch it on to get a new link for family and friends.
+          Switch it on to get a new link for family and friends.
         </Text>
       )}
       {isOn && (
