@@ -1,5 +1,6 @@
 import type { ApiSession } from './apiSession';
 import { loadFinishedTrips } from './finishedTrips';
+import { loadLangtangRoute } from './followedRoute';
 import { loadLangtangPhotos } from './langtangPhotos';
 import { loadLangtangTrip } from './langtangTrip';
 
@@ -8,6 +9,7 @@ const LOADERS: ((session: ApiSession) => Promise<void>)[] = [
   loadFinishedTrips,
   loadLangtangTrip,
   loadLangtangPhotos,
+  loadLangtangRoute,
 ];
 
 /** Fills the account through the API. */

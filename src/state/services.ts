@@ -19,6 +19,10 @@ import { createFixHandler } from './recording/fixHandler';
 import { createRecordingService } from './recording/recordingService';
 import { createTrackingService, type TrackingService } from './recording/trackingService';
 import type { RecordingService } from './recording/types';
+import { createFollowingService } from './routes/followingService';
+import { createGpxService } from './routes/gpxService';
+import { createRoutesService } from './routes/routesService';
+import type { FollowingService, GpxService, RoutesService } from './routes/types';
 import { createSafetyServices } from './safety/safetyServices';
 import type { SafetyServices } from './safety/types';
 import { createContextApiClient } from './session/accountLifecycle';
@@ -37,6 +41,8 @@ export interface Services extends SafetyServices {
   /** A client that sends no token. A signed-in request uses the account's `api`. */
   anonymousApi: ApiClient;
   events: AppEvents;
+  following: FollowingService;
+  gpx: GpxService;
   /** Null during start-up and when signed out, but not when the session has only expired. */
   getAccount(): Account | null;
   inbox: InboxService;
@@ -45,6 +51,7 @@ export interface Services extends SafetyServices {
   photos: PhotosService;
   preferences: PreferencesService;
   recording: RecordingService;
+  routes: RoutesService;
   session: SessionService;
   shares: ShareService;
   sync: SyncService;
@@ -102,9 +109,12 @@ export function createServices(adapters: Adapters): Services {
   const trips = createTripsService(context);
   const recording = createRecordingService(context, { permissions, tracking, trips });
   const sync = createSyncService(context);
+  const routes = createRoutesService(context, { sync, trips });
+  const gpx = createGpxService(context, trips);
   const session = createSessionService(context, sync);
   const shares = createShareService(context, { session, sync, trips });
   const photos = createPhotosService(context, { recording, session, sync, trips });
+  const following = createFollowingService(context, { recording, routes, session, trips });
 
   const { ready, loop: startUpLoop } = runStartUp(adapters, async () => {
     await Promise.all([preferences.loadPreferences(), permissions.refreshPermissions()]);
@@ -140,6 +150,8 @@ export function createServices(adapters: Adapters): Services {
     ready,
     anonymousApi: createContextApiClient(context),
     events,
+    following,
+    gpx,
     getAccount,
     inbox,
     notificationLinks,
@@ -147,6 +159,7 @@ export function createServices(adapters: Adapters): Services {
     photos,
     preferences,
     recording,
+    routes,
     session,
     shares,
     sync,

@@ -13,6 +13,7 @@ export function createTripFixture(overrides: Partial<Trip> = {}): Trip {
   return {
     id: 'trip-1',
     name: 'Camino',
+    routeId: null,
     tripMode: false,
     state: 'active',
     startedAtMs: START_TIME_MS,

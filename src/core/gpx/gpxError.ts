@@ -4,6 +4,7 @@ export const MAX_GPX_BYTES = 10 * 1024 * 1024;
 export const GPX_ERROR_TITLE = 'This file has no usable route';
 
 const DETAILS = {
+  unreadable: 'It could not be opened. Save it to this phone and try again.',
   tooLarge: 'It is larger than 10 MB.',
   empty: 'It is empty.',
   notGpx: 'It is not a GPX file.',
@@ -14,6 +15,8 @@ const DETAILS = {
   tooFewPoints: 'It has no track or route with at least 2 points.',
   noTimes: 'Its points have no times, so it is a planned route and not a recording.',
   implausibleTimes: 'Its times do not fit a walk or a ride.',
+  futureTimes: 'Its times are in the future, so it is not a recording.',
+  tooManyDays: 'It covers more than two days. Export each day as its own file.',
 } as const;
 
 export type GpxErrorReason = keyof typeof DETAILS;

@@ -14,18 +14,21 @@ const MAX_PROLOG_LENGTH = 65_536;
 export interface ParseGpxOptions {
   /** Receives the fraction read, from 0 to 1. */
   onProgress?: (fraction: number) => void;
+  /** Stops the parse at the next slice, which then rejects. */
+  signal?: AbortSignal;
 }
 
 /** Reads a GPX file without blocking the UI thread. Rejects with a `GpxError`. */
 export async function parseGpx(
   bytes: Uint8Array,
-  { onProgress }: ParseGpxOptions = {},
+  { onProgress, signal }: ParseGpxOptions = {},
 ): Promise<GpxDocument> {
   if (bytes.length > MAX_GPX_BYTES) throw new GpxError('tooLarge');
   const xml = await decodeText(bytes);
   validateProlog(xml);
   const collector = new GpxCollector();
   for (const fraction of visitXmlSlices(xml, collector)) {
+    if (signal?.aborted) throw new Error('parseGpx was aborted through its signal');
     onProgress?.(fraction);
     await yieldToEventLoop();
   }

@@ -29,6 +29,8 @@ export interface Recorder {
   setDayState(dayId: string, state: DayState): Promise<void>;
   /** Resumes an ended day. Does nothing if a day is open. */
   reopenDay(dayId: string): Promise<void>;
+  /** Queues a day whose points are already in its log. An open day is not affected. */
+  addEndedDay(recording: Recording): Promise<void>;
   /** Never rejects: points that cannot be written are held, and `writeLoop` retries. */
   addFixes(fixes: readonly Fix[]): Promise<void>;
   /** Moves the cursor past points that are not in the log, and lowers the `finalPointCount`. */
@@ -194,6 +196,7 @@ export async function loadRecorder(options: RecorderOptions): Promise<Recorder> 
       changeDays(async () => {
         if (!openDay) await writeDayState(dayId, 'recording');
       }),
+    addEndedDay: (recording) => changeDays(() => recordings.add(recording)),
     async addFixes(fixes) {
       await runSerially(async () => {
         const open = getOpen();

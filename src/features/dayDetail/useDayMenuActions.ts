@@ -1,4 +1,5 @@
 import type { Day } from '@core/trip/trip';
+import { useDayGpxActions } from '@features/gpx/useGpxMenuActions';
 import { navigateBack } from '@features/shell/navigateBack';
 import { useServices } from '@features/shell/ServicesContext';
 import { useRunAction } from '@features/shell/useRunAction';
@@ -11,6 +12,7 @@ export function useDayMenuActions(day: Day, onEdit: () => void): MenuAction[] {
   const runAction = useRunAction();
   const confirm = useConfirm();
   const showSnackbar = useSnackbar();
+  const gpxActions = useDayGpxActions(day);
 
   async function deleteDay(): Promise<void> {
     const isConfirmed = await confirm({
@@ -28,6 +30,7 @@ export function useDayMenuActions(day: Day, onEdit: () => void): MenuAction[] {
 
   return [
     { label: 'Edit places and note', icon: 'pencil-outline', onPress: onEdit },
+    ...gpxActions,
     {
       label: 'Delete day',
       icon: 'trash-can-outline',

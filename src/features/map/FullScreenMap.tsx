@@ -9,7 +9,7 @@ import { TrackMap, type TrackMapProps } from './TrackMap';
 
 export type MapContent = Pick<
   TrackMapProps,
-  'days' | 'center' | 'overlays' | 'markers' | 'photos' | 'onPress'
+  'days' | 'center' | 'bounds' | 'overlays' | 'markers' | 'photos' | 'onPress'
 >;
 
 interface FullScreenMapProps {

@@ -16,7 +16,9 @@ const SHEET_OVERLAP = radii.xl;
 interface MapDetailLayoutProps<Item> {
   title: string;
   map: MapContent;
-  menuAction: RailAction;
+  menuAction?: RailAction;
+  /** Stays at the bottom. */
+  footer?: ReactNode;
   /** The content under the map, padded and spaced. */
   children: ReactNode;
   /** Virtualised rows after `children`. */
@@ -31,10 +33,12 @@ export function MapDetailLayout<Item>({
   title,
   map,
   menuAction,
+  footer,
   children,
   list = { data: [], renderItem: null },
 }: MapDetailLayoutProps<Item>): ReactElement {
-  const backgroundColor = useColors().background;
+  const { background: backgroundColor, divider, surface } = useColors();
+  const menuActions = menuAction ? [menuAction] : [];
   const insets = useSafeAreaInsets();
   const [isCollapsed, setIsCollapsed] = useState(false);
   const [isMapOpen, setIsMapOpen] = useState(false);
@@ -56,7 +60,7 @@ export function MapDetailLayout<Item>({
           onScroll={({ nativeEvent }) =>
             setIsCollapsed(nativeEvent.contentOffset.y > mapHeight - barHeight)
           }
-          contentContainerStyle={{ paddingBottom: insets.bottom + spacing.xl }}
+          contentContainerStyle={{ paddingBottom: (footer ? 0 : insets.bottom) + spacing.xl }}
           ListHeaderComponent={
             <>
               <View style={{ height: mapHeight + SHEET_OVERLAP }}>
@@ -71,10 +75,24 @@ export function MapDetailLayout<Item>({
             </>
           }
         />
+        {footer ? (
+          <View
+            style={[
+              styles.footer,
+              {
+                backgroundColor: surface,
+                borderColor: divider,
+                paddingBottom: insets.bottom + spacing.md,
+              },
+            ]}
+          >
+            {footer}
+          </View>
+        ) : null}
         <MapAppBar
           title={title}
           isCollapsed={isCollapsed}
-          actions={isCollapsed ? [menuAction] : [expandAction, menuAction]}
+          actions={isCollapsed ? menuActions : [expandAction, ...menuActions]}
           onBack={navigateBack}
         />
       </View>
@@ -85,6 +103,7 @@ export function MapDetailLayout<Item>({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  footer: { paddingHorizontal: spacing.lg, paddingTop: spacing.md, borderTopWidth: 1 },
   sheet: {
     gap: spacing.lg,
     marginTop: -SHEET_OVERLAP,

@@ -1,4 +1,4 @@
-import type { MapMarker } from '@adapters/map';
+import type { MapBounds, MapMarker } from '@adapters/map';
 import type { MapOverlay } from '@core/map/overlay';
 import type { Photo } from '@core/photo/photo';
 import type { Position } from '@core/position';
@@ -27,6 +27,8 @@ export interface TrackMapProps {
   mode: 'preview' | 'explore' | 'follow';
   /** The camera shows this position instead of the whole track. */
   center?: Position;
+  /** The area to show instead of the track's. */
+  bounds?: MapBounds | null;
   /** The heights that other content covers. */
   topInset?: number;
   bottomInset?: number;
@@ -45,6 +47,7 @@ export function TrackMap({
   days,
   mode,
   center,
+  bounds: fixedBounds,
   topInset = 0,
   bottomInset = 0,
   overlays = [],
@@ -66,7 +69,8 @@ export function TrackMap({
     photos,
     mode !== 'preview' && !onPress,
   );
-  const bounds = useTrackBounds(geometry) ?? photoBounds;
+  const trackBounds = useTrackBounds(geometry);
+  const bounds = fixedBounds ?? trackBounds ?? photoBounds;
   const { camera, releaseCamera, restoreCamera } = useMapCamera({
     position: center ?? (isFollowMode || !bounds ? position : null),
     bounds,

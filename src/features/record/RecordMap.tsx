@@ -1,6 +1,7 @@
 import type { RailAction } from '@features/map/MapRail';
 import { TrackMap } from '@features/map/TrackMap';
 import { useTripPhotos } from '@features/photos/useTripPhotos';
+import { useFollowedRouteLayers } from '@features/routes/useFollowedRouteLayers';
 import { useServices } from '@features/shell/ServicesContext';
 import { NO_DAYS, useTripDays } from '@features/trips/useTripDays';
 import { useFocusEffect } from 'expo-router';
@@ -19,12 +20,14 @@ export function RecordMap({ fullScreenAction, ...insets }: RecordMapProps): Reac
   const days = useTripDays(tripId);
   const photos = useTripPhotos(tripId);
   const canRecord = useStore(permissions.store, (state) => state.canRecord);
+  const routeLayers = useFollowedRouteLayers();
   useFocusEffect(
     useCallback(() => (canRecord ? recording.watchPosition() : undefined), [canRecord, recording]),
   );
   return (
     <TrackMap
       {...insets}
+      {...routeLayers}
       days={days ?? NO_DAYS}
       photos={photos}
       mode="follow"

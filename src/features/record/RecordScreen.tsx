@@ -1,5 +1,6 @@
 import { SosSlider } from '@features/alerts/SosSlider';
 import { RAIL_WIDTH } from '@features/map/MapRail';
+import { OffRouteBanner } from '@features/routes/OffRouteBanner';
 import { useHiddenTabBar } from '@features/shell/useHiddenTabBar';
 import { spacing } from '@ui/tokens';
 import { useAndroidBack } from '@ui/useAndroidBack';
@@ -39,6 +40,7 @@ export function RecordScreen(): ReactElement {
       >
         {isFullScreen ? <StatsPill onPress={toggleFullScreen} /> : <RecordChips />}
         <RecordWarning />
+        <OffRouteBanner />
       </View>
       <View
         onLayout={(event) => setBottomHeight(event.nativeEvent.layout.height)}

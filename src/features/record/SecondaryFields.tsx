@@ -1,4 +1,5 @@
 import { formatAltitude, formatGrade } from '@core/format/quantity';
+import { useDistanceLeftText } from '@features/routes/useDistanceLeftText';
 import { useUnits } from '@features/shell/useSession';
 import { Text } from '@ui/Text';
 import { useColors } from '@ui/theme';
@@ -12,10 +13,12 @@ export function SecondaryFields(): ReactElement {
   const units = useUnits();
   const altitude = useRecording((state) => formatAltitude(state.altitudeM, units));
   const grade = useRecording((state) => formatGrade(state.gradePercent));
+  const distanceLeft = useDistanceLeftText();
   return (
     <View style={[styles.row, { backgroundColor: useColors().background }]}>
       <SecondaryField label="Altitude" value={altitude} />
       <SecondaryField label="Grade" value={grade} />
+      {distanceLeft !== null && <SecondaryField label="To go" value={distanceLeft} />}
     </View>
   );
 }

@@ -1,5 +1,6 @@
 import { PresenceConsentSheet } from '@features/alerts/PresenceConsentSheet';
 import { SafetyLayer } from '@features/alerts/SafetyLayer';
+import { useRouteImportNavigation } from '@features/gpx/useRouteImport';
 import { useNotificationLinks } from '@features/inbox/useNotificationLinks';
 import { useRefusalSnackbar } from '@features/sync/useRefusalSnackbar';
 import { useColors, useIsDark } from '@ui/theme';
@@ -29,6 +30,7 @@ export function RootLayout(): ReactElement | null {
 
 function RootStack(): ReactElement {
   const status = useSessionStatus();
+  useRouteImportNavigation();
   useRefusalSnackbar();
   useNotificationLinks();
 
@@ -52,6 +54,10 @@ function RootStack(): ReactElement {
         <Stack.Screen name="trips/[tripId]/check-in" />
         <Stack.Screen name="nearby-alerts/[alertId]" />
         <Stack.Screen name="days/[dayId]" />
+        <Stack.Screen name="trips/[tripId]/past-day" />
+        <Stack.Screen name="routes/[routeId]/index" />
+        <Stack.Screen name="routes/[routeId]/report" />
+        <Stack.Screen name="import-route" />
         <Stack.Screen name="recording-checklist" />
         <Stack.Screen name="settings" />
       </Stack.Protected>

@@ -21,4 +21,5 @@ export const TABS: readonly Tab[] = [
     icon: 'record-circle-outline',
     selectedIcon: 'record-circle',
   },
+  { routeName: 'routes', label: 'Routes', icon: 'map-outline', selectedIcon: 'map' },
 ];

@@ -1,4 +1,6 @@
 import type { Trip } from '@core/trip/trip';
+import { useTripGpxActions } from '@features/gpx/useGpxMenuActions';
+import { useTripRouteAction } from '@features/routes/useTripRouteAction';
 import { navigateBack } from '@features/shell/navigateBack';
 import { useServices } from '@features/shell/ServicesContext';
 import { useRunAction } from '@features/shell/useRunAction';
@@ -13,6 +15,8 @@ export function useTripMenuActions(trip: Trip, onRename: () => void): MenuAction
   const confirm = useConfirm();
   const confirmFinish = useFinishConfirmation();
   const showSnackbar = useSnackbar();
+  const routeAction = useTripRouteAction(trip);
+  const gpxActions = useTripGpxActions(trip);
 
   async function finishTrip(): Promise<void> {
     if (!(await confirmFinish(trip, { confirmLabel: 'Finish trip' }))) return;
@@ -44,6 +48,8 @@ export function useTripMenuActions(trip: Trip, onRename: () => void): MenuAction
 
   return [
     { label: 'Rename trip', icon: 'pencil-outline', onPress: onRename },
+    ...(trip.state === 'active' ? [routeAction] : []),
+    ...gpxActions,
     trip.state === 'active'
       ? { label: 'Finish trip', icon: 'flag-checkered', onPress: () => runAction(finishTrip) }
       : { label: 'Reopen trip', icon: 'restore', onPress: () => runAction(reopenTrip) },

@@ -1,4 +1,6 @@
-import { type NewTripForm, newTripFormSchema } from '@core/trip/inputSchemas';
+import type { Route } from '@core/route/route';
+import { MAX_TRIP_NAME_LENGTH, type NewTripForm, newTripFormSchema } from '@core/trip/inputSchemas';
+import { RouteField } from '@features/routes/RouteField';
 import { navigateBack } from '@features/shell/navigateBack';
 import { useServices } from '@features/shell/ServicesContext';
 import { useRunAction } from '@features/shell/useRunAction';
@@ -16,15 +18,23 @@ import { useForm } from 'react-hook-form';
 import { useDiscardConfirmation } from './useDiscardConfirmation';
 import { SINGLE_TRIP_REASON, useFinishConfirmation } from './useFinishConfirmation';
 
-export function NewTripScreen(): ReactElement {
-  const { trips } = useServices();
+function suggestTripName(route: Route | null): string {
+  return [...(route?.name ?? '')].slice(0, MAX_TRIP_NAME_LENGTH).join('');
+}
+
+/** `routeId` preselects a route that is stored on the phone. */
+export function NewTripScreen({ routeId }: { routeId?: string }): ReactElement {
+  const { routes, trips } = useServices();
+  const [route, setRoute] = useState(
+    () => routes.store.getState().storedRoutes.find(({ id }) => id === routeId) ?? null,
+  );
   // Read once, so that the trip being created never appears here as the current one.
   const [currentTripName] = useState(() => trips.store.getState().activeTrip?.name);
   const runAction = useRunAction();
   const confirmFinish = useFinishConfirmation();
-  const { control, handleSubmit, formState } = useForm<NewTripForm>({
+  const { control, handleSubmit, formState, getValues, setValue } = useForm<NewTripForm>({
     resolver: zodResolver(newTripFormSchema),
-    defaultValues: { name: '', tripMode: false },
+    defaultValues: { name: suggestTripName(route), tripMode: false },
   });
   const closeScreen = useDiscardConfirmation(formState.isDirty, navigateBack);
   useAndroidBack(formState.isDirty, closeScreen);
@@ -33,8 +43,16 @@ export function NewTripScreen(): ReactElement {
     const { activeTrip } = trips.store.getState();
     const question = { reason: SINGLE_TRIP_REASON, confirmLabel: 'Finish and create' };
     if (activeTrip && !(await confirmFinish(activeTrip, question))) return;
-    await trips.createTrip(form);
+    await trips.createTrip({ ...form, routeId: route?.id });
     router.dismissTo('/record');
+  }
+
+  function changeRoute(nextRoute: Route | null): void {
+    const isNameSuggested = ['', suggestTripName(route)].includes(getValues('name'));
+    if (isNameSuggested && nextRoute) {
+      setValue('name', suggestTripName(nextRoute), { shouldValidate: true });
+    }
+    setRoute(nextRoute);
   }
 
   function submitForm(): void {
@@ -59,10 +77,11 @@ export function NewTripScreen(): ReactElement {
         icon="bag-personal-outline"
         placeholder="West Highland Way"
         hint="Every day you record is added to this trip."
-        autoFocus
+        autoFocus={routeId === undefined}
         autoCapitalize="words"
         onSubmitEditing={submitForm}
       />
+      <RouteField route={route} onChange={changeRoute} />
       {currentTripName !== undefined && (
         <Banner
           icon="flag-checkered"

@@ -49,6 +49,7 @@ export function TripsPlaceholder(): ReactElement {
             icon: 'plus',
             onPress: () => router.navigate('/trips/new'),
           }}
+          secondaryAction={{ label: 'Browse routes', onPress: () => router.navigate('/routes') }}
         />
       );
   }

@@ -1,0 +1,1 @@
+export { ImportRouteScreen as default } from '@features/gpx/ImportRouteScreen';

@@ -1,0 +1,37 @@
+import type { Day } from '@core/trip/trip';
+
+import type { GpxDocument } from './gpxDocument';
+import { GpxError } from './gpxError';
+import { type RecordedDay, recordGpx } from './recordGpx';
+
+const MAX_DURATION_MS = 48 * 60 * 60 * 1000;
+
+export interface PastDay extends RecordedDay {
+  startedAtMs: number;
+  endedAtMs: number;
+}
+
+/** As `recordGpx`, and also rejects a recording that cannot be one day before `nowMs`. */
+export async function recordPastDay(document: GpxDocument, nowMs: number): Promise<PastDay> {
+  const { points, totals } = await recordGpx(document);
+  const startedAtMs = points.reduce((minMs, { timeMs }) => Math.min(minMs, timeMs), Infinity);
+  const endedAtMs = points.reduce((maxMs, { timeMs }) => Math.max(maxMs, timeMs), -Infinity);
+  if (startedAtMs <= 0) throw new GpxError('implausibleTimes');
+  if (endedAtMs > nowMs) throw new GpxError('futureTimes');
+  if (endedAtMs - startedAtMs > MAX_DURATION_MS) throw new GpxError('tooManyDays');
+  return { points, totals, startedAtMs, endedAtMs };
+}
+
+/** The day whose time range intersects `pastDay`. An open day's range has no end. */
+export function findOverlappingDay(days: readonly Day[], pastDay: PastDay): Day | undefined {
+  return days.find(
+    ({ startedAtMs, endedAtMs }) =>
+      startedAtMs < pastDay.endedAtMs && (endedAtMs ?? Infinity) > pastDay.startedAtMs,
+  );
+}
+
+/** GPX holds no time zone, so a past day takes that of the trip's nearest day. */
+export function findNearestTimeZone(days: readonly Day[], timeMs: number): string | undefined {
+  const getGapMs = (day: Day): number => Math.abs(day.startedAtMs - timeMs);
+  return [...days].sort((first, second) => getGapMs(first) - getGapMs(second))[0]?.timeZone;
+}

@@ -1,0 +1,31 @@
+import type { Route } from './route';
+
+export interface RouteFilter {
+  search: string;
+  network: string | null;
+  country: string | null;
+  isMineOnly: boolean;
+}
+
+export const EMPTY_ROUTE_FILTER: RouteFilter = {
+  search: '',
+  network: null,
+  country: null,
+  isMineOnly: false,
+};
+
+function foldText(text: string): string {
+  return text.normalize('NFD').replace(/\p{M}/gu, '').toLowerCase();
+}
+
+/** The server's search, for routes stored on the phone: every word, ignoring case and accents. */
+export function matchesRouteFilter(route: Route, filter: RouteFilter): boolean {
+  const text = foldText([route.name, route.network, route.startPlace, route.endPlace].join(' '));
+  const words = foldText(filter.search).split(/\s+/);
+  return (
+    words.every((word) => text.includes(word)) &&
+    (filter.network === null || route.network === filter.network) &&
+    (filter.country === null || route.countries.includes(filter.country)) &&
+    (!filter.isMineOnly || route.source === 'gpx')
+  );
+}

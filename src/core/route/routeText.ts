@@ -1,0 +1,54 @@
+import { formatCompassDirection } from '@core/format/compass';
+import { formatCountWithNoun, formatDistance, formatShortDistance } from '@core/format/quantity';
+import type { Units } from '@core/units';
+import { countries } from 'countries-list';
+
+import type { Route } from './route';
+import type { RouteMatch } from './routeMatch';
+
+const MAX_NAMED_COUNTRY_COUNT = 3;
+const COUNTRIES_BY_CODE: Record<string, { name: string } | undefined> = countries;
+
+export const OFF_ROUTE_TITLE = 'You’re off the route';
+
+/** The way from the traveller to the nearest point of the route. */
+export type RouteOffset = Pick<RouteMatch, 'distanceM' | 'bearingDeg'>;
+
+export interface DistanceLeft {
+  distanceM: number;
+  /** The part of the route that is behind the traveller, from 0 to 1. */
+  fraction: number;
+  /** True on an overview line, whose distances are scaled to the published length. */
+  isApproximate: boolean;
+}
+
+export function getCountryName(code: string): string {
+  return COUNTRIES_BY_CODE[code]?.name ?? code;
+}
+
+/** "Caminos de Santiago · France, Spain" or "EuroVelo · 10 countries". */
+export function formatRouteOrigin({ source, network, countries: codes }: Route): string {
+  if (source === 'gpx') return 'Imported · Only you can see it';
+  const countryText =
+    codes.length > MAX_NAMED_COUNTRY_COUNT
+      ? formatCountWithNoun(codes.length, 'country', 'countries')
+      : codes.map(getCountryName).join(', ');
+  return [network, countryText].filter(Boolean).join(' · ');
+}
+
+/** "Syabru Bensi to Kyanjin Gompa", or null unless both ends are named. */
+export function formatRouteEnds({ startPlace, endPlace }: Route): string | null {
+  if (!startPlace || !endPlace) return null;
+  return startPlace === endPlace ? `A loop from ${startPlace}` : `${startPlace} to ${endPlace}`;
+}
+
+/** "It’s 150 m to the south-east." */
+export function formatRouteOffset({ distanceM, bearingDeg }: RouteOffset, units: Units): string {
+  const distance = formatShortDistance(distanceM, units);
+  return `It’s ${distance} to the ${formatCompassDirection(bearingDeg)}.`;
+}
+
+/** "13.9 km", or "~412.0 km" on an overview line. */
+export function formatDistanceLeft(distanceLeft: DistanceLeft, units: Units): string {
+  return (distanceLeft.isApproximate ? '~' : '') + formatDistance(distanceLeft.distanceM, units);
+}

@@ -1,0 +1,35 @@
+import type { Closure } from '@core/route/route';
+import { useServices } from '@features/shell/ServicesContext';
+import { useRunAction } from '@features/shell/useRunAction';
+import type { MenuAction } from '@ui/useActionMenu';
+import { useConfirm } from '@ui/useConfirm';
+import { useSnackbar } from '@ui/useSnackbar';
+
+export function useClosureMenuActions(routeId: string, closure: Closure): MenuAction[] {
+  const { routes } = useServices();
+  const runAction = useRunAction();
+  const confirm = useConfirm();
+  const showSnackbar = useSnackbar();
+
+  async function deleteClosure(): Promise<void> {
+    const isConfirmed = await confirm({
+      title: 'Remove your report?',
+      message: 'Other travellers will no longer see this closure.',
+      confirmLabel: 'Remove',
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    await routes.deleteClosure(routeId, closure.id);
+    showSnackbar('Report removed');
+  }
+
+  if (!closure.isMine) return [];
+  return [
+    {
+      label: 'Remove my report',
+      icon: 'trash-can-outline',
+      isDestructive: true,
+      onPress: () => runAction(deleteClosure),
+    },
+  ];
+}

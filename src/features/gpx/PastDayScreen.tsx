@@ -1,0 +1,105 @@
+import { useAdapters } from '@adapters/AdaptersContext';
+import { formatDate, formatTime } from '@core/format/dateTime';
+import { findNearestTimeZone, findOverlappingDay, type PastDay } from '@core/gpx/pastDay';
+import { computeCameraBounds } from '@core/map/cameraBounds';
+import { createRouteOverlay } from '@core/route/routeOverlay';
+import { buildTrackLines } from '@core/track/trackLines';
+import { navigateBack } from '@features/shell/navigateBack';
+import { useServices } from '@features/shell/ServicesContext';
+import { useRunAction } from '@features/shell/useRunAction';
+import { DetailHeading } from '@features/trips/DetailHeading';
+import { TotalsCard } from '@features/trips/TotalsCard';
+import { NO_DAYS } from '@features/trips/useTripDays';
+import { getAllDays } from '@state/routes/allDays';
+import { Banner } from '@ui/Banner';
+import { Button } from '@ui/Button';
+import { Screen } from '@ui/Screen';
+import { mapColors } from '@ui/tokens';
+import { useSnackbar } from '@ui/useSnackbar';
+import { type ReactElement, useMemo, useState } from 'react';
+import { useStore } from 'zustand';
+
+import { GpxReaderScreen } from './GpxReaderScreen';
+import { MapCard } from './MapCard';
+
+const TITLE = 'Add a past day';
+const TRACK_COLORS = { route: mapColors.track, routeCasing: mapColors.trackCasing };
+
+export function PastDayScreen({ tripId }: { tripId: string }): ReactElement {
+  return (
+    <GpxReaderScreen
+      title={TITLE}
+      errorTitle="This file can’t be added as a day"
+      reader={useServices().gpx.pastDayReader}
+      renderResult={(pastDay) => <PastDayPreview tripId={tripId} pastDay={pastDay} />}
+    />
+  );
+}
+
+function PastDayPreview({ tripId, pastDay }: { tripId: string; pastDay: PastDay }): ReactElement {
+  const { gpx, trips } = useServices();
+  const { clock } = useAdapters();
+  const runAction = useRunAction();
+  const showSnackbar = useSnackbar();
+  const [isSaving, setIsSaving] = useState(false);
+  const days = useStore(trips.store, (state) => getAllDays(state, tripId));
+  const { points, totals, startedAtMs, endedAtMs } = pastDay;
+  const timeZone = findNearestTimeZone(days ?? [], startedAtMs) ?? clock.getTimeZone();
+  // Once saved, the day overlaps itself.
+  const overlappingDay = days && !isSaving ? findOverlappingDay(days, pastDay) : undefined;
+  const map = useMemo(() => {
+    const lines = buildTrackLines(points);
+    const overlay = createRouteOverlay(lines, TRACK_COLORS, false);
+    return { days: NO_DAYS, bounds: computeCameraBounds(lines), overlays: [overlay] };
+  }, [points]);
+
+  async function addDay(): Promise<void> {
+    setIsSaving(true);
+    try {
+      await gpx.addPastDay(tripId, pastDay);
+    } catch (error) {
+      setIsSaving(false);
+      throw error;
+    }
+    navigateBack();
+    showSnackbar('Day added');
+  }
+
+  return (
+    <Screen
+      title={TITLE}
+      onClose={navigateBack}
+      footer={
+        <Button
+          label="Add day"
+          isDisabled={!days || overlappingDay !== undefined}
+          isLoading={isSaving}
+          onPress={() => runAction(addDay)}
+        />
+      }
+    >
+      {overlappingDay && (
+        <Banner
+          icon="calendar-alert"
+          tone="warning"
+          title={`Day ${overlappingDay.dayNumber} already covers this time`}
+          message="To use this recording instead, delete that day first."
+        />
+      )}
+      {!days && (
+        <Banner
+          icon="cloud-off-outline"
+          tone="warning"
+          message="This trip’s days aren’t on this phone yet. Try again when you have signal."
+          action={{ label: 'Retry', onPress: () => void trips.loadTrip(tripId) }}
+        />
+      )}
+      <MapCard map={map} />
+      <DetailHeading
+        title={formatDate(startedAtMs, timeZone)}
+        subtitle={`${formatTime(startedAtMs, timeZone)} to ${formatTime(endedAtMs, timeZone)}`}
+      />
+      <TotalsCard totals={totals} />
+    </Screen>
+  );
+}

@@ -1,0 +1,66 @@
+import { formatCount, getDistanceParts } from '@core/format/quantity';
+import type { Route } from '@core/route/route';
+import { formatRouteEnds, formatRouteOrigin, getCountryName } from '@core/route/routeText';
+import { useUnits } from '@features/shell/useSession';
+import { DetailHeading } from '@features/trips/DetailHeading';
+import { Badge } from '@ui/Badge';
+import { Banner } from '@ui/Banner';
+import type { ReactElement } from 'react';
+
+import { type Figure, FigureCard } from './FigureCard';
+
+interface RouteOverviewProps {
+  route: Route;
+  /** Null while the closures are not known. */
+  closureCount: number | null;
+  isFollowed: boolean;
+}
+
+function getCountryFigures({ countries }: Route): Figure[] {
+  const [code] = countries;
+  if (code === undefined) return [];
+  return countries.length === 1
+    ? [{ label: 'Country', parts: { value: getCountryName(code) } }]
+    : [{ label: 'Countries', parts: { value: formatCount(countries.length) } }];
+}
+
+export function RouteOverview({
+  route,
+  closureCount,
+  isFollowed,
+}: RouteOverviewProps): ReactElement {
+  const figures: Figure[] = [
+    { label: 'Length', parts: getDistanceParts(route.lengthM, useUnits()) },
+    ...getCountryFigures(route),
+    {
+      label: closureCount === 1 ? 'Closure' : 'Closures',
+      parts: { value: closureCount === null ? '–' : formatCount(closureCount) },
+      color: closureCount ? 'warning' : 'text',
+    },
+  ];
+  return (
+    <>
+      <DetailHeading
+        title={route.name}
+        subtitle={formatRouteEnds(route) ?? formatRouteOrigin(route)}
+        badge={isFollowed && <Badge label="Following" icon="navigation-variant" />}
+      />
+      <FigureCard figures={figures} />
+      {route.isOverview && (
+        <Banner
+          icon="vector-polyline"
+          tone="neutral"
+          title="Overview line"
+          message="It joins the main stops with straight lines, so don’t navigate by it. For the exact path and nudges, import a GPX file."
+        />
+      )}
+      {route.isPartial && (
+        <Banner
+          icon="map-marker-path"
+          tone="neutral"
+          message="The map shows only part of this route."
+        />
+      )}
+    </>
+  );
+}

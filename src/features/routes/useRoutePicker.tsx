@@ -1,0 +1,82 @@
+import type { Route } from '@core/route/route';
+import { EMPTY_ROUTE_FILTER } from '@core/route/routeFilter';
+import { Button } from '@ui/Button';
+import { SheetPanel } from '@ui/overlay/SheetPanel';
+import { useModalLayer } from '@ui/overlay/useModalLayer';
+import { Text } from '@ui/Text';
+import { spacing } from '@ui/tokens';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { RouteListStatus } from './RouteListStatus';
+import { RouteRow } from './RouteRow';
+import { RouteSearchField } from './RouteSearchField';
+import { useRouteList } from './useRouteList';
+
+/** A sheet's content is not virtualised. */
+const MAX_ROW_COUNT = 20;
+
+interface RoutePickerProps {
+  selectedRouteId: string | null;
+  onSelect: (route: Route | null) => void;
+}
+
+/** Returns a function that opens a sheet for choosing a route, or none. */
+export function useRoutePicker(): (options: RoutePickerProps) => void {
+  const openLayer = useModalLayer();
+  return ({ selectedRouteId, onSelect }) =>
+    openLayer((closeLayer) => (
+      <SheetPanel title="Choose a route" onClose={closeLayer}>
+        <RoutePicker
+          selectedRouteId={selectedRouteId}
+          onSelect={(route) => {
+            closeLayer();
+            onSelect(route);
+          }}
+        />
+      </SheetPanel>
+    ));
+}
+
+function RoutePicker({ selectedRouteId, onSelect }: RoutePickerProps): ReactElement {
+  const [search, setSearch] = useState('');
+  const list = useRouteList({ ...EMPTY_ROUTE_FILTER, search });
+  // With a constant height, the search field does not move while the results change.
+  const minHeight = useWindowDimensions().height * 0.8;
+  const hasNoMatch = list.status === 'loaded' && list.routes.length === 0;
+  return (
+    <View style={[styles.picker, { minHeight }]}>
+      <RouteSearchField value={search} onChange={setSearch} />
+      {selectedRouteId !== null && (
+        <Button
+          label="Don’t follow a route"
+          icon="close"
+          variant="tonal"
+          size="medium"
+          onPress={() => onSelect(null)}
+        />
+      )}
+      <RouteListStatus list={list} />
+      <View>
+        {list.routes.slice(0, MAX_ROW_COUNT).map((route) => (
+          <RouteRow
+            key={route.id}
+            route={route}
+            isFollowed={route.id === selectedRouteId}
+            hasChevron={false}
+            onPress={() => onSelect(route)}
+          />
+        ))}
+      </View>
+      {(hasNoMatch || list.routes.length > MAX_ROW_COUNT) && (
+        <Text color="textMuted" align="center">
+          {hasNoMatch
+            ? 'No routes found. You can import a GPX file in Routes.'
+            : 'Search to see more routes.'}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ picker: { gap: spacing.sm } });
