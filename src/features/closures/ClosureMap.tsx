@@ -1,8 +1,9 @@
 import type { Line } from '@core/geometry/line';
 import type { Closure } from '@core/route/route';
+import { createRouteOverlay } from '@core/route/routeOverlay';
 import { BaseMap } from '@features/map/BaseMap';
-import { useRouteMap } from '@features/routes/useRouteMap';
 import { Card } from '@ui/Card';
+import { mapColors } from '@ui/tokens';
 import { type ReactElement, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -19,7 +20,7 @@ interface ClosureMapProps {
 
 export function ClosureMap({ lines, closure }: ClosureMapProps): ReactElement {
   const { lat, lon } = closure;
-  const { overlays } = useRouteMap(lines, false);
+  const overlays = useMemo(() => [createRouteOverlay(lines, mapColors, false)], [lines]);
   const camera = useMemo(
     () => ({ center: { lat, lon }, zoom: ZOOM, padding: PADDING }),
     [lat, lon],
