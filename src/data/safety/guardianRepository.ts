@@ -15,6 +15,8 @@ import { loadPersistedValue } from '../storage/persistedValue';
 /** The Guardians that the server has confirmed, and the changes that wait in the command queue. */
 export interface GuardianRepository {
   getAll(): Record<string, TripGuardian>;
+  /** A trip that is finished here, but whose Guardian the server would still alert. */
+  findFinishingTripId(): string | null;
   save(tripId: string, guardian: Guardian): Promise<void>;
   remove(tripId: string, changedAtMs: number): Promise<void>;
   /** Counts as contact if this phone records the trip, and fetches the trip's Guardian. */
@@ -112,6 +114,18 @@ export async function loadGuardianRepository(
         ],
       );
       return commands.getPending().reduce(applyCommand, Object.fromEntries(entries));
+    },
+    findFinishingTripId() {
+      const statesByTripId = new Map<string, string>();
+      for (const command of commands.getPending()) {
+        if (command.endpoint !== 'PATCH /trips/{id}' || !command.body.state) continue;
+        statesByTripId.set(command.params.id, command.body.state);
+      }
+      const entry = Object.entries(confirmations.get()).find(
+        ([tripId, { invitationState }]) =>
+          statesByTripId.get(tripId) === 'finished' && invitationState !== 'declined',
+      );
+      return entry?.[0] ?? null;
     },
     save: (tripId, guardian) =>
       commands.enqueue({

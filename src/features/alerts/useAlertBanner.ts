@@ -15,12 +15,14 @@ export interface AlertBannerContent {
   onPress: () => void;
 }
 
-/** The most pressing of: an own open alert, an unsent "I'm OK", and a nearby traveller's alert. */
+/** The most pressing of: an own open alert, an unsent "I'm OK" or Finish, and a nearby traveller's alert. */
 export function useAlertBanner(): AlertBannerContent | null {
   const services = useServices();
   const alerts = useAlerts((state) => state.alerts);
   const hasUploadFailed = useAlerts((state) => state.hasUploadFailed);
   const nearbyAlerts = useStore(services.nearbyAlerts.store, (state) => state.alerts);
+  const finishingTripId = useStore(services.guardians.store, (state) => state.finishingTripId);
+  const isOffline = useStore(services.sync.store, (state) => state.status === 'offline');
   const pathname = usePathname();
 
   const raised = alerts.filter(({ state }) => state === 'sent');
@@ -44,6 +46,15 @@ export function useAlertBanner(): AlertBannerContent | null {
       tone: 'warning',
       text: `“I’m OK” not sent yet. ${name} may still be alerted.`,
       onPress: () => services.alerts.showAlert(answered.id),
+    };
+  }
+  if (finishingTripId !== null && isOffline) {
+    const name = services.guardians.getTripGuardian(finishingTripId).confirmed?.name;
+    return {
+      icon: 'cloud-alert',
+      tone: 'warning',
+      text: `“Finish trip” not sent yet. ${name} may still be alerted.`,
+      onPress: () => router.navigate(`/trips/${finishingTripId}/check-in`),
     };
   }
   const nearby = nearbyAlerts.find(({ id }) => pathname !== `/nearby-alerts/${id}`);

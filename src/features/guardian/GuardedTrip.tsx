@@ -21,6 +21,7 @@ export function GuardedTrip({ tripId, renderScreen }: GuardedTripProps): ReactEl
   const trip = useStore(trips.store, (state) => state.trips.find(({ id }) => id === tripId));
   const isLoading = useStore(trips.store, (state) => state.listStatus === 'loading');
   const guardian = useTripGuardian(tripId);
+  const isFinishing = useStore(guardians.store, (state) => state.finishingTripId === tripId);
   useEffect(() => void guardians.refreshGuardian(tripId), [guardians, tripId]);
 
   if (!trip) return <MissingItemScreen itemName="trip" isLoading={isLoading} />;
@@ -29,9 +30,13 @@ export function GuardedTrip({ tripId, renderScreen }: GuardedTripProps): ReactEl
     <Screen title="Guardian" onBack={navigateBack}>
       <EmptyState
         icon="flag-checkered"
-        tone="accent"
-        title="This trip is finished"
-        message="Your Guardian stands down once this reaches us. If you have no signal, tell them another way."
+        tone={isFinishing ? 'warning' : 'accent'}
+        title={isFinishing ? 'Finished on this phone only' : 'This trip is finished'}
+        message={
+          isFinishing
+            ? 'Open Daymark with signal so that your Guardian isn’t alerted, or tell them another way that you’re back.'
+            : 'Nobody is waiting for you to check in.'
+        }
         action={{ label: 'Done', onPress: navigateBack }}
       />
     </Screen>

@@ -70,6 +70,18 @@ test('End day shows the no-contact deadline and offers to extend it', async () =
   expect(safety.guardians.get(tripId)?.noContactH).toBe(36);
 });
 
+test('Finish trip without signal warns until the server has it', async () => {
+  const { phone, tripId } = await createGuardedPhone();
+  await phone.setOnline(false);
+  await renderApp(phone, `/trips/${tripId}/check-in`);
+  await pressButton('Finish trip');
+  await pressButton('Finish trip');
+  expect(screen.getByText(/Tom may still be alerted/)).toBeTruthy();
+  await runInApp(() => phone.setOnline(true));
+  expect(screen.queryByText(/Tom may still be alerted/)).toBeNull();
+  expect(screen.getByText('This trip is finished')).toBeTruthy();
+});
+
 test('Extend moves the return time and shows the confirmation', async () => {
   const { phone, safety, tripId } = await createGuardedPhone();
   await renderApp(phone, `/trips/${tripId}/check-in`);

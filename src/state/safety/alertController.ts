@@ -62,6 +62,8 @@ export async function loadAlertController(
   const repository = await loadSafetyRepository(storage, clock);
   const updatePromptNotification = createPromptNotifier(adapters);
   const warnedAlertIds = new Set<string>();
+  /** A delayed response must not bring back an alert that the server has since closed. */
+  const closedAlertIds = new Set<string>();
   let cancelTimeout: (() => void) | null = null;
   let isTracking = false;
   let isStopped = false;
@@ -152,6 +154,8 @@ export async function loadAlertController(
   }
 
   async function handleServerAlert(serverAlert: ServerAlert): Promise<void> {
+    if (closedAlertIds.has(serverAlert.id)) return;
+    if (!isOpen(serverAlert)) closedAlertIds.add(serverAlert.id);
     const alert = getAlerts().find(({ id }) => id === serverAlert.id);
     store.setState({ hasUploadFailed: false });
     await dispatch((state, nowMs) => applyServerAlert(state, serverAlert, nowMs));

@@ -17,7 +17,11 @@ export function createGuardianService(
   { inbox, trips }: SafetyDependencies,
 ): GuardianService & { loadAccount(account: Account | null): Promise<void> } {
   const { clock, keyValues } = adapters;
-  const store = createStore<GuardiansState>(() => ({ byTripId: {}, canSendSms: false }));
+  const store = createStore<GuardiansState>(() => ({
+    byTripId: {},
+    finishingTripId: null,
+    canSendSms: false,
+  }));
   const canSendSmsDocument = createValueDocument<boolean>(keyValues, 'canSendSms');
   let repository: GuardianRepository | null = null;
   let lastContactAttemptMs = clock.getNowMs();
@@ -34,6 +38,8 @@ export function createGuardianService(
     const byTripId = repository?.getAll() ?? {};
     const hasChanged = JSON.stringify(byTripId) !== JSON.stringify(store.getState().byTripId);
     if (hasChanged) store.setState({ byTripId });
+    const finishingTripId = repository?.findFinishingTripId() ?? null;
+    if (finishingTripId !== store.getState().finishingTripId) store.setState({ finishingTripId });
   }
 
   async function fetchCapabilities(): Promise<void> {

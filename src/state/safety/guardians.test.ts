@@ -46,6 +46,14 @@ test('finishing the trip cancels the reminders', async () => {
   );
 });
 
+test('a trip that is finished offline keeps its reminders', async () => {
+  const { phone, tripId } = await createGuardedPhone();
+  await phone.setOnline(false);
+  await phone.services.trips.finishTrip(tripId);
+  await phone.restart();
+  expect(getScheduled(phone, 'return-due')?.body).toContain('hasn’t reached us');
+});
+
 test('the no-contact reminder comes the evening before an early deadline', async () => {
   const { phone } = await createGuardedPhone({ noContactH: 24 });
   // The deadline is 08:00 in Madrid, and the reminder 20:00.

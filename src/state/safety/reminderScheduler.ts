@@ -6,7 +6,7 @@ import type { ServiceContext } from '../context';
 import type { TripsService } from '../trips/types';
 import type { GuardianService } from './types';
 
-/** Keeps the scheduled return-time and no-contact reminders in step with the active trip. */
+/** Keeps the scheduled return-time and no-contact reminders in step with the server's deadlines. */
 export function createReminderScheduler(
   { adapters }: ServiceContext,
   trips: TripsService,
@@ -18,9 +18,15 @@ export function createReminderScheduler(
 
   function updateReminders(): void {
     if (!applied) return;
-    const tripId = trips.store.getState().activeTrip?.id;
+    const { finishingTripId } = guardians.store.getState();
+    const tripId = finishingTripId ?? trips.store.getState().activeTrip?.id;
+    const guardian = guardians.getTripGuardian(tripId);
     const nowMs = clock.getNowMs();
-    const reminders = listReminders(guardians.getTripGuardian(tripId), nowMs, clock.getTimeZone());
+    const reminders = listReminders(
+      finishingTripId ? { ...guardian, current: null } : guardian,
+      nowMs,
+      clock.getTimeZone(),
+    );
     for (const id of REMINDER_IDS) {
       const reminder = reminders.find((candidate) => candidate.id === id);
       const isKnown = applied.has(id);

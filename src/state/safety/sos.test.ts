@@ -174,6 +174,18 @@ test('"I’m OK" on a leftover notification does not end an SOS', async () => {
   expect(safety.listAlerts()).toMatchObject([{ state: 'sent' }]);
 });
 
+test('a delayed response does not reopen a resolved SOS', async () => {
+  const { phone } = await createGuardedPhone();
+  let deliverResponse = () => {};
+  phone.device.connection.delayResponse = ({ body }) =>
+    body?.state === 'sent' ? new Promise((resolve) => (deliverResponse = resolve)) : undefined;
+  await sendSos(phone);
+  await answerOk(phone);
+  deliverResponse();
+  await flushPromises();
+  expect(getAlerts(phone)).toEqual([]);
+});
+
 test('deleting the trip keeps its unsent SOS', async () => {
   const { phone, safety, tripId } = await createGuardedPhone();
   await phone.setOnline(false);

@@ -22,6 +22,8 @@ export interface SafetyDependencies {
 
 export interface GuardiansState {
   byTripId: Record<string, TripGuardian>;
+  /** A trip that is finished on this phone only, so that its Guardian can still be alerted. */
+  finishingTripId: string | null;
   /** False until the server has said that it can send text messages. */
   canSendSms: boolean;
 }
