@@ -118,7 +118,7 @@ test.describe('with a Guardian', () => {
     await expect
       .poll(() => querySql(ALERTS_SQL, [account.user.id]))
       .toEqual([{ kind: 'inactivity', state: 'pending' }]);
-    await page.goto('about:blank');
+    await page.close();
     await server.advanceClockTo((await server.getNowMs()) + 5 * MINUTE_S * 1000);
 
     const message = await waitForMessage(server, contact, /isn’t answering/);

@@ -4,7 +4,7 @@ import { signInThroughOutbox } from '../../dev/demo/apiSession';
 import { createLangtangDescent } from '../../dev/simulator/demoTracks';
 import { createTrip, endDay, openTab, openTrip, pressButton } from '../harness/actions';
 import { createEmailAddress, expect, test } from '../harness/fixtures';
-import { addGuardian, dragSosHandle, slideSos } from '../harness/safety';
+import { addGuardian, dragSosHandle, getGuardianPageUrl, slideSos, waitForMessage } from '../harness/safety';
 
 const SMALL_PHONE = { width: 360, height: 640 };
 
@@ -85,5 +85,42 @@ for (const [suffix, viewport] of [
     await capture('day-ended');
     await pressButton(page, 'Extend');
     await capture('check-in');
+  });
+
+  test(`safety problems${suffix}`, async ({ page, phone, account, server, captureScreen, createBrowserPage }) => {
+    const capture = (name) => captureScreen(`safety-${name}${suffix}`);
+    if (viewport) await page.setViewportSize(viewport);
+    await phone.launchApp({ account, path: '/record', state: { hasGpsSignal: false } });
+    await slideSos(page);
+    await expect(page.getByRole('heading', { name: 'Nobody reached' })).toBeVisible();
+    await capture('nobody-reached');
+    await pressButton(page, 'I’m OK');
+    await pressButton(page, 'End SOS');
+
+    await createTrip(page, 'Langtang Valley');
+    const contact = await addGuardian(page);
+    await pressButton(page, 'Guardian: Tom');
+    await page.getByRole('textbox', { name: 'Name' }).fill('Great-aunt Wilhelmina Featherstonehaugh');
+    await page.getByRole('switch', { name: 'Also alert nearby pals' }).click();
+    await page.getByRole('button', { name: 'Remove Guardian' }).scrollIntoViewIfNeeded();
+    await capture('guardian-end');
+    await pressButton(page, 'Save Guardian');
+    await expect(page.getByRole('button', { name: /^Guardian: Great/ })).toBeVisible();
+    await phone.advanceClock(31 * 3600);
+    const message = await waitForMessage(server, contact, /is overdue/);
+    await phone.restartApp('/record');
+    await expect(page.getByRole('button', { name: 'Overdue alert sent' })).toBeVisible();
+    await capture('long-name');
+    await pressButton(page, 'Overdue alert sent');
+    await capture('overdue');
+    await pressButton(page, 'Extend or finish trip');
+    await pressButton(page, 'Extend by 1 day');
+
+    const guardianPage = await createBrowserPage();
+    await guardianPage.goto(getGuardianPageUrl(message));
+    await declineInvitation(guardianPage);
+    await pressButton(page, 'All Guardian settings');
+    await expect(page.getByText(/ declined$/).last()).toBeVisible();
+    await capture('declined');
   });
 }

@@ -2,6 +2,8 @@ import { type Alert, isOpen } from '@core/safety/alert';
 import { formatRecipients } from '@core/safety/guardian';
 import { useServices } from '@features/shell/ServicesContext';
 import { Button } from '@ui/Button';
+import { ListGroup } from '@ui/ListGroup';
+import { ListRow } from '@ui/ListRow';
 import { Text } from '@ui/Text';
 import { useColors } from '@ui/theme';
 import { radii, spacing } from '@ui/tokens';
@@ -63,10 +65,10 @@ export function AlertScreen({ alert }: { alert: Alert }): ReactElement {
         />
         <View style={[styles.content, { backgroundColor }]}>
           {isAnswered ? (
-            <Text>
-              If you can call or send a message another way, let them know that you’re all right.
-              Daymark sends your answer as soon as it has signal.
-            </Text>
+            <ListGroup dividerInset={52}>
+<ListRow icon="signal" title="Find signal if you can" subtitle="Your answer goes as soon as Daymark has some. Open the app again if you’ve closed it." />
+<ListRow icon="message-text-outline" title="Tell them another way" subtitle="A call or a text message may get through first." />
+</ListGroup>
           ) : (
             <RecipientList alert={alert} />
           )}

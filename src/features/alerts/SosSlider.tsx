@@ -68,7 +68,7 @@ export function SosSlider({ isFloating = false }: { isFloating?: boolean }): Rea
       ]}
     >
       <View style={[styles.outline, { borderColor: colors.danger }]} />
-      <View style={styles.lines}>
+      <View style={[styles.lines, isSliding && styles.hidden]}>
         <Text variant="bodyStrong" color="danger" align="center" numberOfLines={1}>
           Slide to send SOS
         </Text>
@@ -128,6 +128,7 @@ const styles = StyleSheet.create({
     opacity: 0.4,
   },
   lines: { flex: 1, paddingLeft: spacing.xs, paddingRight: spacing.md, paddingVertical: 2 },
+  hidden: { opacity: 0 },
   fill: {
     position: 'absolute',
     top: 0,

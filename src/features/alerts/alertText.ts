@@ -25,7 +25,7 @@ function describeCause({ kind, isNoContact }: Alert): string {
 
 function describeUnconfirmedAnswer(alert: Alert): AlertDescription {
   const recipients = formatRecipients(alert);
-  const retry = 'We try again every 30 seconds; find signal if you can.';
+  const retry = 'We try again every 30 seconds.';
   return {
     icon: 'cloud-alert',
     title: '“I’m OK” not sent yet',

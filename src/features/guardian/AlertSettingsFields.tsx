@@ -1,5 +1,6 @@
 import { useAdapters } from '@adapters/AdaptersContext';
 import { type GuardianSettings, HOUR_MS, INACTIVITY_STEPS_MIN } from '@core/safety/guardian';
+import { Banner } from '@ui/Banner';
 import { ListGroup } from '@ui/ListGroup';
 import { Section } from '@ui/Section';
 import { SwitchRow } from '@ui/SwitchRow';
@@ -9,6 +10,7 @@ import { type Control, useController } from 'react-hook-form';
 import { ReturnTimeField } from './ReturnTimeField';
 import { NoContactRow, StepperRow } from './StepperRow';
 
+const SUGGESTED_NO_CONTACT_H = 48;
 const LIMITS =
   'We check for movement while a day is recording. If your phone is off or stops Daymark, only the return time and silence can raise an alert.';
 
@@ -33,6 +35,14 @@ export function AlertSettingsFields({
         error={returnAt.fieldState.error?.message}
         onChange={returnAt.field.onChange}
       />
+      {isNoContactSuggested && (
+        <Banner
+          icon="battery-alert-variant-outline"
+          tone="neutral"
+          message="That’s over a day away. We can also tell them if your phone goes silent."
+          action={{ label: 'Turn on', onPress: () => noContact.onChange(SUGGESTED_NO_CONTACT_H) }}
+        />
+      )}
       <ListGroup>
         <StepperRow
           title="Ask if I’m OK after"
@@ -46,11 +56,7 @@ export function AlertSettingsFields({
         />
         <NoContactRow
           valueH={noContact.value}
-          subtitle={
-            isNoContactSuggested
-              ? 'Recommended for a trip this long'
-              : 'Covers a flat or broken phone'
-          }
+          subtitle="Covers a flat battery"
           onChange={noContact.onChange}
         />
         <SwitchRow

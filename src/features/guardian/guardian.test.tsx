@@ -52,6 +52,14 @@ test('warns when background location is denied', async () => {
   expect(screen.getByText(/only while Daymark is open/)).toBeTruthy();
 });
 
+test('suggests the no-contact alert when the return time is over a day away', async () => {
+  const { phone, safety, tripId } = await createGuardedPhone({ returnAtMs: GUARDIAN.returnAtMs + 48 * HOUR_MS });
+  await renderApp(phone, `/trips/${tripId}/guardian`);
+  await pressButton('Turn on');
+  await pressButton('Save Guardian');
+  expect(safety.guardians.get(tripId)?.noContactH).toBe(48);
+});
+
 test('removes the Guardian after asking', async () => {
   const { phone, safety, tripId } = await createGuardedPhone();
   await renderApp(phone, `/trips/${tripId}/guardian`);

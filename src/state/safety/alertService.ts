@@ -70,7 +70,11 @@ export function createAlertService(
   }
 
   sync.addPendingCounter(() => store.getState().alerts.filter((item) => !isConfirmed(item)).length);
-  guardians.store.subscribe(() => void dispatch());
+  guardians.store.subscribe(() => {
+    // An extension ends an overdue alert, and a new Guardian is sent an open one.
+    controller?.uploadNow();
+    void dispatch();
+  });
   notificationLinks.responseReceived.subscribe(handleResponse);
   events.fixReceived.subscribe((fix) => controller?.handleFix(fix));
   events.foregroundEntered.subscribe(() => dispatch());
