@@ -4,7 +4,13 @@ import { signInThroughOutbox } from '../../dev/demo/apiSession';
 import { createLangtangDescent } from '../../dev/simulator/demoTracks';
 import { createTrip, endDay, openTab, openTrip, pressButton } from '../harness/actions';
 import { createEmailAddress, expect, test } from '../harness/fixtures';
-import { addGuardian, dragSosHandle, getGuardianPageUrl, slideSos, waitForMessage } from '../harness/safety';
+import {
+  addGuardian,
+  dragSosHandle,
+  getGuardianPageUrl,
+  slideSos,
+  waitForMessage,
+} from '../harness/safety';
 
 const SMALL_PHONE = { width: 360, height: 640 };
 
@@ -87,7 +93,14 @@ for (const [suffix, viewport] of [
     await capture('check-in');
   });
 
-  test(`safety problems${suffix}`, async ({ page, phone, account, server, captureScreen, createBrowserPage }) => {
+  test(`safety problems${suffix}`, async ({
+    page,
+    phone,
+    account,
+    server,
+    captureScreen,
+    createBrowserPage,
+  }) => {
     const capture = (name) => captureScreen(`safety-${name}${suffix}`);
     if (viewport) await page.setViewportSize(viewport);
     await phone.launchApp({ account, path: '/record', state: { hasGpsSignal: false } });
@@ -100,7 +113,9 @@ for (const [suffix, viewport] of [
     await createTrip(page, 'Langtang Valley');
     const contact = await addGuardian(page);
     await pressButton(page, 'Guardian: Tom');
-    await page.getByRole('textbox', { name: 'Name' }).fill('Great-aunt Wilhelmina Featherstonehaugh');
+    await page
+      .getByRole('textbox', { name: 'Name' })
+      .fill('Great-aunt Wilhelmina Featherstonehaugh');
     await page.getByRole('switch', { name: 'Also alert nearby pals' }).click();
     await page.getByRole('button', { name: 'Remove Guardian' }).scrollIntoViewIfNeeded();
     await capture('guardian-end');
@@ -116,9 +131,11 @@ for (const [suffix, viewport] of [
     await pressButton(page, 'Extend or finish trip');
     await pressButton(page, 'Extend by 1 day');
 
+    await waitForMessage(server, contact, /new return time/);
     const guardianPage = await createBrowserPage();
     await guardianPage.goto(getGuardianPageUrl(message));
-    await declineInvitation(guardianPage);
+    await pressButton(guardianPage, 'Decline');
+    await expect(guardianPage.getByText('You’ve declined')).toBeVisible();
     await pressButton(page, 'All Guardian settings');
     await expect(page.getByText(/ declined$/).last()).toBeVisible();
     await capture('declined');

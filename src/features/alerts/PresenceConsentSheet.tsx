@@ -19,7 +19,7 @@ export function PresenceConsentSheet(): ReactElement {
   // If the answer cannot be stored, the sheet must still leave the recording controls free.
   const [answeredUserId, setAnsweredUserId] = useState<string>();
   const runAction = useRunAction();
-  const shownName = user?.anonymousDefault ? '“Traveller”' : 'Your name';
+  const shownName = user?.anonymousDefault ? '“Traveller”' : 'Your first name';
 
   function saveAnswer(isVisibleToPals: boolean): void {
     setAnsweredUserId(user?.id);
