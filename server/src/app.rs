@@ -19,6 +19,7 @@ fn merge_resources() -> OpenApiRouter<AppState> {
         .merge(crate::health::router())
         .merge(crate::inbox::router())
         .merge(crate::media::router())
+        .merge(crate::moderation::router())
         .merge(crate::pages::router())
         .merge(crate::pals::router())
         .merge(crate::passive_points::router())

@@ -3,14 +3,14 @@ use std::sync::Arc;
 
 use clap::{Parser, Subcommand};
 use daymark_server::auth::TokenSigner;
-use daymark_server::clock::SystemClock;
+use daymark_server::clock::{Clock, SystemClock};
 use daymark_server::config::{DatabaseConfig, ServicesConfig, Settings};
 use daymark_server::database::{connect_pool, run_migrations};
 use daymark_server::entitlements::StoreVerifier;
 use daymark_server::inbox::InboxPushSender;
 use daymark_server::mail::SmtpMailer;
 use daymark_server::state::AppState;
-use daymark_server::{app, places, process, routes};
+use daymark_server::{app, moderation, places, process, routes};
 
 /// Daymark's server
 #[derive(Parser)]
@@ -20,6 +20,13 @@ enum Command {
     Serve(Box<ServeConfig>),
     /// Apply pending migrations
     Migrate(DatabaseConfig),
+    /// Review reports, remove content and suspend accounts
+    Moderation {
+        #[command(subcommand)]
+        command: moderation::ModerationCommand,
+        #[command(flatten)]
+        database: DatabaseConfig,
+    },
     /// Print the API description as JSON
     Openapi,
     /// Manage the gazetteer
@@ -69,6 +76,12 @@ async fn main() -> anyhow::Result<()> {
     match Command::parse() {
         Command::Serve(config) => serve_api(*config).await?,
         Command::Migrate(database) => run_migrations(&connect_pool(&database).await?).await?,
+        Command::Moderation { command, database } => {
+            let pool = connect_pool(&database).await?;
+            for line in moderation::run_command(&pool, command, SystemClock.now()).await? {
+                println!("{line}");
+            }
+        }
         Command::Openapi => println!("{}", app::build_openapi().to_pretty_json()?),
         Command::Routes(RoutesCommand::Import {
             file,

@@ -94,7 +94,7 @@ async fn find_nearby_alert(
                WHERE trips.owner_id = $1 AND fix_time_ms IS NOT NULL
                ORDER BY fix_time_ms DESC LIMIT 1
            ) AS pal ON true
-           WHERE pal_id = $1 AND alert_id = $2"#,
+           WHERE pal_id = $1 AND alert_id = $2 AND may_interact($1, alerts.owner_id)"#,
         pal_id,
         id,
     )

@@ -90,6 +90,7 @@ async fn add_nearby_pals(
         "INSERT INTO deliveries (kind, alert_id, pal_id, created_at, due_at)
          SELECT 'alert', $1, user_id, $3, $3 FROM current_presences($3)
          WHERE user_id <> $2 AND ST_DWithin(cell, ST_Point($5, $4, 4326)::geography, $6)
+           AND may_interact($2, user_id)
          ORDER BY cell <-> ST_Point($5, $4, 4326)::geography LIMIT $7
          ON CONFLICT DO NOTHING",
         alert_id,

@@ -4,7 +4,7 @@ use axum::response::Response;
 use uuid::Uuid;
 
 use super::types::ClosureList;
-use super::{CLOSURE, queries};
+use super::{CLOSURE, queries, remove_closure};
 use crate::auth::AuthUser;
 use crate::error::{ApiError, ApiResult};
 use crate::http::ValidPath;
@@ -33,11 +33,11 @@ pub async fn list_closures(
 )]
 pub async fn get_closure_image(
     State(state): State<AppState>,
-    _user: AuthUser,
+    user: AuthUser,
     ValidPath((id, size)): ValidPath<(Uuid, ImageSize)>,
     request: Request,
 ) -> ApiResult<Response> {
-    let directory = queries::find_image_directory(&state.pool, id, state.clock.now())
+    let directory = queries::find_image_directory(&state.pool, user.id, id, state.clock.now())
         .await?
         .ok_or_else(|| ApiError::not_found(CLOSURE.0))?;
     serve_image(&state, &directory, size, request).await
@@ -51,9 +51,7 @@ pub async fn delete_closure(
     ValidPath(id): ValidPath<Uuid>,
 ) -> ApiResult<Json<Deletion>> {
     let mut transaction = state.pool.begin().await?;
-    if queries::delete_closure(&mut *transaction, user.id, id).await? {
-        tombstones::insert_tombstones(&mut *transaction, CLOSURE, user.id, &[id]).await?;
-    }
+    remove_closure(&mut transaction, user.id, id).await?;
     transaction.commit().await?;
     Ok(Json(
         tombstones::confirm_deletion(&state.pool, CLOSURE, user.id, id).await?,

@@ -6,12 +6,14 @@ mod report;
 mod types;
 
 use chrono::TimeDelta;
+use sqlx::PgConnection;
 use utoipa_axum::router::{OpenApiRouter, UtoipaMethodRouterExt};
 use utoipa_axum::routes;
+use uuid::Uuid;
 
 use crate::media::create_upload_limit;
 use crate::state::AppState;
-use crate::tombstones::EntityKind;
+use crate::tombstones::{self, EntityKind};
 
 const CLOSURE: EntityKind = EntityKind("closure");
 const LIFETIME: TimeDelta = TimeDelta::days(14);
@@ -23,6 +25,18 @@ pub fn router() -> OpenApiRouter<AppState> {
         .routes(routes!(handlers::list_closures))
         .routes(routes!(handlers::get_closure_image))
         .routes(routes!(handlers::delete_closure))
+}
+
+/// Does nothing if `reporter_id` has no such closure.
+pub async fn remove_closure(
+    transaction: &mut PgConnection,
+    reporter_id: Uuid,
+    id: Uuid,
+) -> sqlx::Result<()> {
+    if queries::delete_closure(&mut *transaction, reporter_id, id).await? {
+        tombstones::insert_tombstones(transaction, CLOSURE, reporter_id, &[id]).await?;
+    }
+    Ok(())
 }
 
 /// A trigger queues the deleted closures' files for removal.

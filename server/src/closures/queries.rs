@@ -19,6 +19,7 @@ pub async fn list_closures(
                   width_px, height_px, reporter_id = $1 AS "is_mine!", created_at, expires_at
            FROM closures
            WHERE id IN (SELECT * FROM route_closure_ids($2, $3))
+             AND may_see_closure($1, reporter_id)
            ORDER BY created_at DESC, id"#,
         user_id,
         route_id,
@@ -47,13 +48,16 @@ pub async fn find_own_closure(
 
 pub async fn find_image_directory(
     executor: impl PgExecutor<'_>,
+    user_id: Uuid,
     id: Uuid,
     now: DateTime<Utc>,
 ) -> sqlx::Result<Option<String>> {
     sqlx::query_scalar!(
-        "SELECT directory FROM closures WHERE id = $1 AND expires_at > $2",
+        "SELECT directory FROM closures
+         WHERE id = $1 AND expires_at > $2 AND may_see_closure($3, reporter_id)",
         id,
-        now
+        now,
+        user_id,
     )
     .fetch_optional(executor)
     .await

@@ -13,6 +13,12 @@ pub enum PushPayload {
     /// One of the user's alerts was raised or resolved by the server, was seen, or could not be delivered.
     #[serde(rename_all = "camelCase")]
     AlertChanged { alert_id: Uuid },
+    #[serde(rename_all = "camelCase")]
+    Cheered { cheer_id: Uuid },
+    #[serde(rename_all = "camelCase")]
+    MeetRequested { request_id: Uuid },
+    #[serde(rename_all = "camelCase")]
+    MeetAccepted { request_id: Uuid },
     /// The trip's Guardian accepted or declined the invitation.
     #[serde(rename_all = "camelCase")]
     GuardianAnswered { trip_id: Uuid },

@@ -34,6 +34,7 @@ pub static PERIODIC_TASKS: &[PeriodicTask] = &[
     run_every!(HOUR, crate::closures::delete_expired_closures),
     run_every!(HOUR, crate::inbox::delete_expired_messages),
     run_every!(MINUTE, crate::media::sweep_deleted_media),
+    run_every!(HOUR, crate::pals::delete_old_messages),
     run_every!(MINUTE, crate::presence::delete_expired_presences),
     run_every!(HOUR, super::queue::delete_finished_jobs),
 ];

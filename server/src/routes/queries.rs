@@ -57,7 +57,9 @@ pub(super) async fn list_routes(
     sqlx::query!(
         r#"SELECT id AS "id!", route_metadata(route) AS "metadata!: Json<RouteMetadata>",
                   version AS "version!", thumbnail_lines AS "thumbnail_lines!",
-                  (SELECT count(*) FROM route_closure_ids(id, $7)) AS "closure_count!"
+                  (SELECT count(*) FROM route_closure_ids(id, $7) AS closure_id WHERE may_see_closure(
+                      $1, (SELECT reporter_id FROM closures WHERE id = closure_id)
+                  )) AS "closure_count!"
            FROM matching_routes($1, $2, $3, $4) AS route
            ORDER BY owner_id IS NULL, search_text COLLATE "C", id OFFSET $5 LIMIT $6"#,
         filter.user_id,

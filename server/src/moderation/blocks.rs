@@ -1,0 +1,132 @@
+use axum::Json;
+use axum::extract::State;
+use chrono::{DateTime, Utc};
+use garde::Validate;
+use serde::{Deserialize, Serialize};
+use sqlx::PgExecutor;
+use utoipa::ToSchema;
+use uuid::Uuid;
+
+use super::subject::{ModerationSubject, SubjectType, require_author};
+use crate::auth::AuthUser;
+use crate::error::{ApiError, ApiResult};
+use crate::http::{ValidJson, ValidPath};
+use crate::pals::close_requests;
+use crate::state::AppState;
+use crate::tombstones::{self, Deletion, EntityKind};
+use crate::users::queries::lock_user;
+
+const BLOCK: EntityKind = EntityKind("block");
+
+#[derive(Deserialize, Validate, ToSchema)]
+#[garde(allow_unvalidated)]
+pub struct NewBlock {
+    id: Uuid,
+    subject: ModerationSubject,
+}
+
+#[derive(Serialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+pub struct Block {
+    id: Uuid,
+    subject_type: SubjectType,
+    subject_id: Uuid,
+    /// The name that the subject showed. Null for an anonymous traveller or a closure's reporter.
+    #[schema(required)]
+    name: Option<String>,
+    created_at: DateTime<Utc>,
+}
+
+#[derive(Serialize, ToSchema)]
+pub struct BlockList {
+    /// Newest first.
+    blocks: Vec<Block>,
+}
+
+/// Lists the blocks that the caller made.
+#[utoipa::path(get, path = "/blocks", responses((status = OK, body = BlockList)))]
+pub async fn list_blocks(
+    State(state): State<AppState>,
+    user: AuthUser,
+) -> ApiResult<Json<BlockList>> {
+    let blocks = select_blocks(&state.pool, user.id, None).await?;
+    Ok(Json(BlockList { blocks }))
+}
+
+/// Blocks the subject's author in both directions, and closes any meet request between the two.
+/// Returns the existing block, which can have another id, if the subject has one.
+#[utoipa::path(post, path = "/blocks", request_body = NewBlock, responses((status = OK, body = Block)))]
+pub async fn create_block(
+    State(state): State<AppState>,
+    user: AuthUser,
+    ValidJson(NewBlock { id, subject }): ValidJson<NewBlock>,
+) -> ApiResult<Json<Block>> {
+    let mut transaction = state.pool.begin().await?;
+    lock_user(&mut transaction, user.id).await?;
+    tombstones::require_not_deleted(&mut *transaction, BLOCK, user.id, id).await?;
+    if let Some(block) = select_blocks(&mut *transaction, user.id, Some(subject.id))
+        .await?
+        .pop()
+    {
+        return Ok(Json(block));
+    }
+    let author = require_author(&mut *transaction, user.id, subject).await?;
+    let block = sqlx::query_as!(
+        Block,
+        r#"INSERT INTO blocks (id, blocker_id, blocked_id, subject_type, subject_id, name, created_at)
+           VALUES ($1, $2, $3, $4, $5, $6, $7) ON CONFLICT (id) DO NOTHING
+           RETURNING id, subject_type AS "subject_type: SubjectType", subject_id, name, created_at"#,
+        id,
+        user.id,
+        author.id,
+        subject.r#type as SubjectType,
+        subject.id,
+        author.name,
+        state.clock.now(),
+    )
+    .fetch_optional(&mut *transaction)
+    .await?
+    .ok_or_else(|| ApiError::not_found(BLOCK.0))?;
+    close_requests(&mut *transaction, user.id, Some(author.id), None).await?;
+    transaction.commit().await?;
+    Ok(Json(block))
+}
+
+/// Removes a block. Closed meet requests stay closed. Repeating it succeeds.
+#[utoipa::path(delete, path = "/blocks/{id}", params(("id" = Uuid, Path)), responses((status = OK, body = Deletion)))]
+pub async fn delete_block(
+    State(state): State<AppState>,
+    user: AuthUser,
+    ValidPath(id): ValidPath<Uuid>,
+) -> ApiResult<Json<Deletion>> {
+    let mut transaction = state.pool.begin().await?;
+    let deleted_ids = sqlx::query_scalar!(
+        "DELETE FROM blocks WHERE blocker_id = $1 AND id = $2 RETURNING id",
+        user.id,
+        id
+    )
+    .fetch_all(&mut *transaction)
+    .await?;
+    tombstones::insert_tombstones(&mut *transaction, BLOCK, user.id, &deleted_ids).await?;
+    transaction.commit().await?;
+    Ok(Json(
+        tombstones::confirm_deletion(&state.pool, BLOCK, user.id, id).await?,
+    ))
+}
+
+async fn select_blocks(
+    executor: impl PgExecutor<'_>,
+    blocker_id: Uuid,
+    subject_id: Option<Uuid>,
+) -> sqlx::Result<Vec<Block>> {
+    sqlx::query_as!(
+        Block,
+        r#"SELECT id, subject_type AS "subject_type: SubjectType", subject_id, name, created_at
+           FROM blocks WHERE blocker_id = $1 AND ($2::uuid IS NULL OR subject_id = $2)
+           ORDER BY created_at DESC, id"#,
+        blocker_id,
+        subject_id,
+    )
+    .fetch_all(executor)
+    .await
+}
