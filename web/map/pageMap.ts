@@ -76,6 +76,8 @@ function attachPageMap(container: HTMLElement, map: MapLibreMap, options: PageMa
   map.on('movestart', (event) => {
     if (event.originalEvent) options.onUserMove?.();
   });
+  // The zoom of a single wheel step starts without an `originalEvent`.
+  map.on('wheel', () => options.onUserMove?.());
   darkScheme.addEventListener('change', applyStyle);
   applyStyle();
 
