@@ -12,7 +12,7 @@ function findExecutable(name: string): string | undefined {
     .find((file) => existsSync(file));
 }
 
-function checkExecutable(name: string, installation: string): void {
+export function checkExecutable(name: string, installation: string): void {
   if (!findExecutable(name)) throw new SetupError(`${name} is not on PATH: ${installation}.`);
 }
 

@@ -32,10 +32,11 @@ export interface ServiceDefinition {
 
 export interface Service {
   name: string;
+  pid: number | undefined;
   /** Rejects if the process exits first. */
   waitUntilReady(): Promise<void>;
   exited: Promise<unknown>;
-  stop(): Promise<void>;
+  stop(signal?: NodeJS.Signals): Promise<void>;
 }
 
 /** Starts a child process and passes each line of its output to `log`. */
@@ -53,6 +54,7 @@ export function startService(definition: ServiceDefinition, log: (line: string) 
 
   return {
     name,
+    pid: child.pid,
     exited,
     async waitUntilReady() {
       const deadlineMs = Date.now() + STARTUP_TIMEOUT_MS;
@@ -64,8 +66,8 @@ export function startService(definition: ServiceDefinition, log: (line: string) 
         await sleep(POLL_INTERVAL_MS);
       }
     },
-    async stop() {
-      child.kill();
+    async stop(signal) {
+      child.kill(signal);
       await exited;
     },
   };
@@ -78,7 +80,13 @@ async function isHealthy(url: string): Promise<boolean> {
 
 /** Builds the server's development binary and returns its path. */
 export function buildDevelopmentServer(): string {
-  const args = ['build', '--package=daymark-dev', '--message-format=json-render-diagnostics'];
+  return buildBinary('daymark-dev', 'dev');
+}
+
+/** Builds the binary of a package of the server's workspace and returns its path. */
+export function buildBinary(name: string, profile: 'dev' | 'release'): string {
+  const messageFormat = '--message-format=json-render-diagnostics';
+  const args = ['build', `--package=${name}`, `--profile=${profile}`, messageFormat];
   const { status, stdout } = spawnSync('cargo', args, {
     cwd: SERVER_DIRECTORY,
     encoding: 'utf8',
@@ -89,8 +97,8 @@ export function buildDevelopmentServer(): string {
     .split('\n')
     .filter(Boolean)
     .map((line) => (JSON.parse(line) as { executable?: string | null }).executable)
-    .find((file) => file && path.basename(file) === 'daymark-dev');
-  if (status !== 0 || !executable) throw new SetupError('cargo could not build daymark-dev.');
+    .find((file) => file && path.basename(file) === name);
+  if (status !== 0 || !executable) throw new SetupError(`cargo could not build ${name}.`);
   return executable;
 }
 
