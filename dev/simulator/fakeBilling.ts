@@ -5,8 +5,8 @@ import dayjs from 'dayjs';
 import type { SimulatorStore } from './simulatorState';
 
 const OFFERINGS: Offering[] = [
-  { id: 'pro_monthly', period: 'month', priceText: '£3.99' },
-  { id: 'pro_yearly', period: 'year', priceText: '£24.99' },
+  { id: 'pro_monthly', period: 'month', price: 3.99, priceText: '£3.99' },
+  { id: 'pro_yearly', period: 'year', price: 24.99, priceText: '£24.99' },
 ];
 
 /** A store whose receipts only the server's development binary accepts. */

@@ -1,6 +1,8 @@
 export interface Offering {
   id: string;
   period: 'month' | 'year';
+  /** In the store's currency, for comparing plans. */
+  price: number;
   /** The price as the store formats it, such as `£3.99`. */
   priceText: string;
 }

@@ -15,6 +15,8 @@ import { createPhotosService } from './photos/photosService';
 import type { PhotosService } from './photos/types';
 import { createPreferencesService } from './preferences/preferencesService';
 import type { PreferencesService } from './preferences/types';
+import { createProService } from './pro/proService';
+import type { ProService } from './pro/types';
 import { createFixHandler } from './recording/fixHandler';
 import { createRecordingService } from './recording/recordingService';
 import { createTrackingService, type TrackingService } from './recording/trackingService';
@@ -50,6 +52,7 @@ export interface Services extends SafetyServices {
   permissions: PermissionsService;
   photos: PhotosService;
   preferences: PreferencesService;
+  pro: ProService;
   recording: RecordingService;
   routes: RoutesService;
   session: SessionService;
@@ -115,6 +118,7 @@ export function createServices(adapters: Adapters): Services {
   const shares = createShareService(context, { session, sync, trips });
   const photos = createPhotosService(context, { recording, session, sync, trips });
   const following = createFollowingService(context, { recording, routes, session, trips });
+  const pro = createProService(context, { session, sync, trips });
 
   const { ready, loop: startUpLoop } = runStartUp(adapters, async () => {
     await Promise.all([preferences.loadPreferences(), permissions.refreshPermissions()]);
@@ -158,6 +162,7 @@ export function createServices(adapters: Adapters): Services {
     permissions,
     photos,
     preferences,
+    pro,
     recording,
     routes,
     session,

@@ -5,6 +5,7 @@ import type { Schemas } from '@data/api/apiTypes';
 import { createFakeInbox } from './fakeInbox';
 import { createPhotoRoutes } from './fakePhotoRoutes';
 import { createShareRoutes, type FakeShare } from './fakeShareRoutes';
+import { createFakePro } from './fakeProRoutes';
 import { createError, createTripRoutes, createTripTables } from './fakeTripRoutes';
 
 export const SIGN_IN_CODE = '123456';
@@ -39,6 +40,7 @@ export function createFakeServer() {
   const inbox = createFakeInbox();
   const photos = new Map<string, Schemas['Photo']>();
   const shares = new Map<string, FakeShare>();
+  const pro = createFakePro(tables);
   const requests: FakeRequest[] = [];
 
   function verifyCode({ body: { email, code } }: RouteInput) {
@@ -68,6 +70,7 @@ export function createFakeServer() {
     'GET /me': ({ user }) => user,
     'PATCH /me': ({ user, body }) => tables.applyPatch(user, body),
     ...inbox.routes,
+    ...pro.routes,
     ...createTripRoutes(tables),
     ...createPhotoRoutes(photos, tables),
     ...createShareRoutes(shares),
@@ -94,7 +97,18 @@ export function createFakeServer() {
     }
   }
 
-  return { ...tables, inbox, photos, shares, users, sessions, requests, routes, handleRequest };
+  return {
+    ...tables,
+    inbox,
+    photos,
+    shares,
+    pro,
+    users,
+    sessions,
+    requests,
+    routes,
+    handleRequest,
+  };
 }
 
 export type FakeServer = ReturnType<typeof createFakeServer>;

@@ -50,11 +50,12 @@ function changeDays(
 ): TripSnapshot {
   const trip = snapshot.trips.find(({ id }) => id === tripId);
   if (!trip) return snapshot;
-  const { days, unlistedDays } = snapshot.details[trip.id] ?? {
+  const { days, passiveLines, unlistedDays } = snapshot.details[trip.id] ?? {
     days: [],
+    passiveLines: [],
     unlistedDays: { count: trip.dayCount, totals: trip.totals },
   };
-  const detail = { version: null, days: computeDays(days), unlistedDays };
+  const detail = { version: null, days: computeDays(days), passiveLines, unlistedDays };
   return { ...snapshot, details: { ...snapshot.details, [trip.id]: detail } };
 }
 

@@ -13,6 +13,8 @@ export interface TripDetail {
   /** The server's `version`; null once a command has changed `days`. */
   version: string | null;
   days: Omit<Day, 'dayNumber'>[];
+  /** Trip mode's encoded polylines. */
+  passiveLines: string[];
   /** The trip's earlier days, when a day was added to a trip whose days were never fetched. */
   unlistedDays: { count: number; totals: TripTotals } | null;
 }
@@ -65,6 +67,7 @@ function parseDay(day: Schemas['DayDetail']): TripDetail['days'][number] {
   };
 }
 
-export function parseTripDetail({ version, days }: Schemas['TripDetail']): TripDetail {
-  return { version, days: days.map(parseDay), unlistedDays: null };
+export function parseTripDetail(detail: Schemas['TripDetail']): TripDetail {
+  const { version, days, passiveLines } = detail;
+  return { version, days: days.map(parseDay), passiveLines, unlistedDays: null };
 }

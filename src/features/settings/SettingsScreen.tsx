@@ -1,4 +1,5 @@
 import { AnonymitySection } from '@features/share/AnonymitySection';
+import { SubscriptionSection } from '@features/pro/SubscriptionSection';
 import { navigateBack } from '@features/shell/navigateBack';
 import { SyncSection } from '@features/sync/SyncSection';
 import { Screen } from '@ui/Screen';
@@ -20,6 +21,7 @@ export function SettingsScreen(): ReactElement {
       <AnonymitySection />
       <SyncSection />
       <RecordingSection />
+      <SubscriptionSection />
       <AccountSection />
       <AboutSection />
     </Screen>

@@ -60,6 +60,7 @@ function RootStack(): ReactElement {
         <Stack.Screen name="import-route" />
         <Stack.Screen name="recording-checklist" />
         <Stack.Screen name="settings" />
+        <Stack.Screen name="pro" options={{ animation: 'slide_from_bottom' }} />
       </Stack.Protected>
       <Stack.Protected guard={status !== 'signedIn'}>
         <Stack.Screen name="sign-in" options={{ animation: 'fade' }} />
