@@ -34,6 +34,8 @@ export interface TrackMapProps {
   bottomInset?: number;
   /** Drawn under the track. */
   overlays?: readonly MapOverlay[];
+  /** Drawn over the earlier days and under the open day. */
+  upperOverlays?: readonly MapOverlay[];
   /** Drawn over the day ends and under the position. */
   markers?: readonly MapMarker[];
   /** Drawn as clustered pins. */
@@ -51,6 +53,7 @@ export function TrackMap({
   topInset = 0,
   bottomInset = 0,
   overlays = [],
+  upperOverlays = [],
   markers = [],
   photos = [],
   railActions = [],
@@ -93,7 +96,12 @@ export function TrackMap({
   return (
     <>
       <BaseMap
-        overlays={[...overlays, ...trackOverlays]}
+        overlays={[
+          ...overlays,
+          ...trackOverlays.slice(0, 1),
+          ...upperOverlays,
+          ...trackOverlays.slice(1),
+        ]}
         markers={[
           ...photoMarkers,
           ...trackMarkers,
