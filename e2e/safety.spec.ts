@@ -1,6 +1,8 @@
 import type { Page } from '@playwright/test';
 
 import { signInThroughOutbox } from '../dev/demo/apiSession';
+import { loadDemoGuardian } from '../dev/demo/demoGuardian';
+import { loadDemoData } from '../dev/demo/loadDemoData';
 import { createTrip, pressButton, startDay } from './harness/actions';
 import { createEmailAddress, expect, test } from './harness/fixtures';
 import { getGuardianPageUrl, slideSos, startGuardedDay, waitForMessage } from './harness/safety';
@@ -141,6 +143,15 @@ test.describe('with a Guardian', () => {
     await waitForMessage(server, contact, /has a new return time/);
     await expect(page.getByRole('button', { name: 'Overdue alert sent' })).toBeHidden();
   });
+});
+
+test('the demo trip’s Guardian appears on a new phone', async ({ page, phone, account }) => {
+  await loadDemoData(account);
+  await loadDemoGuardian(account);
+  await loadDemoGuardian(account);
+  await phone.launchApp({ account, path: '/record' });
+  await pressButton(page, 'Guardian: Tom');
+  await expect(page.getByRole('textbox', { name: 'E-mail' })).toHaveValue('guardian@daymark.test');
 });
 
 test('a pal who chose to be visible receives a nearby SOS with its position', async ({

@@ -134,7 +134,8 @@ for (const [suffix, viewport] of [
     await waitForMessage(server, contact, /new return time/);
     const guardianPage = await createBrowserPage();
     await guardianPage.goto(getGuardianPageUrl(message));
-    await pressButton(guardianPage, 'Decline');
+    await guardianPage.getByText(/^Stop messages about/).click();
+    await pressButton(guardianPage, 'Stop being a Guardian');
     await expect(guardianPage.getByText('You’ve declined')).toBeVisible();
     await pressButton(page, 'All Guardian settings');
     await expect(page.getByText(/ declined$/).last()).toBeVisible();

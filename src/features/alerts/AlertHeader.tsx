@@ -4,14 +4,13 @@ import { IconButton } from '@ui/IconButton';
 import { Text } from '@ui/Text';
 import { SOLID_TONE_COLORS, useColors } from '@ui/theme';
 import { radii, spacing } from '@ui/tokens';
+import { useIsShortScreen } from '@ui/useIsShortScreen';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { AlertDescription } from './alertText';
-
-const COMPACT_HEIGHT = 720;
 
 interface AlertHeaderProps extends AlertDescription {
   tone: 'danger' | 'warning';
@@ -28,7 +27,7 @@ export function AlertHeader({
 }: AlertHeaderProps): ReactElement {
   const colors = useColors();
   const { top } = useSafeAreaInsets();
-  const isCompact = useWindowDimensions().height < COMPACT_HEIGHT;
+  const isCompact = useIsShortScreen();
   const { fill, content } = SOLID_TONE_COLORS[tone];
   return (
     <View style={[styles.header, { backgroundColor: colors[fill], paddingTop: top + spacing.md }]}>

@@ -36,7 +36,7 @@ export function PresenceConsentSheet(): ReactElement {
         <ListRow
           icon="eye-outline"
           title="What they see"
-          subtitle={`${shownName}, roughly how far away you are and whether you’re on their route. Not your position.`}
+          subtitle={`${shownName}, your day number, roughly how far away you are and whether you share a route. Not your position.`}
         />
         <ListRow
           icon="alarm-light-outline"

@@ -11,8 +11,9 @@ import { Text } from '@ui/Text';
 import { spacing } from '@ui/tokens';
 import { useActionMenu } from '@ui/useActionMenu';
 import { useAndroidBack } from '@ui/useAndroidBack';
+import { useIsShortScreen } from '@ui/useIsShortScreen';
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CountdownRing } from './CountdownRing';
@@ -24,13 +25,12 @@ const BREAKS = [
   { durationMin: 120, label: '2 hours' },
   { durationMin: 180, label: '3 hours' },
 ];
-const COMPACT_HEIGHT = 720;
 
 /** Are-you-OK. The answers stay in view at any text size, and Back does not dismiss it. */
 export function PromptScreen({ alert }: { alert: Alert }): ReactElement {
   const { alerts, recording } = useServices();
   const insets = useSafeAreaInsets();
-  const isCompact = useWindowDimensions().height < COMPACT_HEIGHT;
+  const isCompact = useIsShortScreen();
   const delayMin = useAlerts((state) => state.promptDelayMin);
   const showMenu = useActionMenu();
   const runAction = useRunAction();

@@ -1,5 +1,6 @@
 import type { Trip } from '@core/trip/trip';
 import { NoContactNotice } from '@features/guardian/NoContactNotice';
+import { useTripGuardian } from '@features/guardian/useTripGuardian';
 import { useServices } from '@features/shell/ServicesContext';
 import { DayStateBadge } from '@features/trips/DayStateBadge';
 import { TotalsRow } from '@features/trips/TotalsRow';
@@ -7,6 +8,7 @@ import { formatTripProgress } from '@features/trips/tripText';
 import { useUnits } from '@features/shell/useSession';
 import { Button } from '@ui/Button';
 import { spacing } from '@ui/tokens';
+import { useIsShortScreen } from '@ui/useIsShortScreen';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
@@ -23,6 +25,8 @@ export function ReadyPanel({ trip }: { trip: Trip }): ReactElement {
   const canRecord = useStore(useServices().permissions.store, (state) => state.canRecord);
   const startDay = useStartDay();
   const progress = formatTripProgress(trip, useUnits());
+  const hasNotice = Boolean(useTripGuardian(trip.id).confirmed?.noContactDeadlineMs);
+  const hasRoomForTotals = !useIsShortScreen() || !hasNotice;
   const gpsStatus = canRecord && <GpsStatus />;
   return (
     <>
@@ -34,7 +38,7 @@ export function ReadyPanel({ trip }: { trip: Trip }): ReactElement {
             trailing={gpsStatus}
             message={progress}
           />
-          <TotalsRow totals={endedDay.totals} size="large" hasDividers />
+          {hasRoomForTotals && <TotalsRow totals={endedDay.totals} size="large" hasDividers />}
         </>
       ) : (
         <PanelHeading title={trip.name} message={progress} trailing={gpsStatus} />
