@@ -72,7 +72,7 @@ export function SosSlider({ isFloating = false }: { isFloating?: boolean }): Rea
         <Text variant="bodyStrong" color="danger" align="center" numberOfLines={1}>
           Slide to send SOS
         </Text>
-        <Text variant="caption" color="textMuted" align="center" numberOfLines={2}>
+        <Text variant="caption" color="textMuted" align="center">
           {caption}
         </Text>
       </View>
