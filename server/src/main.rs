@@ -12,6 +12,9 @@ use daymark_server::mail::SmtpMailer;
 use daymark_server::state::AppState;
 use daymark_server::{app, moderation, places, process, routes};
 
+#[global_allocator]
+static ALLOCATOR: mimalloc::MiMalloc = mimalloc::MiMalloc;
+
 /// Daymark's server
 #[derive(Parser)]
 #[command(name = "daymark-server", version)]

@@ -10,10 +10,15 @@ use crate::tombstones::explain_missing_entity;
 
 /// Returns a trip's days in order, with current places. The caller has checked access to the trip.
 pub async fn load_days(pool: &PgPool, trip_id: Uuid) -> anyhow::Result<Vec<Day>> {
-    for day_id in geometry::queries::list_stale_day_ids(pool, trip_id).await? {
+    load_days_of_trips(pool, &[trip_id]).await
+}
+
+/// As [`load_days`], with each trip's days adjacent.
+pub async fn load_days_of_trips(pool: &PgPool, trip_ids: &[Uuid]) -> anyhow::Result<Vec<Day>> {
+    for day_id in geometry::queries::list_stale_day_ids(pool, trip_ids).await? {
         geometry::refresh_geometry(pool, day_id).await?;
     }
-    Ok(queries::list_days(pool, trip_id).await?)
+    Ok(queries::list_days(pool, trip_ids).await?)
 }
 
 /// Returns the day if `user_id` owns it. Fails with 410 if they deleted it, else with 404.

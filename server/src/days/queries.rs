@@ -4,12 +4,14 @@ use uuid::Uuid;
 
 use super::types::{Day, DayPatch, DayState, DayTotals, NewDay};
 
+/// Each trip's days are adjacent and in order.
 pub(super) async fn list_days(
     executor: impl PgExecutor<'_>,
-    trip_id: Uuid,
+    trip_ids: &[Uuid],
 ) -> sqlx::Result<Vec<Day>> {
     sqlx::query!(
-        r#"SELECT id, row_number() OVER (ORDER BY started_at, id) AS "index!", installation_id,
+        r#"SELECT id, trip_id, installation_id,
+                  row_number() OVER (PARTITION BY trip_id ORDER BY started_at, id) AS "index!",
                   state AS "state: DayState", started_at, ended_at, time_zone, note,
                   CASE WHEN start_place_changed_at_ms > 0 THEN edited_start_place
                        ELSE gazetteer_start_place END AS start_place,
@@ -17,12 +19,12 @@ pub(super) async fn list_days(
                        WHEN state = 'ended' THEN gazetteer_end_place END AS end_place,
                   totals_point_count, distance_m, moving_time_s, climb_m, max_alt_m,
                   stored_point_count, is_fully_uploaded(days) AS "is_fully_uploaded!"
-           FROM days WHERE trip_id = $1 ORDER BY started_at, id"#,
-        trip_id,
+           FROM days WHERE trip_id = ANY($1) ORDER BY trip_id, started_at, id"#,
+        trip_ids,
     )
     .map(|row| Day {
         id: row.id,
-        trip_id,
+        trip_id: row.trip_id,
         index: row.index,
         installation_id: row.installation_id,
         state: row.state,
@@ -58,7 +60,7 @@ pub(super) async fn find_day(pool: &PgPool, owner_id: Uuid, id: Uuid) -> sqlx::R
     let Some(trip_id) = trip_id else {
         return Ok(None);
     };
-    Ok(list_days(pool, trip_id)
+    Ok(list_days(pool, &[trip_id])
         .await?
         .into_iter()
         .find(|day| day.id == id))

@@ -7,6 +7,8 @@ mod refresh;
 mod simplify;
 mod types;
 
+use std::collections::HashMap;
+
 use sqlx::PgPool;
 use uuid::Uuid;
 
@@ -15,12 +17,16 @@ pub use types::{DayGeometry, Profile, Resolution};
 
 const TRIP_THUMBNAIL_POINT_BUDGET: usize = 150;
 
-/// Returns the stored lines of all of a trip's days, simplified together.
-pub async fn load_thumbnail_lines(pool: &PgPool, trip_id: Uuid) -> anyhow::Result<Vec<String>> {
-    let encoded_lines = queries::list_trip_lines(pool, trip_id, Resolution::Thumbnail).await?;
-    let day_lines = lines::decode_lines(&encoded_lines)?;
-    lines::encode_lines(&lines::simplify_lines(
-        day_lines,
-        TRIP_THUMBNAIL_POINT_BUDGET,
-    ))
+/// Returns, by trip id, the stored lines of all of a trip's days, simplified together.
+pub async fn load_thumbnail_lines(
+    pool: &PgPool,
+    trip_ids: &[Uuid],
+) -> anyhow::Result<HashMap<Uuid, Vec<String>>> {
+    let trip_lines = queries::list_trip_lines(pool, trip_ids, Resolution::Thumbnail).await?;
+    let thumbnails = trip_lines.into_iter().map(|(trip_id, encoded_lines)| {
+        let day_lines = lines::decode_lines(&encoded_lines)?;
+        let thumbnail_lines = lines::simplify_lines(day_lines, TRIP_THUMBNAIL_POINT_BUDGET);
+        Ok((trip_id, lines::encode_lines(&thumbnail_lines)?))
+    });
+    tokio::task::spawn_blocking(|| thumbnails.collect()).await?
 }

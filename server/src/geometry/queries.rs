@@ -9,11 +9,11 @@ use super::{DayGeometry, Profile, Resolution};
 
 pub async fn list_stale_day_ids(
     executor: impl PgExecutor<'_>,
-    trip_id: Uuid,
+    trip_ids: &[Uuid],
 ) -> sqlx::Result<Vec<Uuid>> {
     sqlx::query_scalar!(
-        "SELECT id FROM days WHERE trip_id = $1 AND geometry_point_count < stored_point_count",
-        trip_id
+        "SELECT id FROM days WHERE trip_id = ANY($1) AND geometry_point_count < stored_point_count",
+        trip_ids
     )
     .fetch_all(executor)
     .await
@@ -106,18 +106,21 @@ pub async fn find_geometries(
     Ok(entries.into_iter().collect())
 }
 
+/// Returns the lines of all of each trip's days, in order. A trip without points has no entry.
 pub(super) async fn list_trip_lines(
     executor: impl PgExecutor<'_>,
-    trip_id: Uuid,
+    trip_ids: &[Uuid],
     resolution: Resolution,
-) -> sqlx::Result<Vec<String>> {
-    let lines_per_day = sqlx::query_scalar!(
-        "SELECT lines FROM days JOIN day_geometries ON day_id = days.id
-         WHERE trip_id = $1 AND resolution = $2 ORDER BY started_at, id",
-        trip_id,
+) -> sqlx::Result<Vec<(Uuid, Vec<String>)>> {
+    sqlx::query!(
+        r#"SELECT trip_id, array_agg(line ORDER BY started_at, id, index) AS "lines!"
+           FROM days JOIN day_geometries ON day_id = days.id,
+                unnest(lines) WITH ORDINALITY AS segments (line, index)
+           WHERE trip_id = ANY($1) AND resolution = $2 GROUP BY trip_id"#,
+        trip_ids,
         resolution as Resolution,
     )
+    .map(|row| (row.trip_id, row.lines))
     .fetch_all(executor)
-    .await?;
-    Ok(lines_per_day.concat())
+    .await
 }

@@ -5,6 +5,7 @@ use axum::extract::{DefaultBodyLimit, MatchedPath, Request};
 use axum::http::{HeaderValue, StatusCode, header};
 use axum::middleware::{Next, from_fn};
 use axum::response::{IntoResponse, Response};
+use tower_http::CompressionLevel;
 use tower_http::catch_panic::CatchPanicLayer;
 use tower_http::compression::CompressionLayer;
 use tower_http::compression::predicate::{
@@ -20,6 +21,8 @@ const MAX_BODY_BYTES: usize = 512 * 1024;
 /// Long enough for an upload over a weak mobile connection.
 const REQUEST_TIMEOUT: Duration = Duration::from_mins(5);
 const MIN_COMPRESSED_BYTES: u16 = 1024;
+/// Most large bodies are encoded polylines, which higher levels hardly shrink further.
+const COMPRESSION_LEVEL: CompressionLevel = CompressionLevel::Precise(2);
 
 pub fn apply_middleware(router: Router<AppState>) -> Router<AppState> {
     let compression_predicate = DefaultPredicate::new()
@@ -37,7 +40,9 @@ pub fn apply_middleware(router: Router<AppState>) -> Router<AppState> {
         })
         .layer((
             from_fn(supervise_request),
-            CompressionLayer::new().compress_when(compression_predicate),
+            CompressionLayer::new()
+                .quality(COMPRESSION_LEVEL)
+                .compress_when(compression_predicate),
             CatchPanicLayer::custom(|_| {
                 ApiError::from(anyhow::anyhow!("handler panicked")).into_response()
             }),

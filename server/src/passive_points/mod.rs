@@ -22,12 +22,9 @@ pub fn router() -> OpenApiRouter<AppState> {
 /// the previous day's last point to the next day's first. The caller has checked access to the
 /// trip, and applies the privacy rules: these lines are exact.
 pub async fn load_passive_lines(pool: &PgPool, trip_id: Uuid) -> sqlx::Result<Vec<LineString>> {
-    let vertices = queries::list_vertices(pool, trip_id).await?;
-    let gaps = vertices.chunk_by(|previous, vertex| previous.gap_index == vertex.gap_index);
-    let lines = gaps
-        .filter(|gap| gap.len() >= 2)
-        .map(|gap| gap.iter().map(|vertex| (vertex.lon, vertex.lat)).collect());
-    Ok(lines.collect())
+    let mut lines = queries::list_gap_lines(pool, trip_id).await?;
+    lines.retain(|line| line.0.len() >= 2);
+    Ok(lines)
 }
 
 /// Simplifies passive lines and encodes them as polylines.

@@ -1,16 +1,13 @@
 //! These queries are not scoped to an owner: the caller has checked access to the trip.
 
+use std::collections::HashMap;
+
+use geo::LineString;
 use sqlx::PgExecutor;
 use sqlx::types::Json;
 use uuid::Uuid;
 
 use crate::points::TrackPoint;
-
-pub(super) struct Vertex {
-    pub gap_index: i64,
-    pub lat: f64,
-    pub lon: f64,
-}
 
 pub(super) async fn insert_points(
     executor: impl PgExecutor<'_>,
@@ -30,24 +27,30 @@ pub(super) async fn insert_points(
     Ok(())
 }
 
-/// Changes whenever a point is added to the passive lines, or Pro's expiry hides or reveals one.
+/// By trip id. A count changes whenever a point is added to the passive lines, or Pro's expiry hides
+/// or reveals one.
 pub async fn count_entitled_points(
     executor: impl PgExecutor<'_>,
-    trip_id: Uuid,
-) -> sqlx::Result<i64> {
-    sqlx::query_scalar!(
-        r#"SELECT count(*) AS "count!" FROM entitled_passive_points WHERE trip_id = $1"#,
-        trip_id
+    trip_ids: &[Uuid],
+) -> sqlx::Result<HashMap<Uuid, i64>> {
+    let entries = sqlx::query!(
+        r#"SELECT id AS "id!",
+                  (SELECT count(*) FROM entitled_passive_points WHERE trip_id = id) AS "count!"
+           FROM unnest($1::uuid[]) AS id"#,
+        trip_ids
     )
-    .fetch_one(executor)
-    .await
+    .map(|row| (row.id, row.count))
+    .fetch_all(executor)
+    .await?;
+    Ok(entries.into_iter().collect())
 }
 
-pub(super) async fn list_vertices(
+pub(super) async fn list_gap_lines(
     executor: impl PgExecutor<'_>,
     trip_id: Uuid,
-) -> sqlx::Result<Vec<Vertex>> {
-    sqlx::query_file_as!(Vertex, "src/passive_points/list_vertices.sql", trip_id)
+) -> sqlx::Result<Vec<LineString>> {
+    sqlx::query_file!("src/passive_points/list_gaps.sql", trip_id)
+        .map(|row| row.lons.into_iter().zip(row.lats).collect())
         .fetch_all(executor)
         .await
 }

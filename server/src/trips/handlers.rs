@@ -2,17 +2,18 @@ use axum::Json;
 use axum::extract::State;
 use uuid::Uuid;
 
-use super::summary::summarize_trip;
-use super::types::{NewTrip, Trip, TripDetail, TripList, TripListItem, TripPatch};
+use super::summary::{load_list_items, summarize_trip};
+use super::types::{NewTrip, Trip, TripDetail, TripList, TripPatch};
 use super::{TRIP, queries, require_locked_trip, require_trip};
 use crate::alerts::SafetyTransaction;
 use crate::auth::AuthUser;
 use crate::days::{self, DAY};
 use crate::entitlements::{self, authorize_trip_mode};
 use crate::error::{ApiError, ApiResult};
-use crate::geometry::{self, Resolution};
+use crate::geometry::Resolution;
 use crate::guardians;
 use crate::http::{ValidJson, ValidPath};
+use crate::passive_points::queries::count_entitled_points;
 use crate::passive_points::{encode_passive_lines, load_passive_lines};
 use crate::state::AppState;
 use crate::tombstones::{self, Deletion};
@@ -23,14 +24,8 @@ pub async fn list_trips(
     State(state): State<AppState>,
     user: AuthUser,
 ) -> ApiResult<Json<TripList>> {
-    let mut trips = Vec::new();
-    for trip in queries::list_trips(&state.pool, user.id).await? {
-        let days = days::load_days(&state.pool, trip.id).await?;
-        trips.push(TripListItem {
-            thumbnail_lines: geometry::load_thumbnail_lines(&state.pool, trip.id).await?,
-            summary: summarize_trip(&state.pool, trip, &days).await?,
-        });
-    }
+    let trips = queries::list_trips(&state.pool, user.id).await?;
+    let trips = load_list_items(&state.pool, trips).await?;
     let deleted_trip_ids = tombstones::list_deleted_ids(&state.pool, TRIP, user.id).await?;
     Ok(Json(TripList {
         trips,
@@ -49,7 +44,11 @@ pub async fn get_trip(
     let days = days::load_days(&state.pool, id).await?;
     let resolution = Resolution::for_day_count(days.len());
     // The version is computed first, so that it is never newer than the lines.
-    let summary = summarize_trip(&state.pool, trip, &days).await?;
+    let summary = summarize_trip(
+        trip,
+        &days,
+        &count_entitled_points(&state.pool, &[id]).await?,
+    )?;
     Ok(Json(TripDetail {
         summary,
         passive_lines: encode_passive_lines(load_passive_lines(&state.pool, id).await?)?,
