@@ -119,7 +119,7 @@ async fn a_completed_day_is_served_without_reading_its_points() {
     owner.end_day(&day, 3).await;
     owner.upload_points(&day, &build_points(1..=3)).await;
 
-    sqlx::query("DROP TABLE track_points")
+    sqlx::query("DELETE FROM track_points")
         .execute(&app.state.pool)
         .await
         .unwrap();
