@@ -4,6 +4,7 @@ import { buildWebPages } from '../../web/build/buildWebPages';
 import { signInThroughOutbox } from '../demo/apiSession';
 import { DEMO_DISPLAY_NAME, DEMO_EMAIL } from '../demo/demoAccount';
 import { loadDemoGuardian } from '../demo/demoGuardian';
+import { startDemoPals } from '../demo/demoPals';
 import { loadDemoData } from '../demo/loadDemoData';
 import { createServerControl } from '../simulator/serverControl';
 import { createTileConfiguration } from '../simulator/developmentConfiguration';
@@ -63,6 +64,7 @@ async function superviseServices(services: Service[], settings: LauncherSettings
   const demoSession = await signInThroughOutbox(apiUrl, DEMO_EMAIL, DEMO_DISPLAY_NAME);
   await loadDemoData(demoSession);
   await loadDemoGuardian(demoSession);
+  await startDemoPals(apiUrl);
 
   console.log(`
 Daymark is running. Ctrl-C stops it.

@@ -9,6 +9,8 @@ import type { AppEvents } from './events';
 import { createInboxService } from './inbox/inboxService';
 import { createNotificationLinkService } from './inbox/notificationLinkService';
 import type { InboxService, NotificationLinkService } from './inbox/types';
+import { createPalsService } from './pals/palsService';
+import type { PalsService } from './pals/types';
 import { createPermissionsService } from './permissions/permissionsService';
 import type { PermissionsService } from './permissions/types';
 import { createPhotosService } from './photos/photosService';
@@ -49,6 +51,7 @@ export interface Services extends SafetyServices {
   getAccount(): Account | null;
   inbox: InboxService;
   notificationLinks: NotificationLinkService;
+  pals: PalsService;
   permissions: PermissionsService;
   photos: PhotosService;
   preferences: PreferencesService;
@@ -108,6 +111,7 @@ export function createServices(adapters: Adapters): Services {
   const permissions = createPermissionsService(adapters);
   const preferences = createPreferencesService(adapters.keyValues);
   const inbox = createInboxService(context);
+  const pals = createPalsService(context, inbox);
   const tracking = createTrackingService(context);
   const trips = createTripsService(context);
   const recording = createRecordingService(context, { permissions, tracking, trips });
@@ -159,6 +163,7 @@ export function createServices(adapters: Adapters): Services {
     getAccount,
     inbox,
     notificationLinks,
+    pals,
     permissions,
     photos,
     preferences,

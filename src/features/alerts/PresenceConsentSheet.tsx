@@ -1,10 +1,9 @@
+import { VisibilityDetails } from '@features/pals/VisibilityDetails';
 import { useRecording } from '@features/record/useRecording';
 import { useServices } from '@features/shell/ServicesContext';
 import { useRunAction } from '@features/shell/useRunAction';
 import { useUser } from '@features/shell/useSession';
 import { Button } from '@ui/Button';
-import { ListGroup } from '@ui/ListGroup';
-import { ListRow } from '@ui/ListRow';
 import { Sheet } from '@ui/Sheet';
 import { Text } from '@ui/Text';
 import { spacing } from '@ui/tokens';
@@ -19,7 +18,6 @@ export function PresenceConsentSheet(): ReactElement {
   // If the answer cannot be stored, the sheet must still leave the recording controls free.
   const [answeredUserId, setAnsweredUserId] = useState<string>();
   const runAction = useRunAction();
-  const shownName = user?.anonymousDefault ? '“Traveller”' : 'Your first name';
 
   function saveAnswer(isVisibleToPals: boolean): void {
     setAnsweredUserId(user?.id);
@@ -29,26 +27,10 @@ export function PresenceConsentSheet(): ReactElement {
   return (
     <Sheet
       isVisible={isRecording && user?.isVisibleToPals === null && answeredUserId !== user.id}
-      title="Let nearby travellers see you?"
+      title="Let other travellers see you?"
       onClose={() => saveAnswer(false)}
     >
-      <ListGroup dividerInset={52}>
-        <ListRow
-          icon="eye-outline"
-          title="What they see"
-          subtitle={`${shownName}, your day number, roughly how far away you are and whether you share a route. Not your position.`}
-        />
-        <ListRow
-          icon="alarm-light-outline"
-          title="Their alerts reach you"
-          subtitle="If someone within 10 km needs help, we can tell you."
-        />
-        <ListRow
-          icon="tent"
-          title="Only while a day is open"
-          subtitle="You disappear when you end the day."
-        />
-      </ListGroup>
+      <VisibilityDetails />
       <View style={styles.answers}>
         <Button label="Be visible" onPress={() => saveAnswer(true)} />
         <Button label="Stay hidden" variant="tonal" onPress={() => saveAnswer(false)} />

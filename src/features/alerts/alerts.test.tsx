@@ -119,5 +119,5 @@ test.each([
   await renderApp(phone, '/record');
   await pressButton(button);
   expect(user.isVisibleToPals).toBe(isVisibleToPals);
-  expect(screen.queryByText('Let nearby travellers see you?')).toBeNull();
+  expect(screen.queryByText('Let other travellers see you?')).toBeNull();
 });

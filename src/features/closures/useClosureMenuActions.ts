@@ -1,4 +1,5 @@
 import type { Closure } from '@core/route/route';
+import { useModerationActions } from '@features/pals/useModeration';
 import { useServices } from '@features/shell/ServicesContext';
 import { useRunAction } from '@features/shell/useRunAction';
 import type { MenuAction } from '@ui/useActionMenu';
@@ -10,6 +11,7 @@ export function useClosureMenuActions(routeId: string, closure: Closure): MenuAc
   const runAction = useRunAction();
   const confirm = useConfirm();
   const showSnackbar = useSnackbar();
+  const listModerationActions = useModerationActions();
 
   async function deleteClosure(): Promise<void> {
     const isConfirmed = await confirm({
@@ -23,7 +25,7 @@ export function useClosureMenuActions(routeId: string, closure: Closure): MenuAc
     showSnackbar('Report removed');
   }
 
-  if (!closure.isMine) return [];
+  if (!closure.isMine) return listModerationActions({ type: 'closure', id: closure.id });
   return [
     {
       label: 'Remove my report',

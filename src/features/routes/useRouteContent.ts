@@ -1,5 +1,6 @@
 import { useAdapters } from '@adapters/AdaptersContext';
 import type { Closure } from '@core/route/route';
+import { usePals } from '@features/pals/usePals';
 import { useServices } from '@features/shell/ServicesContext';
 import type { RouteContent } from '@state/routes/types';
 import { useEffect } from 'react';
@@ -12,18 +13,22 @@ export function useRouteContent(routeId: string | null): RouteContent | undefine
   );
 }
 
-/** Loads the route from the phone and the server, and again when the network returns. */
+/** Loads the route from the phone and the server, and again after a block or an outage. */
 export function useLoadedRouteContent(routeId: string): RouteContent | undefined {
   const { events, routes } = useServices();
+  const visibilityVersion = usePals((state) => state.visibilityVersion);
   useEffect(() => {
     const loadRoute = (): void => void routes.loadRoute(routeId);
     loadRoute();
     return events.retryRequested.subscribe(loadRoute);
-  }, [events, routes, routeId]);
+  }, [events, routes, routeId, visibilityVersion]);
   return useRouteContent(routeId);
 }
 
+/** Also leaves out a closure whose block has not reached the server yet. */
 export function useUnexpiredClosures(content: RouteContent | undefined): Closure[] {
   const nowMs = useAdapters().clock.getNowMs();
-  return content?.closures.filter(({ expiresAtMs }) => expiresAtMs > nowMs) ?? [];
+  const blockedIds = usePals((state) => state.blocks).map(({ subjectId }) => subjectId);
+  const closures = content?.closures ?? [];
+  return closures.filter(({ id, expiresAtMs }) => expiresAtMs > nowMs && !blockedIds.includes(id));
 }

@@ -1,3 +1,4 @@
+import { PalsSection } from '@features/pals/PalsSection';
 import { AnonymitySection } from '@features/share/AnonymitySection';
 import { SubscriptionSection } from '@features/pro/SubscriptionSection';
 import { navigateBack } from '@features/shell/navigateBack';
@@ -19,6 +20,7 @@ export function SettingsScreen(): ReactElement {
       <ProfileSection />
       <UnitsSection />
       <AnonymitySection />
+      <PalsSection />
       <SyncSection />
       <RecordingSection />
       <SubscriptionSection />

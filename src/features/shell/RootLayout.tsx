@@ -59,6 +59,9 @@ function RootStack(): ReactElement {
         <Stack.Screen name="routes/[routeId]/report" />
         <Stack.Screen name="import-route" />
         <Stack.Screen name="recording-checklist" />
+        <Stack.Screen name="pals/inbox" />
+        <Stack.Screen name="pals/blocked" />
+        <Stack.Screen name="meet/[requestId]" />
         <Stack.Screen name="settings" />
         <Stack.Screen name="pro" options={{ animation: 'slide_from_bottom' }} />
       </Stack.Protected>

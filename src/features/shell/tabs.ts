@@ -22,4 +22,10 @@ export const TABS: readonly Tab[] = [
     selectedIcon: 'record-circle',
   },
   { routeName: 'routes', label: 'Routes', icon: 'map-outline', selectedIcon: 'map' },
+  {
+    routeName: 'pals',
+    label: 'Pals',
+    icon: 'account-multiple-outline',
+    selectedIcon: 'account-multiple',
+  },
 ];

@@ -1,0 +1,1 @@
+export { PalsScreen as default } from '@features/pals/PalsScreen';

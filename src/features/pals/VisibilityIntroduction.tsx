@@ -1,0 +1,35 @@
+import { useServices } from '@features/shell/ServicesContext';
+import { useRunAction } from '@features/shell/useRunAction';
+import { Button } from '@ui/Button';
+import { Text } from '@ui/Text';
+import { spacing } from '@ui/tokens';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { VisibilityDetails } from './VisibilityDetails';
+
+export function VisibilityIntroduction(): ReactElement {
+  const { session } = useServices();
+  const runAction = useRunAction();
+  return (
+    <View style={styles.container}>
+      <View style={styles.heading}>
+        <Text role="heading" variant="headline">
+          See who’s out with you
+        </Text>
+        <Text color="textMuted">
+          You’re hidden. Appear to other travellers, and you can see them, cheer them on and ask to
+          meet.
+        </Text>
+      </View>
+      <VisibilityDetails />
+      <Button
+        label="Appear to pals"
+        icon="eye-outline"
+        onPress={() => runAction(() => session.updateProfile({ isVisibleToPals: true }))}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ container: { gap: spacing.xl }, heading: { gap: spacing.sm } });
