@@ -134,6 +134,8 @@ export function defineServer(options: ServerOptions): ServiceDefinition {
       LISTEN_ADDRESS: `${options.listenHost}:${options.port}`,
       PLACES_FILE: options.placesFile,
       PUBLIC_URL: options.publicUrl,
+      REEL_TILE_ATTRIBUTION: attribution,
+      REEL_TILE_URL: urlTemplates.topo.light,
       TILE_ATTRIBUTION: attribution,
       TILE_URL: urlTemplates.topo.light,
       TILE_URL_DARK: urlTemplates.topo.dark ?? '',

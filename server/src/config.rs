@@ -10,6 +10,7 @@ use url::Url;
 use crate::entitlements::StoreConfig;
 use crate::media::MediaSettings;
 use crate::pages::PageSettings;
+use crate::reels::ReelSettings;
 
 const MIN_SESSION_SECRET_BYTES: usize = 32;
 
@@ -57,6 +58,9 @@ pub struct Settings {
 
     #[command(flatten)]
     pub pages: PageSettings,
+
+    #[command(flatten)]
+    pub reels: ReelSettings,
 }
 
 /// The secrets and outside services of the release binary.

@@ -6,8 +6,8 @@ use std::path::{Path, PathBuf};
 use anyhow::Result;
 use clap::{Parser, Subcommand};
 use daymark_reel::{
-    FRAME_HEIGHT, FRAME_WIDTH, FrameRenderer, ReelDescription, TileId, TileImages, list_tiles,
-    render_reel,
+    Encoder, FRAME_HEIGHT, FRAME_WIDTH, FrameRenderer, ReelDescription, TileId, TileImages,
+    list_tiles, render_reel,
 };
 use image::RgbaImage;
 
@@ -66,7 +66,10 @@ fn main() -> Result<()> {
             render_reel(
                 &description,
                 &tile_images,
-                Path::new("ffmpeg"),
+                &Encoder {
+                    ffmpeg_path: "ffmpeg".into(),
+                    timeout: std::time::Duration::MAX,
+                },
                 &output_path,
                 |_| {},
             )?;

@@ -2,9 +2,10 @@
 
 use std::ffi::OsString;
 use std::io::{self, Read, Seek, Write};
-use std::path::{self, Path};
-use std::process::{Child, ChildStdin, Command, Stdio};
+use std::path::{self, Path, PathBuf};
+use std::process::{Child, ChildStdin, Command, ExitStatus, Stdio};
 use std::sync::mpsc::sync_channel;
+use std::time::{Duration, Instant};
 use std::{fs::File, panic, thread};
 
 use anyhow::{Context, Result, bail};
@@ -27,6 +28,13 @@ const COLOR_OPTIONS: &str =
 const LOWEST_PRIORITY: i32 = 19;
 const QUEUED_FRAME_COUNT: usize = 3;
 const MAX_LOG_BYTES: u64 = 2000;
+const EXIT_POLL_INTERVAL: Duration = Duration::from_millis(20);
+
+pub struct Encoder {
+    pub ffmpeg_path: PathBuf,
+    /// ffmpeg is killed if it runs for longer.
+    pub timeout: Duration,
+}
 
 /// Kills and reaps the process on every early return and panic.
 struct ChildGuard(Child);
@@ -41,7 +49,7 @@ impl Drop for ChildGuard {
 
 /// Calls `draw_frame` with each frame index and an RGBA buffer to fill.
 pub fn encode_video(
-    ffmpeg_path: &Path,
+    encoder: &Encoder,
     output_path: &Path,
     draw_frame: impl FnMut(usize, &mut [u8]) -> Result<()>,
 ) -> Result<()> {
@@ -55,16 +63,24 @@ pub fn encode_video(
         .with_context(|| format!("cannot create a file in {}", output_directory.display()))?;
     let mut log_file = tempfile::tempfile_in(output_directory)?;
 
-    let mut ffmpeg = spawn_ffmpeg(ffmpeg_path, partial_file.path(), log_file.try_clone()?)?;
+    let mut ffmpeg = spawn_ffmpeg(
+        &encoder.ffmpeg_path,
+        partial_file.path(),
+        log_file.try_clone()?,
+    )?;
     let stdin = ffmpeg
         .0
         .stdin
         .take()
         .context("ffmpeg has no standard input")?;
-    let write_result = stream_frames(stdin, draw_frame)?;
+    let (stream_result, exit_result) = thread::scope(|scope| {
+        let supervisor = scope.spawn(|| wait_for_exit(ffmpeg, encoder.timeout));
+        (stream_frames(stdin, draw_frame), supervisor.join())
+    });
+    let write_result = stream_result?;
 
     // A failed write is usually the effect of ffmpeg's own failure, so that is reported first.
-    let status = ffmpeg.0.wait()?;
+    let status = exit_result.unwrap_or_else(|payload| panic::resume_unwind(payload))?;
     if !status.success() {
         let mut log = Vec::new();
         log_file.rewind()?;
@@ -82,6 +98,18 @@ pub fn encode_video(
         .map_err(|failure| failure.error)
         .with_context(|| format!("cannot write {}", output_path.display()))?;
     Ok(())
+}
+
+/// Dropping `ffmpeg` at the timeout kills it, which also ends a write that is blocked on its input.
+fn wait_for_exit(mut ffmpeg: ChildGuard, timeout: Duration) -> Result<ExitStatus> {
+    let start = Instant::now();
+    while start.elapsed() < timeout {
+        if let Some(status) = ffmpeg.0.try_wait()? {
+            return Ok(status);
+        }
+        thread::sleep(EXIT_POLL_INTERVAL);
+    }
+    bail!("ffmpeg did not finish within the timeout of {timeout:?}")
 }
 
 fn spawn_ffmpeg(ffmpeg_path: &Path, output_path: &Path, log_file: File) -> Result<ChildGuard> {

@@ -15,10 +15,11 @@ mod canvas;
 mod contours;
 mod description;
 mod encoder;
-mod figures;
+pub mod figures;
 #[cfg(test)]
 mod fixtures;
 mod frame;
+mod link_preview;
 mod photo_schedule;
 mod projection;
 mod raster;
@@ -35,7 +36,9 @@ use std::path::Path;
 use anyhow::Result;
 
 pub use description::{Day, Photo, Position, ReelDescription, Totals, Units};
+pub use encoder::Encoder;
 pub use frame::FrameRenderer;
+pub use link_preview::{PREVIEW_HEIGHT, PREVIEW_WIDTH, render_link_preview};
 pub use theme::{FRAME_HEIGHT, FRAME_WIDTH};
 pub use tiles::{MAX_TILE_COUNT, TileId, TileImages};
 pub use timeline::{FRAME_COUNT, FRAME_RATE};
@@ -52,12 +55,12 @@ pub fn list_tiles(description: &ReelDescription) -> Result<Vec<TileId>> {
 pub fn render_reel(
     description: &ReelDescription,
     tile_images: &TileImages,
-    ffmpeg_path: &Path,
+    encoder: &Encoder,
     output_path: &Path,
     mut report_progress: impl FnMut(f64),
 ) -> Result<()> {
     let mut renderer = FrameRenderer::new(description, tile_images)?;
-    encoder::encode_video(ffmpeg_path, output_path, |frame_index, rgba| {
+    encoder::encode_video(encoder, output_path, |frame_index, rgba| {
         report_progress(frame_index as f64 / FRAME_COUNT as f64);
         renderer.draw_frame(frame_index, rgba)
     })?;

@@ -2,10 +2,10 @@
 #![cfg(test)]
 
 use std::fs;
-use std::path::Path;
 use std::process::Command;
+use std::time::Duration;
 
-use daymark_reel::{ReelDescription, TileImages, render_reel};
+use daymark_reel::{Encoder, ReelDescription, TileImages, render_reel};
 use serde_json::{Value, json};
 
 fn build_description() -> ReelDescription {
@@ -29,6 +29,13 @@ fn build_description() -> ReelDescription {
     .unwrap()
 }
 
+fn build_encoder(ffmpeg_path: &str) -> Encoder {
+    Encoder {
+        ffmpeg_path: ffmpeg_path.into(),
+        timeout: Duration::MAX,
+    }
+}
+
 /// Returns the error, after checking that the previous output is the only file left.
 fn render_with_failure(ffmpeg_path: &str) -> String {
     let output_directory = tempfile::tempdir().unwrap();
@@ -38,7 +45,7 @@ fn render_with_failure(ffmpeg_path: &str) -> String {
     let result = render_reel(
         &build_description(),
         &TileImages::new(),
-        Path::new(ffmpeg_path),
+        &build_encoder(ffmpeg_path),
         &output_path,
         |_| {},
     );
@@ -56,7 +63,7 @@ fn encodes_twelve_seconds_of_vertical_h264() {
     render_reel(
         &build_description(),
         &TileImages::new(),
-        Path::new("ffmpeg"),
+        &build_encoder("ffmpeg"),
         &output_path,
         |fraction| {
             fractions.push(fraction);

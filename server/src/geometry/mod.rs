@@ -1,7 +1,7 @@
 //! Simplified lines and altitude profiles, stored per day so that opening a trip reads no points.
 
 pub mod lines;
-mod profile;
+pub mod profile;
 pub mod queries;
 mod refresh;
 mod simplify;

@@ -1,4 +1,4 @@
-use serde::Serialize;
+use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
 
 #[derive(Clone, Copy, Debug, sqlx::Type)]
@@ -23,7 +23,7 @@ impl Resolution {
         }
     }
 
-    pub(super) fn get_line_point_budget(self) -> usize {
+    pub fn get_line_point_budget(self) -> usize {
         match self {
             Self::Fine => 2500,
             Self::Medium => 600,
@@ -32,7 +32,7 @@ impl Resolution {
         }
     }
 
-    pub(super) fn get_profile_point_budget(self) -> usize {
+    pub fn get_profile_point_budget(self) -> usize {
         match self {
             Self::Fine => 300,
             Self::Medium => 100,
@@ -43,14 +43,14 @@ impl Resolution {
 }
 
 /// Altitude against distance along the day, as two arrays of equal length.
-#[derive(Default, Serialize, ToSchema)]
+#[derive(Default, Serialize, Deserialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
 pub struct Profile {
     pub distances_m: Vec<i32>,
     pub altitudes_m: Vec<i32>,
 }
 
-#[derive(Default, Serialize, ToSchema)]
+#[derive(Default, Serialize, Deserialize, ToSchema)]
 pub struct DayGeometry {
     /// Encoded polylines (precision 5), one per segment. Longitudes are within -180 to 180, so a
     /// client unwraps a line that crosses the antimeridian.

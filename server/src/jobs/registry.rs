@@ -20,7 +20,10 @@ const SECOND: Duration = Duration::from_secs(1);
 const MINUTE: Duration = Duration::from_mins(1);
 const HOUR: Duration = Duration::from_hours(1);
 
-pub static JOB_QUEUES: &[&JobQueue] = &[&alerts::delivery::DELIVERY_QUEUE];
+pub static JOB_QUEUES: &[&JobQueue] = &[
+    &alerts::delivery::DELIVERY_QUEUE,
+    &crate::reels::RENDER_QUEUE,
+];
 
 pub static PERIODIC_TASKS: &[PeriodicTask] = &[
     run_every!(SECOND, alerts::deadlines::raise_due_alerts),
@@ -36,5 +39,7 @@ pub static PERIODIC_TASKS: &[PeriodicTask] = &[
     run_every!(MINUTE, crate::media::sweep_deleted_media),
     run_every!(HOUR, crate::pals::delete_old_messages),
     run_every!(MINUTE, crate::presence::delete_expired_presences),
+    run_every!(MINUTE, crate::reels::recover_interrupted_reels),
+    run_every!(HOUR, crate::reels::delete_expired_reels),
     run_every!(HOUR, super::queue::delete_finished_jobs),
 ];

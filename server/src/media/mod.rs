@@ -14,7 +14,9 @@ use std::path::PathBuf;
 
 pub use deletions::{reserve_directory, retain_directory, sweep_deleted_media};
 pub use photos::router;
-pub use storage::{ImageSize, JpegFile, StoredImage, get_image_path, serve_image, store_image};
+pub use storage::{
+    ImageSize, JpegFile, StoredImage, get_image_path, serve_file, serve_image, store_image,
+};
 pub use upload::{ImageFields, ImageUpload, create_upload_limit};
 
 #[derive(clap::Args)]

@@ -88,14 +88,19 @@ async fn write_file(path: &Path, contents: &[u8]) -> std::io::Result<()> {
     file.sync_all().await
 }
 
-/// The caller has checked access. A browser revalidates each use, so losing access takes effect.
+/// The caller has checked access.
 pub async fn serve_image(
     state: &AppState,
     directory: &str,
     size: ImageSize,
     request: Request,
 ) -> ApiResult<Response> {
-    let mut service = ServeFile::new(get_image_path(state, directory, size));
+    serve_file(&get_image_path(state, directory, size), request).await
+}
+
+/// Honours a Range header. A browser revalidates each use, so losing access takes effect.
+pub async fn serve_file(path: &Path, request: Request) -> ApiResult<Response> {
+    let mut service = ServeFile::new(path);
     let mut response = service.try_call(request).await?.map(Body::new);
     response.headers_mut().insert(
         header::CACHE_CONTROL,

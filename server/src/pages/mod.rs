@@ -13,7 +13,7 @@ use utoipa_axum::router::OpenApiRouter;
 use crate::state::AppState;
 
 pub use render::{render_not_found, render_notice, render_page};
-pub use tiles::TileSettings;
+pub use tiles::{TileSettings, parse_tile_template};
 
 pub fn router() -> OpenApiRouter<AppState> {
     OpenApiRouter::new().route("/assets/{*path}", get(assets::serve_asset))

@@ -14,11 +14,11 @@ pub struct TileSettings {
     mapbox_token: Option<String>,
 
     /// Address of 512-pixel raster tiles with {z}, {x} and {y}, used instead of Mapbox
-    #[arg(long, env, requires = "tile_attribution", value_parser = parse_template)]
+    #[arg(long, env, requires = "tile_attribution", value_parser = parse_tile_template)]
     tile_url: Option<String>,
 
     /// The same for dark mode, which otherwise dims the light tiles
-    #[arg(long, env, requires = "tile_url", value_parser = parse_template)]
+    #[arg(long, env, requires = "tile_url", value_parser = parse_tile_template)]
     tile_url_dark: Option<String>,
 
     /// Credit that the provider of the tiles requires
@@ -69,7 +69,7 @@ fn parse_mapbox_token(text: &str) -> anyhow::Result<String> {
     Ok(text.to_owned())
 }
 
-fn parse_template(text: &str) -> anyhow::Result<String> {
+pub fn parse_tile_template(text: &str) -> anyhow::Result<String> {
     let is_http = matches!(Url::parse(text)?.scheme(), "http" | "https");
     anyhow::ensure!(
         is_http

@@ -75,6 +75,8 @@ pub struct LiveSnapshot {
     pub today: Option<LiveDay>,
     /// The lines of all days before today.
     pub earlier_lines: Vec<String>,
+    /// Trip mode's lines between days.
+    pub passive_lines: Vec<String>,
     /// The trip's totals are these plus `todayTotals`.
     pub earlier_totals: TripTotals,
     /// Newest first.

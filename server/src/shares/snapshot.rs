@@ -7,6 +7,7 @@ use super::live_types::{LiveDay, LiveSnapshot};
 use crate::days::{self, DayDetail};
 use crate::error::ApiResult;
 use crate::geometry::Resolution;
+use crate::passive_points::{encode_passive_lines, load_passive_lines};
 use crate::trips::sum_totals;
 
 /// Returns today's whole track, and the rest of the live data. It is read after the cursor, so a
@@ -42,6 +43,7 @@ pub async fn load_snapshot(
             .into_iter()
             .flat_map(|day| day.geometry.lines)
             .collect(),
+        passive_lines: encode_passive_lines(load_passive_lines(pool, trip_id).await?)?,
         earlier_totals,
         photos: live_queries::list_photos(pool, token, trip_id).await?,
     };

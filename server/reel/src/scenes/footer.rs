@@ -9,7 +9,7 @@ use crate::description::ReelDescription;
 use crate::text::{Text, TextBox, TextStyle, Typesetter};
 use crate::theme::{ACCENT, PRIMARY, SAFE_AREA, SCRIM, SURFACE, TRACK, TRACK_ALTERNATE};
 
-const WATERMARK_RECT: Rect = Rect::new(
+pub const WATERMARK_RECT: Rect = Rect::new(
     SAFE_AREA.x0,
     SAFE_AREA.y1 - 84.0,
     SAFE_AREA.x0 + 290.0,
@@ -29,7 +29,7 @@ const MARK_PATHS: [(&str, Color); 3] = [
     ),
 ];
 
-struct Watermark {
+pub struct Watermark {
     shapes: Vec<(BezPath, Color)>,
     name: Text,
 }
@@ -87,7 +87,7 @@ impl Footer {
 }
 
 impl Watermark {
-    fn new(typesetter: &mut Typesetter) -> Result<Self> {
+    pub fn new(typesetter: &mut Typesetter) -> Result<Self> {
         let background = Rect::new(0.0, 0.0, MARK_SIDE, MARK_SIDE).to_rounded_rect(22.0);
         let sun = Circle::new((66.0, 70.0), 16.0);
         let mut shapes = vec![
@@ -103,7 +103,7 @@ impl Watermark {
         })
     }
 
-    fn draw(&self, canvas: &mut Canvas) {
+    pub fn draw(&self, canvas: &mut Canvas) {
         let Rect {
             x0: left, y0: top, ..
         } = WATERMARK_RECT;

@@ -13,9 +13,9 @@ mod totals;
 pub mod track;
 
 pub use day_markers::DayMarkers;
-pub use footer::Footer;
+pub use footer::{Footer, WATERMARK_RECT, Watermark};
 pub use header::Header;
-pub use photos::{Cover, PhotoCards};
+pub use photos::{Cover, PhotoCards, load_photo};
 pub use ring_label::draw_ring_label;
 pub use title::Title;
 pub use totals::TotalsCard;

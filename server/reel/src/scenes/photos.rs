@@ -163,7 +163,7 @@ fn build_pointer(top: f64, length: f64) -> BezPath {
     path
 }
 
-fn load_photo(path: &Path, width: u16, height: u16) -> Option<Pixmap> {
+pub fn load_photo(path: &Path, width: u16, height: u16) -> Option<Pixmap> {
     let load = || resize_to_fill(&decode_image(&fs::read(path)?)?, width, height);
     load()
         .inspect_err(|error| tracing::warn!(%error, "skipping a photo that cannot be read"))

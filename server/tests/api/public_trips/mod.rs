@@ -1,5 +1,18 @@
-use crate::support::{AccessRule, Client, TestApp};
+mod content;
+pub mod journey;
+mod settings;
+mod zones;
 
-pub async fn list_access_rules(_app: &TestApp, _owner: &Client) -> Vec<AccessRule> {
-    std::future::ready(Vec::new()).await
+use serde_json::json;
+
+use crate::support::{Access, AccessRule, Client, TestApp};
+
+pub async fn list_access_rules(_app: &TestApp, owner: &Client) -> Vec<AccessRule> {
+    let path = format!("{}/public-page", owner.create_trip().await.path);
+    vec![
+        AccessRule::new(Access::Owner, "GET /trips/{id}/public-page").with_path(&path),
+        AccessRule::new(Access::Owner, "PATCH /trips/{id}/public-page")
+            .with_path(&path)
+            .with_json(&json!({ "changedAtMs": 1, "hasZones": false })),
+    ]
 }

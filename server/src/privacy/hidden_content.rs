@@ -1,0 +1,58 @@
+//! Tells the owner what the rules keep back.
+
+use serde::Serialize;
+use sqlx::PgPool;
+use utoipa::ToSchema;
+
+use super::plane::measure_length_m;
+use super::zone::clip_lines;
+use super::{PrivacyRules, PrivacyZone, PublishedTrip};
+use crate::geometry::lines::encode_lines;
+use crate::media::photos;
+
+#[derive(Serialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+pub struct HiddenContent {
+    /// Empty while zones are off, and until a day is published.
+    pub zones: Vec<PrivacyZone>,
+    /// The published lines, as encoded polylines (precision 5).
+    pub visible_lines: Vec<String>,
+    /// Zones hide over half the length of the published days.
+    pub is_mostly_hidden: bool,
+    pub published_day_count: usize,
+    /// Days that are open or still uploading.
+    pub pending_day_count: usize,
+    pub hidden_photo_count: usize,
+    pub hidden_note_count: usize,
+    /// The number of the day whose figures the page leaves out.
+    #[schema(required)]
+    pub withheld_day_number: Option<i64>,
+}
+
+pub async fn describe_hidden_content(
+    pool: &PgPool,
+    rules: &PrivacyRules,
+    trip: &PublishedTrip,
+) -> anyhow::Result<HiddenContent> {
+    let photo_count = (photos::queries::list_photos(pool, rules.trip_id).await?).len();
+    let visible_photo_count = trip.days.iter().map(|day| day.photos.len()).sum();
+    let published_days = rules.days.iter().filter(|day| day.is_fully_uploaded);
+    let outlines: Vec<_> = (rules.outlines.iter())
+        .filter(|outline| outline.is_published)
+        .flat_map(|outline| outline.lines.clone())
+        .collect();
+    let visible_lines: Vec<_> = trip.days.iter().flat_map(|day| day.lines.clone()).collect();
+    Ok(HiddenContent {
+        zones: rules.zones.clone(),
+        visible_lines: encode_lines(&visible_lines)?,
+        is_mostly_hidden: measure_length_m(&clip_lines(&rules.zones, &outlines))
+            < measure_length_m(&outlines) / 2.0,
+        published_day_count: trip.days.len(),
+        pending_day_count: rules.days.len() - trip.days.len(),
+        hidden_photo_count: photo_count.saturating_sub(visible_photo_count),
+        hidden_note_count: (published_days.zip(&trip.days))
+            .filter(|(day, published_day)| day.note != published_day.note)
+            .count(),
+        withheld_day_number: (trip.days.iter().find(|day| day.is_latest)).map(|day| day.number),
+    })
+}

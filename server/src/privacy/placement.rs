@@ -1,0 +1,139 @@
+//! Where a trip's zones lie.
+
+use std::f64::consts::TAU;
+
+use geo::{Coord, LineString};
+use sha2::{Digest, Sha256};
+use uuid::Uuid;
+
+use super::plane::{apply_step, convert_to_degrees, measure_distance_m, measure_length_m};
+use super::{PrivacyZone, ZoneKind};
+
+const TERMINUS_RADIUS_M: f64 = 400.0;
+const CAMP_RADIUS_RATIO: f64 = 0.1;
+const MIN_CAMP_RADIUS_M: f64 = 500.0;
+const MAX_CAMP_RADIUS_M: f64 = 2000.0;
+const MAX_SHIFT_RATIO: f64 = 0.5;
+/// Positions this close are one site, and share a zone.
+const SAME_SITE_M: f64 = 100.0;
+/// A shorter segment at either end of a day may be a bad fix, far from the real start or end.
+const MIN_TERMINAL_SEGMENT_M: f64 = 100.0;
+
+/// What zone placement needs to know about a day, published or not.
+pub struct DayOutline {
+    pub is_published: bool,
+    pub is_ended: bool,
+    pub distance_m: f64,
+    pub lines: Vec<LineString>,
+    /// Ahead of `lines` while points are still to be uploaded.
+    pub latest_fix: Option<Coord>,
+}
+
+impl DayOutline {
+    pub fn list_starts(&self) -> Vec<Coord> {
+        list_terminals(self.lines.iter(), <[Coord]>::first)
+    }
+
+    pub fn list_ends(&self) -> Vec<Coord> {
+        match self.latest_fix {
+            Some(fix) if !self.is_published => vec![fix],
+            _ => list_terminals(self.lines.iter().rev(), <[Coord]>::last),
+        }
+    }
+
+    fn is_published_with_track(&self) -> bool {
+        self.is_published && measure_length_m(&self.lines) > 0.0
+    }
+}
+
+fn list_terminals<'a>(
+    lines: impl Iterator<Item = &'a LineString>,
+    select_terminal: fn(&[Coord]) -> Option<&Coord>,
+) -> Vec<Coord> {
+    let mut terminals = Vec::new();
+    for line in lines {
+        terminals.extend(select_terminal(&line.0));
+        if measure_length_m([line]) >= MIN_TERMINAL_SEGMENT_M {
+            break;
+        }
+    }
+    terminals
+}
+
+/// Returns no zones until a day is published. `days` are in order.
+pub fn place_zones(days: &[DayOutline], is_active: bool, seed: Uuid) -> Vec<PrivacyZone> {
+    let (Some(first_index), Some(last_index)) = (
+        days.iter().position(DayOutline::is_published_with_track),
+        days.iter().rposition(DayOutline::is_published_with_track),
+    ) else {
+        return Vec::new();
+    };
+    let starts = days[..=first_index]
+        .iter()
+        .flat_map(DayOutline::list_starts);
+    // Each day after the last published one starts, and once ended also ends, where someone sleeps.
+    let later_stops = days[last_index + 1..].iter().flat_map(|day| {
+        let ends = day.list_ends().into_iter().filter(|_| day.is_ended);
+        day.list_starts().into_iter().chain(ends)
+    });
+    let stops = days[last_index].list_ends().into_iter().chain(later_stops);
+
+    let start_zones = merge_sites(starts)
+        .into_iter()
+        .map(|site| create_zone(ZoneKind::Start, site, TERMINUS_RADIUS_M, seed));
+    let stop_zones = merge_sites(stops).into_iter().map(|site| {
+        if is_active {
+            create_zone(ZoneKind::Camp, site, get_camp_radius_m(days, site), seed)
+        } else {
+            create_zone(ZoneKind::End, site, TERMINUS_RADIUS_M, seed)
+        }
+    });
+    start_zones.chain(stop_zones).collect()
+}
+
+fn merge_sites(positions: impl Iterator<Item = Coord>) -> Vec<Coord> {
+    let mut sites: Vec<Coord> = Vec::new();
+    for position in positions {
+        if !sites.iter().any(|&site| is_same_site(site, position)) {
+            sites.push(position);
+        }
+    }
+    sites
+}
+
+fn is_same_site(site: Coord, position: Coord) -> bool {
+    measure_distance_m(site, position) < SAME_SITE_M
+}
+
+/// The longest day that ended at `site` counts, so a stroll from a base camp never shrinks its zone.
+fn get_camp_radius_m(days: &[DayOutline], site: Coord) -> f64 {
+    days.iter()
+        .filter(|day| day.is_ended && day.list_ends().iter().any(|&end| is_same_site(site, end)))
+        .map(|day| day.distance_m * CAMP_RADIUS_RATIO)
+        .fold(MIN_CAMP_RADIUS_M, f64::max)
+        .min(MAX_CAMP_RADIUS_M)
+}
+
+fn create_zone(kind: ZoneKind, site: Coord, radius_m: f64, seed: Uuid) -> PrivacyZone {
+    let shift_m = derive_unit_offset(seed, kind) * radius_m * MAX_SHIFT_RATIO;
+    let centre = apply_step(site, convert_to_degrees(shift_m, site.y));
+    PrivacyZone {
+        kind,
+        lat: centre.y,
+        lon: centre.x,
+        radius_m,
+    }
+}
+
+/// Returns a uniform point of the unit disc. A camp is published once the traveller moves on, which
+/// reveals its offset, so camps do not share the offset that protects a home.
+fn derive_unit_offset(seed: Uuid, kind: ZoneKind) -> Coord {
+    let digest = Sha256::new()
+        .chain_update(seed)
+        .chain_update([u8::from(kind == ZoneKind::Camp)])
+        .finalize();
+    let [turn, area] = [0, 2].map(|index| {
+        f64::from(u16::from_le_bytes([digest[index], digest[index + 1]])) / f64::from(u16::MAX)
+    });
+    Coord::from((turn * TAU).sin_cos()) * area.sqrt()
+}
