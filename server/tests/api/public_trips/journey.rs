@@ -110,7 +110,7 @@ impl<'a> Journey<'a> {
             .map(|(&offset, index)| {
                 let (lon, lat) = self.locate(offset).x_y();
                 let (sequence, time_ms) = (self.day_count * 100 + index, start_ms + index * 60_000);
-                json!({ "sequence": sequence, "timeMs": time_ms, "lat": lat, "lon": lon, "accuracyM": 100 })
+                json!({ "sequence": sequence, "segmentIndex": 0, "timeMs": time_ms, "lat": lat, "lon": lon, "accuracyM": 100 })
             })
             .collect();
         let path = format!("{}/passive-points", self.trip.path);
