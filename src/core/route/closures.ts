@@ -13,6 +13,13 @@ export interface ClosureAnnouncement<Closure> {
   distanceM: number;
 }
 
+export function filterUnexpiredClosures<Closure extends ClosurePosition>(
+  closures: readonly Closure[],
+  nowMs: number,
+): Closure[] {
+  return closures.filter(({ expiresAtMs }) => expiresAtMs > nowMs);
+}
+
 /**
  * The unexpired closures within 2 km in a straight line, nearest first, except `announcedIds`.
  * The caller stores the ids of those that it announces.
@@ -23,8 +30,8 @@ export function findClosuresToAnnounce<Closure extends ClosurePosition>(
   position: Position,
   nowMs: number,
 ): ClosureAnnouncement<Closure>[] {
-  return closures
-    .filter(({ id, expiresAtMs }) => expiresAtMs > nowMs && !announcedIds.includes(id))
+  return filterUnexpiredClosures(closures, nowMs)
+    .filter(({ id }) => !announcedIds.includes(id))
     .map((closure) => ({ closure, distanceM: computeDistanceM(position, closure) }))
     .filter(({ distanceM }) => distanceM <= ANNOUNCEMENT_DISTANCE_M)
     .sort((first, second) => first.distanceM - second.distanceM);

@@ -1,5 +1,13 @@
 import { formatCompassDirection } from '@core/format/compass';
-import { formatCountWithNoun, formatDistance, formatShortDistance } from '@core/format/quantity';
+import {
+  formatCount,
+  formatCountWithNoun,
+  formatQuantity,
+  formatShortDistance,
+  getDistanceParts,
+  METRES_PER_UNIT,
+  type Quantity,
+} from '@core/format/quantity';
 import type { Units } from '@core/units';
 import { countries } from 'countries-list';
 
@@ -48,7 +56,21 @@ export function formatRouteOffset({ distanceM, bearingDeg }: RouteOffset, units:
   return `It’s ${distance} to the ${formatCompassDirection(bearingDeg)}.`;
 }
 
-/** "13.9 km", or "~412.0 km" on an overview line. */
-export function formatDistanceLeft(distanceLeft: DistanceLeft, units: Units): string {
-  return (distanceLeft.isApproximate ? '~' : '') + formatDistance(distanceLeft.distanceM, units);
+/** An approximate distance, such as a published length, has no decimal. */
+export function getRouteDistanceParts(
+  distanceM: number,
+  isApproximate: boolean,
+  units: Units,
+): Quantity {
+  if (!isApproximate) return getDistanceParts(distanceM, units);
+  return { value: formatCount(distanceM / METRES_PER_UNIT[units]), unit: units };
+}
+
+/** "13.9 km", or "~412 km" on an overview line. */
+export function formatDistanceLeft(
+  { distanceM, isApproximate }: DistanceLeft,
+  units: Units,
+): string {
+  const distance = formatQuantity(getRouteDistanceParts(distanceM, isApproximate, units));
+  return isApproximate ? `~${distance}` : distance;
 }

@@ -8,6 +8,7 @@ import { getRouteDirectoryName } from './routeRepository';
 export interface ClosurePhotos {
   /** Where the photo of this phone's report stays until it has been uploaded. */
   getReportPath(closureId: string): string;
+  hasReportPhoto(closureId: string): Promise<boolean>;
   /** Downloads the photo unless it is stored, and resolves to its path. */
   fetchPhoto(routeId: string, closure: Closure): Promise<string>;
   removePhotosExcept(routeId: string, closures: readonly Closure[]): Promise<void>;
@@ -19,13 +20,16 @@ export function createClosurePhotos(
   { configuration, files, mediaFiles }: Adapters,
   { api, storage }: Account,
 ): ClosurePhotos {
+  const reportDirectoryPath = storage.getPath('closure-reports');
   const getReportPath = (closureId: string): string =>
-    storage.getPath(`closure-reports/${getFileName(closureId)}`);
+    `${reportDirectoryPath}/${getFileName(closureId)}`;
   const getDirectoryPath = (routeId: string): string =>
     storage.getPath(`${getRouteDirectoryName(routeId)}/photos`);
 
   return {
     getReportPath,
+    hasReportPhoto: async (closureId) =>
+      (await files.listDirectory(reportDirectoryPath)).includes(getFileName(closureId)),
     async fetchPhoto(routeId, { id, isPending }) {
       if (isPending) return getReportPath(id);
       const path = `${getDirectoryPath(routeId)}/${getFileName(id)}`;

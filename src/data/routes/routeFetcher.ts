@@ -4,7 +4,7 @@ import type { Route } from '@core/route/route';
 import type { RouteFilter } from '@core/route/routeFilter';
 
 import type { ApiClient } from '../api/apiClient';
-import { isDeletedError } from '../api/apiError';
+import { ApiError, isDeletedError } from '../api/apiError';
 import type { Schemas } from '../api/apiTypes';
 import type { ClosurePhotos } from './closurePhotos';
 import { isRouteDeletionPending, type RouteQueue } from './routeQueue';
@@ -110,6 +110,11 @@ export function createRouteFetcher(options: RouteFetcherOptions): RouteFetcher {
       if (!hasCurrentLines(routeId)) await fetchLines(routeId);
       await fetchClosures(routeId);
     } catch (error) {
+      // A kill between storing an imported route and queueing it leaves the route unsent.
+      const isUnknown = error instanceof ApiError && error.status === 404;
+      if (isUnknown && repository.findRoute(routeId)?.source === 'gpx') {
+        return queue.enqueue({ kind: 'routeUpload', routeId });
+      }
       if (isDeletedError(error)) await repository.removeRoute(routeId);
       throw error;
     }

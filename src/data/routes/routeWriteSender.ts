@@ -61,6 +61,9 @@ export function createRouteWriteSender(
   async function uploadClosure({ routeId, closure, photoByteCount }: ClosureReport): Promise<void> {
     const { id, lat, lon, note, createdAtMs } = closure;
     if (isClosureDeletionPending(getPendingWrites(), id)) return;
+    if (!(await photos.hasReportPhoto(id))) {
+      return refusals.add('Your closure report could not be posted. Its photo is missing.');
+    }
     const createdAt = formatTimestamp(createdAtMs);
     const image = { path: photos.getReportPath(id), byteCount: photoByteCount };
     const fields = { id, routeId, lat, lon, note, createdAt };

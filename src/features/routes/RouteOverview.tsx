@@ -1,6 +1,11 @@
-import { formatCount, getDistanceParts } from '@core/format/quantity';
+import { formatCount } from '@core/format/quantity';
 import type { Route } from '@core/route/route';
-import { formatRouteEnds, formatRouteOrigin, getCountryName } from '@core/route/routeText';
+import {
+  formatRouteEnds,
+  formatRouteOrigin,
+  getCountryName,
+  getRouteDistanceParts,
+} from '@core/route/routeText';
 import { useUnits } from '@features/shell/useSession';
 import { DetailHeading } from '@features/trips/DetailHeading';
 import { Badge } from '@ui/Badge';
@@ -30,7 +35,7 @@ export function RouteOverview({
   isFollowed,
 }: RouteOverviewProps): ReactElement {
   const figures: Figure[] = [
-    { label: 'Length', parts: getDistanceParts(route.lengthM, useUnits()) },
+    { label: 'Length', parts: getRouteDistanceParts(route.lengthM, route.isOverview, useUnits()) },
     ...getCountryFigures(route),
     {
       label: closureCount === 1 ? 'Closure' : 'Closures',
@@ -42,7 +47,7 @@ export function RouteOverview({
     <>
       <DetailHeading
         title={route.name}
-        subtitle={formatRouteEnds(route) ?? formatRouteOrigin(route)}
+        subtitle={[formatRouteEnds(route), formatRouteOrigin(route)].filter(Boolean).join('\n')}
         badge={isFollowed && <Badge label="Following" icon="navigation-variant" />}
       />
       <FigureCard figures={figures} />

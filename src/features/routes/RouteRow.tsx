@@ -1,5 +1,5 @@
-import { formatCountWithNoun, formatDistance } from '@core/format/quantity';
-import { formatRouteOrigin } from '@core/route/routeText';
+import { formatCountWithNoun, formatQuantity } from '@core/format/quantity';
+import { formatRouteOrigin, getRouteDistanceParts } from '@core/route/routeText';
 import { LineThumbnail } from '@features/charts/LineThumbnail';
 import { useUnits } from '@features/shell/useSession';
 import type { ListedRoute } from '@state/routes/types';
@@ -17,13 +17,14 @@ const ACTIVITY_ICONS = { walking: 'hiking', cycling: 'bike' } satisfies Record<s
 
 interface RouteRowProps {
   route: ListedRoute;
-  isFollowed: boolean;
-  hasChevron?: boolean;
+  isFollowed?: boolean;
+  /** Given in a picker, where the row shows a tick or nothing instead of a chevron. */
+  isSelected?: boolean;
   onPress: () => void;
 }
 
-export function RouteRow({ route, isFollowed, hasChevron, onPress }: RouteRowProps): ReactElement {
-  const units = useUnits();
+export function RouteRow({ route, isFollowed, isSelected, onPress }: RouteRowProps): ReactElement {
+  const length = getRouteDistanceParts(route.lengthM, route.isOverview, useUnits());
   const icon = route.activity ? ACTIVITY_ICONS[route.activity] : 'map-marker-distance';
   return (
     <ListRow
@@ -37,14 +38,15 @@ export function RouteRow({ route, isFollowed, hasChevron, onPress }: RouteRowPro
           size={ROUTE_THUMBNAIL_SIZE}
         />
       }
-      hasChevron={hasChevron}
+      trailing={isSelected && <Icon name="check-circle" color="accent" />}
+      hasChevron={isSelected === undefined}
       onPress={onPress}
       style={styles.row}
     >
       <View style={styles.facts}>
         <View style={styles.length}>
           <Icon name={icon} size={16} color="textMuted" />
-          <Text variant="secondaryStrong">{formatDistance(route.lengthM, units)}</Text>
+          <Text variant="secondaryStrong">{formatQuantity(length)}</Text>
         </View>
         {isFollowed && <Badge label="Following" icon="navigation-variant" />}
         {route.closureCount > 0 && (

@@ -29,7 +29,7 @@ export function RoutesScreen(): ReactElement {
   const followedRouteId = useStore(useServices().following.store, (state) => state.routeId);
   const [filter, setFilter] = useState(EMPTY_ROUTE_FILTER);
   const [isRefreshing, setIsRefreshing] = useState(false);
-  const list = useRouteList(filter);
+  const list = useRouteList(filter, followedRouteId);
   const importRoute = useRouteImport();
   const { refresh } = list;
   // Another screen can have changed the closure counts.

@@ -1,4 +1,5 @@
 import { useAdapters } from '@adapters/AdaptersContext';
+import { filterUnexpiredClosures } from '@core/route/closures';
 import type { Closure } from '@core/route/route';
 import { usePals } from '@features/pals/usePals';
 import { useServices } from '@features/shell/ServicesContext';
@@ -29,6 +30,6 @@ export function useLoadedRouteContent(routeId: string): RouteContent | undefined
 export function useUnexpiredClosures(content: RouteContent | undefined): Closure[] {
   const nowMs = useAdapters().clock.getNowMs();
   const blockedIds = usePals((state) => state.blocks).map(({ subjectId }) => subjectId);
-  const closures = content?.closures ?? [];
-  return closures.filter(({ id, expiresAtMs }) => expiresAtMs > nowMs && !blockedIds.includes(id));
+  const closures = filterUnexpiredClosures(content?.closures ?? [], nowMs);
+  return closures.filter(({ id }) => !blockedIds.includes(id));
 }

@@ -1,3 +1,5 @@
+import { useAdapters } from '@adapters/AdaptersContext';
+import { filterUnexpiredClosures } from '@core/route/closures';
 import { matchesRouteFilter, type RouteFilter } from '@core/route/routeFilter';
 import { ConnectionError } from '@data/api/apiError';
 import { useServices } from '@features/shell/ServicesContext';
@@ -9,7 +11,7 @@ import { useStore } from 'zustand';
 const SEARCH_DELAY_MS = 250;
 
 export interface RouteList {
-  /** The followed route comes first. Without the server's list, these are the stored routes. */
+  /** Without the server's list, these are the stored routes. */
   routes: ListedRoute[];
   status: 'loading' | 'loaded' | 'offline' | 'failed';
   networks: RouteFacet[];
@@ -32,12 +34,13 @@ function getListStatus(error: Error | null, isLoading: boolean): RouteList['stat
   return isLoading ? 'loading' : 'loaded';
 }
 
-/** The server's routes that match `filter`, with those that only this phone has. */
-export function useRouteList(filter: RouteFilter): RouteList {
-  const { following, routes: service } = useServices();
+/** The server's and this phone's routes that match `filter`, with `firstRouteId` at the top. */
+export function useRouteList(filter: RouteFilter, firstRouteId: string | null): RouteList {
+  const { routes: service } = useServices();
   const storedRoutes = useStore(service.store, (state) => state.storedRoutes);
   const deletedRouteIds = useStore(service.store, (state) => state.deletedRouteIds);
-  const followedRouteId = useStore(following.store, (state) => state.routeId);
+  const contentByRouteId = useStore(service.store, (state) => state.contentByRouteId);
+  const nowMs = useAdapters().clock.getNowMs();
   const search = useDebouncedText(filter.search.trim());
   const { data, error, isPending, isFetching, hasNextPage, fetchNextPage, refetch } =
     useInfiniteQuery({
@@ -50,17 +53,21 @@ export function useRouteList(filter: RouteFilter): RouteList {
 
   const listedRoutes = data?.pages.flatMap((page) => page.routes) ?? [];
   const unlistedRoutes = storedRoutes
-    .filter((route) => !data || route.source === 'gpx' || route.id === followedRouteId)
+    .filter((route) => !data || route.source === 'gpx' || route.id === firstRouteId)
     .filter((route) => matchesRouteFilter(route, filter))
     .filter((route) => !listedRoutes.some(({ id }) => id === route.id))
-    .map((route) => ({ ...route, closureCount: 0 }));
+    .map((route) => ({
+      ...route,
+      closureCount: filterUnexpiredClosures(contentByRouteId[route.id]?.closures ?? [], nowMs)
+        .length,
+    }));
   const routes = [...unlistedRoutes, ...listedRoutes].filter(
     ({ id, source }) => !deletedRouteIds.includes(id) && (!filter.isMineOnly || source === 'gpx'),
   );
   return {
     routes: [
-      ...routes.filter(({ id }) => id === followedRouteId),
-      ...routes.filter(({ id }) => id !== followedRouteId),
+      ...routes.filter(({ id }) => id === firstRouteId),
+      ...routes.filter(({ id }) => id !== firstRouteId),
     ],
     status: getListStatus(error, isPending),
     networks: data?.pages[0]?.networks ?? [],

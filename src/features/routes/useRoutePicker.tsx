@@ -40,7 +40,7 @@ export function useRoutePicker(): (options: RoutePickerProps) => void {
 
 function RoutePicker({ selectedRouteId, onSelect }: RoutePickerProps): ReactElement {
   const [search, setSearch] = useState('');
-  const list = useRouteList({ ...EMPTY_ROUTE_FILTER, search });
+  const list = useRouteList({ ...EMPTY_ROUTE_FILTER, search }, selectedRouteId);
   // With a constant height, the search field does not move while the results change.
   const minHeight = useWindowDimensions().height * 0.8;
   const hasNoMatch = list.status === 'loaded' && list.routes.length === 0;
@@ -62,8 +62,7 @@ function RoutePicker({ selectedRouteId, onSelect }: RoutePickerProps): ReactElem
           <RouteRow
             key={route.id}
             route={route}
-            isFollowed={route.id === selectedRouteId}
-            hasChevron={false}
+            isSelected={route.id === selectedRouteId}
             onPress={() => onSelect(route)}
           />
         ))}

@@ -9,6 +9,10 @@ const PHOTO = { uri: 'file:///a.jpg', sourceId: 'a', position: null, localTime: 
 
 async function setUp() {
   const phone = await createSignedInPhone();
+  jest.mocked(phone.adapters.photos.storePhoto).mockImplementation(async (_, path) => {
+    await phone.adapters.files.writeText(path, 'JPEG');
+    return { byteCount: 4, widthPx: 4, heightPx: 3 };
+  });
   return { phone, library: addRouteEndpoints(phone.server) };
 }
 
@@ -138,4 +142,26 @@ test('stored lines are downloaded again only when the list shows a new version',
   await routes.fetchPage(EMPTY_ROUTE_FILTER, 0);
   await routes.loadRoute(routeId);
   expect(getRoutes(phone).contentByRouteId[routeId].route.isOverview).toBe(false);
+});
+
+test('a report whose photo is lost does not block later writes', async () => {
+  const { phone, library } = await setUp();
+  await phone.setOnline(false);
+  await reportClosure(phone, await importRoute(phone));
+  await importRoute(phone);
+  const [, photoPath] = jest.mocked(phone.adapters.photos.storePhoto).mock.lastCall!;
+  await phone.adapters.files.deletePath(photoPath);
+  await phone.setOnline(true);
+
+  expect(library.routes.size).toBe(2);
+  expect(phone.getSync().refusals[0].message).toMatch(/photo is missing/);
+});
+
+test('an imported route that the server does not have is uploaded when it is opened', async () => {
+  const { phone, library } = await setUp();
+  const routeId = await importRoute(phone);
+  library.routes.clear();
+  await phone.services.routes.loadRoute(routeId);
+  await flushPromises();
+  expect(library.routes.has(routeId)).toBe(true);
 });
