@@ -11,7 +11,7 @@ import {
   writeTrackGpx,
 } from '../harness/routeActions';
 
-const SIZES = { routes: { width: 390, height: 844 }, 'routes-small': { width: 320, height: 568 } };
+const SIZES = { routes: { width: 390, height: 844 }, 'routes-small': { width: 360, height: 640 } };
 const RECORDING_GPX = writeTrackGpx(createLangtangAscent());
 
 for (const [prefix, viewport] of Object.entries(SIZES)) {

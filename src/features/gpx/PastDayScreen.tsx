@@ -8,11 +8,12 @@ import { navigateBack } from '@features/shell/navigateBack';
 import { useServices } from '@features/shell/ServicesContext';
 import { useRunAction } from '@features/shell/useRunAction';
 import { DetailHeading } from '@features/trips/DetailHeading';
-import { TotalsCard } from '@features/trips/TotalsCard';
+import { TotalsRow } from '@features/trips/TotalsRow';
 import { NO_DAYS } from '@features/trips/useTripDays';
 import { getAllDays } from '@state/routes/allDays';
 import { Banner } from '@ui/Banner';
 import { Button } from '@ui/Button';
+import { Card } from '@ui/Card';
 import { Screen } from '@ui/Screen';
 import { mapColors } from '@ui/tokens';
 import { useSnackbar } from '@ui/useSnackbar';
@@ -99,7 +100,9 @@ function PastDayPreview({ tripId, pastDay }: { tripId: string; pastDay: PastDay 
         title={formatDate(startedAtMs, timeZone)}
         subtitle={`${formatTime(startedAtMs, timeZone)} to ${formatTime(endedAtMs, timeZone)}`}
       />
-      <TotalsCard totals={totals} />
+      <Card>
+        <TotalsRow totals={totals} hasDividers />
+      </Card>
     </Screen>
   );
 }

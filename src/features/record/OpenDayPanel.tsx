@@ -1,6 +1,8 @@
 import type { Day } from '@core/trip/trip';
+import { OffRouteBanner } from '@features/routes/OffRouteBanner';
 import { DayStateBadge } from '@features/trips/DayStateBadge';
 import { TotalsRow } from '@features/trips/TotalsRow';
+import { useIsShortScreen } from '@ui/useIsShortScreen';
 import type { ReactElement } from 'react';
 
 import { GpsStatus } from './GpsStatus';
@@ -11,6 +13,8 @@ import { useRecording } from './useRecording';
 
 export function OpenDayPanel({ day }: { day: Day }): ReactElement {
   const pausedAtMs = useRecording((state) => state.pausedAtMs);
+  // On a short screen, this panel would cover a banner over the map.
+  const holdsBanner = useIsShortScreen();
   return (
     <>
       <PanelHeading
@@ -19,7 +23,7 @@ export function OpenDayPanel({ day }: { day: Day }): ReactElement {
         trailing={<GpsStatus />}
       />
       <LiveTotals />
-      <SecondaryFields />
+      {holdsBanner ? <OffRouteBanner fallback={<SecondaryFields />} /> : <SecondaryFields />}
       <RecordControls isPaused={day.state === 'paused'} />
     </>
   );

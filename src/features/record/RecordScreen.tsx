@@ -4,6 +4,7 @@ import { OffRouteBanner } from '@features/routes/OffRouteBanner';
 import { useHiddenTabBar } from '@features/shell/useHiddenTabBar';
 import { spacing } from '@ui/tokens';
 import { useAndroidBack } from '@ui/useAndroidBack';
+import { useIsShortScreen } from '@ui/useIsShortScreen';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -17,6 +18,7 @@ import { StatsPill } from './StatsPill';
 /** Lays out the parts and reads no recording state itself, so a fix does not re-render it. */
 export function RecordScreen(): ReactElement {
   const insets = useSafeAreaInsets();
+  const isShortScreen = useIsShortScreen();
   const [isFullScreen, setIsFullScreen] = useState(false);
   const [topHeight, setTopHeight] = useState(0);
   const [bottomHeight, setBottomHeight] = useState(0);
@@ -40,7 +42,7 @@ export function RecordScreen(): ReactElement {
       >
         {isFullScreen ? <StatsPill onPress={toggleFullScreen} /> : <RecordChips />}
         <RecordWarning />
-        <OffRouteBanner />
+        {(isFullScreen || !isShortScreen) && <OffRouteBanner />}
       </View>
       <View
         onLayout={(event) => setBottomHeight(event.nativeEvent.layout.height)}

@@ -7,7 +7,8 @@ import { useSnackbar } from '@ui/useSnackbar';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
-export function OffRouteBanner(): ReactElement | null {
+/** Shows `fallback` while the traveller is on the route. */
+export function OffRouteBanner({ fallback }: { fallback?: ReactElement }): ReactElement | null {
   const { following } = useServices();
   const units = useUnits();
   const runAction = useRunAction();
@@ -16,7 +17,7 @@ export function OffRouteBanner(): ReactElement | null {
     following.store,
     ({ offRoute }) => offRoute && formatRouteOffset(offRoute, units),
   );
-  if (message === null) return null;
+  if (message === null) return fallback ?? null;
 
   async function muteNudges(): Promise<void> {
     await following.muteForDay();

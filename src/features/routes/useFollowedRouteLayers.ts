@@ -1,6 +1,6 @@
-import type { MapMarker, MapOverlay } from '@adapters/map';
-import { createRouteOverlay } from '@core/route/routeOverlay';
+import { createFollowedRouteOverlays } from '@core/route/routeOverlay';
 import { createClosureMarker } from '@features/closures/closureMarker';
+import type { TrackMapProps } from '@features/map/TrackMap';
 import { useServices } from '@features/shell/ServicesContext';
 import { mapColors } from '@ui/tokens';
 import { router } from 'expo-router';
@@ -9,15 +9,20 @@ import { useStore } from 'zustand';
 
 import { useRouteContent, useUnexpiredClosures } from './useRouteContent';
 
+type RouteLayers = Pick<TrackMapProps, 'overlays' | 'upperOverlays' | 'markers'>;
+
 /** The dashed line and the closures of the active trip's route, for the Record map. */
-export function useFollowedRouteLayers(): { overlays: MapOverlay[]; markers: MapMarker[] } {
+export function useFollowedRouteLayers(): RouteLayers {
   const routeId = useStore(useServices().following.store, (state) => state.routeId);
   const content = useRouteContent(routeId);
   const lines = content?.lines;
-  // The overlay exists without a route too, so that it is added to the map below the track.
-  const overlays = useMemo(() => [createRouteOverlay(lines ?? [], mapColors, true)], [lines]);
+  // The overlays exist without a route too, so that they are added to the map below the track.
+  const { casing, dashes } = useMemo(
+    () => createFollowedRouteOverlays(lines ?? [], mapColors),
+    [lines],
+  );
   const markers = useUnexpiredClosures(content).map((closure) =>
     createClosureMarker(closure, () => router.navigate(`/routes/${routeId}`)),
   );
-  return { overlays, markers };
+  return { overlays: [casing], upperOverlays: [dashes], markers };
 }
