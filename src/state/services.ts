@@ -23,6 +23,7 @@ import { createFixHandler } from './recording/fixHandler';
 import { createRecordingService } from './recording/recordingService';
 import { createTrackingService, type TrackingService } from './recording/trackingService';
 import type { RecordingService } from './recording/types';
+import { createReelService, type ReelService } from './reel/reelService';
 import { createFollowingService } from './routes/followingService';
 import { createGpxService } from './routes/gpxService';
 import { createRoutesService } from './routes/routesService';
@@ -36,8 +37,11 @@ import { createShareService } from './share/shareService';
 import type { ShareService } from './share/types';
 import { createSyncService } from './sync/syncService';
 import type { SyncService } from './sync/types';
+import { createTripModeService } from './tripMode/tripModeService';
+import type { TripModeService } from './tripMode/types';
 import { createTripsService } from './trips/tripsService';
 import type { TripsService } from './trips/types';
+import { createTripStatsService, type TripStatsService } from './tripStats/tripStatsService';
 
 export interface Services extends SafetyServices {
   /** Resolves when stored data has been read and an open day has resumed. */
@@ -57,12 +61,15 @@ export interface Services extends SafetyServices {
   preferences: PreferencesService;
   pro: ProService;
   recording: RecordingService;
+  reels: ReelService;
   routes: RoutesService;
   session: SessionService;
   shares: ShareService;
   sync: SyncService;
   tracking: TrackingService;
+  tripMode: TripModeService;
   trips: TripsService;
+  tripStats: TripStatsService;
 }
 
 /** Storage can be unreadable, as before a phone's first unlock, so `start` is retried. */
@@ -123,6 +130,7 @@ export function createServices(adapters: Adapters): Services {
   const photos = createPhotosService(context, { recording, session, sync, trips });
   const following = createFollowingService(context, { recording, routes, session, trips });
   const pro = createProService(context, { session, sync, trips });
+  const tripMode = createTripModeService(context, { permissions, pro, sync, tracking, trips });
 
   const { ready, loop: startUpLoop } = runStartUp(adapters, async () => {
     await Promise.all([preferences.loadPreferences(), permissions.refreshPermissions()]);
@@ -169,11 +177,14 @@ export function createServices(adapters: Adapters): Services {
     preferences,
     pro,
     recording,
+    reels: createReelService(context),
     routes,
     session,
     shares,
     sync,
     tracking,
+    tripMode,
     trips,
+    tripStats: createTripStatsService(context),
   };
 }

@@ -6,6 +6,7 @@ import type { Day } from '@core/trip/trip';
 import { PHOTO_PIN_HEIGHT } from '@features/photos/PhotoPin';
 import { usePhotoMarkers } from '@features/photos/usePhotoMarkers';
 import { useFocusedRecording } from '@features/record/useFocusedRecording';
+import { usePassiveOverlay } from '@features/tripMode/usePassiveOverlay';
 import { type ReactElement, useState } from 'react';
 
 import { BaseMap } from './BaseMap';
@@ -66,6 +67,7 @@ export function TrackMap({
   const position = useFocusedRecording((state) =>
     isFollowMode || openDayNumber !== null ? state.position : null,
   );
+  const passiveOverlay = usePassiveOverlay(days[0]?.tripId);
   const trackOverlays = useTrackOverlays(geometry, isFollowMode);
   const trackMarkers = useTrackMarkers(geometry, zoom, position);
   const { photoMarkers, photoBounds, setViewport } = usePhotoMarkers(
@@ -98,6 +100,7 @@ export function TrackMap({
       <BaseMap
         overlays={[
           ...overlays,
+          passiveOverlay,
           ...trackOverlays.slice(0, 1),
           ...upperOverlays,
           ...trackOverlays.slice(1),

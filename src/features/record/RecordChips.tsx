@@ -1,6 +1,7 @@
 import { GuardianChip } from '@features/guardian/GuardianChip';
 import { LiveChip } from '@features/share/LiveChip';
 import { SyncStatus } from '@features/sync/SyncStatus';
+import { TripModeChip } from '@features/tripMode/TripModeChip';
 import { spacing } from '@ui/tokens';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -10,6 +11,7 @@ export function RecordChips(): ReactElement {
     <View style={styles.row}>
       <LiveChip />
       <GuardianChip />
+      <TripModeChip />
       <SyncStatus isProblemOnly isFloating />
     </View>
   );

@@ -55,6 +55,7 @@ function RootStack(): ReactElement {
         <Stack.Screen name="nearby-alerts/[alertId]" />
         <Stack.Screen name="days/[dayId]" />
         <Stack.Screen name="trips/[tripId]/past-day" />
+        <Stack.Screen name="trips/[tripId]/reel" />
         <Stack.Screen name="routes/[routeId]/index" />
         <Stack.Screen name="routes/[routeId]/report" />
         <Stack.Screen name="import-route" />

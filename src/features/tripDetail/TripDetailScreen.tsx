@@ -4,6 +4,7 @@ import { GalleryRow } from '@features/photos/GalleryRow';
 import { useTripPhotos } from '@features/photos/useTripPhotos';
 import { TripLoader } from '@features/trips/TripLoader';
 import { NO_DAYS, useTripDays } from '@features/trips/useTripDays';
+import { TripStatsPanel } from '@features/tripStats/TripStatsPanel';
 import { Text } from '@ui/Text';
 import { useActionMenu } from '@ui/useActionMenu';
 import { type ReactElement, useState } from 'react';
@@ -39,6 +40,7 @@ function TripDetail({ trip }: { trip: Trip }): ReactElement {
           keyExtractor: (day) => day.id,
           renderItem: ({ item }) => <DayRow day={item} />,
           ListEmptyComponent: <DaysPlaceholder trip={trip} />,
+          ListFooterComponent: <TripStatsPanel trip={trip} />,
         }}
       >
         <TripOverview trip={trip} days={days} />

@@ -3,6 +3,7 @@ import type { Day, Trip } from '@core/trip/trip';
 import { SosSlider } from '@features/alerts/SosSlider';
 import { LiveBadge } from '@features/share/LiveBadge';
 import { useServices } from '@features/shell/ServicesContext';
+import { TripModeSection } from '@features/tripMode/TripModeSection';
 import { DetailHeading } from '@features/trips/DetailHeading';
 import { NextActionButton } from '@features/trips/NextActionButton';
 import { TotalsCard } from '@features/trips/TotalsCard';
@@ -47,6 +48,7 @@ export function TripOverview({ trip, days }: TripOverviewProps): ReactElement {
         <NextActionButton trip={trip} onOpenRecord={() => router.dismissTo('/record')} />
       )}
       {isCurrent && <SosSlider />}
+      {isCurrent && <TripModeSection trip={trip} />}
     </>
   );
 }

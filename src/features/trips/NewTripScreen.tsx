@@ -4,6 +4,7 @@ import { RouteField } from '@features/routes/RouteField';
 import { navigateBack } from '@features/shell/navigateBack';
 import { useServices } from '@features/shell/ServicesContext';
 import { useRunAction } from '@features/shell/useRunAction';
+import { TripModeField } from '@features/tripMode/TripModeField';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { Banner } from '@ui/Banner';
 import { Button } from '@ui/Button';
@@ -82,6 +83,7 @@ export function NewTripScreen({ routeId }: { routeId?: string }): ReactElement {
         onSubmitEditing={submitForm}
       />
       <RouteField route={route} onChange={changeRoute} />
+      <TripModeField control={control} />
       {currentTripName !== undefined && (
         <Banner
           icon="flag-checkered"

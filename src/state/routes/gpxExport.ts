@@ -1,4 +1,4 @@
-import { createGpxFileName } from '@core/gpx/gpxFileName';
+import { createFileName } from '@core/format/fileName';
 import { type ExportedTrack, writeGpxChunks } from '@core/gpx/writeGpx';
 import { createSerialExecutor } from '@core/serialExecutor';
 import type { Day } from '@core/trip/trip';
@@ -33,7 +33,7 @@ export function createGpxExport(
   async function writeFile(title: string, days: readonly Day[]): Promise<string> {
     const account = requireAccount();
     const directoryPath = account.storage.getPath(DIRECTORY_NAME);
-    const path = `${directoryPath}/${createGpxFileName(title)}`;
+    const path = `${directoryPath}/${createFileName(title, 'gpx')}`;
     await files.deletePath(directoryPath);
     for await (const chunk of writeGpxChunks(title, loadTracks(account, days))) {
       await files.appendText(path, chunk);

@@ -1,0 +1,117 @@
+import { range } from 'd3-array';
+
+import { createDemoId } from '../../dev/demo/demoId';
+import { LANGTANG_TRIP_NAME, loadLangtangTrip } from '../../dev/demo/langtangTrip';
+import { uploadTrip } from '../../dev/demo/uploadTrip';
+import { createLangtangAscent } from '../../dev/simulator/demoTracks';
+import { endDay, openTrip, pressButton, startDay } from '../harness/actions';
+import { captureAtBothSizes } from '../harness/captureSizes';
+import { expect, test } from '../harness/fixtures';
+import { PHONE_SIZES } from '../harness/phoneSizes';
+import { createTripInTripMode, getTripModeSwitch, grantPro, scrollToStats } from '../harness/pro';
+
+function createHillyDays(dayCount: number) {
+  const getVertex = (step: number) => ({
+    lat: 42 + step * 0.002 + Math.sin(step * 0.7) * 0.001,
+    lon: -1,
+    altM: 900 + 250 * Math.sin(step / 31) + 40 * Math.sin(step * 1.3),
+  });
+  return range(dayCount).map((day) => ({ vertices: range(day * 3, day * 3 + 4).map(getVertex) }));
+}
+
+test('paywall', async ({ page, phone, account, createAccount }) => {
+  await phone.launchApp({ account, path: '/pro?reason=stats', state: { isOnline: false } });
+  await captureAtBothSizes(phone, 'paywall-offline', 'Can’t reach the store');
+  await phone.setState({ isOnline: true, purchaseOutcome: 'cancelled' });
+  await captureAtBothSizes(phone, 'paywall', /^Save \d+%/);
+  await pressButton(page, /^Subscribe for/);
+  await captureAtBothSizes(phone, 'paywall-cancelled', 'Purchase cancelled');
+  await phone.setState({ purchaseOutcome: 'failure' });
+  await pressButton(page, /^Subscribe for/);
+  await captureAtBothSizes(phone, 'paywall-failed', 'The store could not finish that');
+  await pressButton(page, 'Restore purchases');
+  await captureAtBothSizes(phone, 'paywall-nothing-to-restore', 'Nothing to restore');
+  await phone.setState({ receiptToken: await grantPro(await createAccount()) });
+  await pressButton(page, 'Restore purchases');
+  await captureAtBothSizes(phone, 'paywall-other-account', 'Bought for another account');
+
+  await page.route('**/entitlements/verify', (route) => route.abort());
+  await phone.setState({ purchaseOutcome: 'purchased' });
+  await pressButton(page, /^Subscribe for/);
+  await captureAtBothSizes(phone, 'paywall-pending', 'Confirming your purchase');
+  await page.unrouteAll();
+  await pressButton(page, 'Restore purchases');
+  await captureAtBothSizes(phone, 'paywall-restored', 'Daymark Pro is restored');
+  await phone.restartApp('/settings');
+  await captureAtBothSizes(phone, 'settings-pro', 'Manage subscription');
+});
+
+test('lapsed subscription', async ({ page, phone, account }) => {
+  await loadLangtangTrip(account);
+  await grantPro(account, 3_600_000);
+  await phone.launchApp({ account });
+  await pressButton(page, 'New trip');
+  await page.getByRole('textbox', { name: 'Trip name' }).fill('Pennine Way');
+  await getTripModeSwitch(page).click();
+  await pressButton(page, 'Create trip');
+  await pressButton(page, 'Finish and create');
+  await openTrip(page, 'Pennine Way');
+  await phone.advanceClock(7200);
+  await captureAtBothSizes(phone, 'trip-mode-lapsed', /^Trip mode is paused/);
+  await pressButton(page, 'Renew');
+  await captureAtBothSizes(phone, 'paywall-lapsed', /^Pro ended on/);
+});
+
+test('trip mode', async ({ page, phone, account, captureScreen }) => {
+  await phone.launchApp({ account });
+  await createTripInTripMode(page, 'Langtang Valley');
+  await phone.loadTrack(createLangtangAscent());
+  await startDay(page);
+  await phone.moveAlongTrack(3600);
+  await endDay(page);
+  await phone.moveAlongTrack(2 * 3600);
+  await captureScreen('trip-mode-record');
+  await startDay(page);
+  await phone.moveAlongTrack(3600);
+  await endDay(page);
+  await openTrip(page, 'Langtang Valley');
+  await captureAtBothSizes(phone, 'trip-mode-trip', /^Drawing a thin line/);
+
+  await phone.setPermissions({ background: 'denied' });
+  await phone.restartApp('/trips/new');
+  await captureAtBothSizes(phone, 'trip-mode-new-trip', 'Trip mode');
+  await grantPro(account);
+  await phone.restartApp('/trips/new');
+  await expect(page.getByText('Pro', { exact: true })).toBeHidden();
+  await getTripModeSwitch(page).click();
+  await captureAtBothSizes(phone, 'trip-mode-permission', 'Allow location all the time');
+  await pressButton(page, 'Not now');
+  await captureAtBothSizes(phone, 'trip-mode-denied', /^Trip mode draws nothing/);
+});
+
+test('trip stats', async ({ page, phone, account }) => {
+  async function captureStats(name: string, tripName: string, text: string) {
+    await phone.restartApp(`/trips/${createDemoId(account, tripName)}`);
+    for (const [suffix, size] of PHONE_SIZES) {
+      await page.setViewportSize(size);
+      await expect(async () => {
+        await scrollToStats(page);
+        await expect(page.getByText(text)).toBeVisible({ timeout: 1000 });
+      }).toPass();
+      await scrollToStats(page);
+      await phone.captureScreen(name + suffix);
+    }
+  }
+
+  await loadLangtangTrip(account);
+  await phone.launchApp({ account });
+  await captureStats('stats-locked', LANGTANG_TRIP_NAME, 'Unlock with Pro');
+  await grantPro(account);
+  await captureStats('stats', LANGTANG_TRIP_NAME, 'Records');
+  for (const dayCount of [1, 12, 140]) {
+    const name = `${dayCount} days`;
+    const trip = { name, timeZone: 'Europe/Madrid', startDaysAgo: 200, isFinished: true };
+    await uploadTrip(account, { ...trip, days: createHillyDays(dayCount) });
+    await captureStats(`stats-${dayCount}-days`, name, 'Records');
+  }
+});

@@ -1,0 +1,41 @@
+import { createDemoId } from '../../dev/demo/demoId';
+import { loadLangtangPhotos } from '../../dev/demo/langtangPhotos';
+import { LANGTANG_TRIP_NAME, loadLangtangTrip } from '../../dev/demo/langtangTrip';
+import { createTrip, endDay, openTrip, pressButton, startDay } from '../harness/actions';
+import { test } from '../harness/fixtures';
+import { captureAtBothSizes } from '../harness/captureSizes';
+import { waitForReel } from '../harness/pro';
+
+test('reel editor', async ({ page, phone, account }) => {
+  await loadLangtangTrip(account);
+  await loadLangtangPhotos(account);
+  await phone.launchApp({ account, path: `/trips/${createDemoId(account, LANGTANG_TRIP_NAME)}/reel` });
+  await captureAtBothSizes(phone, 'reel-rendering', /^Making your reel/);
+  await waitForReel(page);
+  await page.locator('video').evaluate((video: HTMLVideoElement) => (video.currentTime = 6));
+  await captureAtBothSizes(phone, 'reel-ready', 'Your reel is ready');
+
+  await phone.setState({ isOnline: false });
+  await page.getByText('One day').click();
+  await captureAtBothSizes(phone, 'reel-offline', 'Reels need signal');
+  await page.route('**/reels', (route) => route.fulfill({ status: 500, json: { code: 'internal', message: '' } }));
+  await phone.setState({ isOnline: true });
+  await captureAtBothSizes(phone, 'reel-failed', 'Couldn’t make your reel');
+});
+
+test('reel of a new trip', async ({ page, phone, account }) => {
+  await phone.launchApp({ account });
+  await createTrip(page, 'Pennine Way');
+  await openTrip(page, 'Pennine Way');
+  await pressButton(page, 'Make reel');
+  await captureAtBothSizes(phone, 'reel-empty', 'Nothing to show yet');
+
+  await phone.restartApp('/record');
+  await page.route('**/points', () => undefined);
+  await startDay(page);
+  await phone.moveAlongTrack(60);
+  await endDay(page);
+  await openTrip(page, 'Pennine Way');
+  await pressButton(page, 'Make reel');
+  await captureAtBothSizes(phone, 'reel-uploading', 'Make it without them');
+});
