@@ -8,7 +8,11 @@ import { fetchPhotos } from './harness/photos';
 import { expectPaywall, grantPro, scrollToStats, subscribe } from './harness/pro';
 import { fetchTrip } from './harness/serverTrips';
 
-test('the 21st imported photo opens the paywall and loses nothing', async ({ page, phone, account }) => {
+test('the 21st imported photo opens the paywall and loses nothing', async ({
+  page,
+  phone,
+  account,
+}) => {
   await loadLangtangTrip(account);
   const { startedAt, timeZone } = (await fetchTrip(account))!.days[0];
   const files = range(21).map((index) =>
@@ -29,7 +33,11 @@ test('the 21st imported photo opens the paywall and loses nothing', async ({ pag
   await expect.poll(() => fetchPhotos(account)).toHaveLength(21);
 });
 
-test('a purchase that could not be verified starts Pro after a restart', async ({ page, phone, account }) => {
+test('a purchase that could not be verified starts Pro after a restart', async ({
+  page,
+  phone,
+  account,
+}) => {
   await page.route('**/entitlements/verify', (route) => route.abort());
   await phone.launchApp({ account, path: '/pro' });
   await pressButton(page, /^Subscribe for/);
@@ -41,14 +49,23 @@ test('a purchase that could not be verified starts Pro after a restart', async (
   await expect(page.getByText(/^Yearly plan, paid until/)).toBeVisible();
 });
 
-test('a purchase of another account is not restored', async ({ page, phone, account, createAccount }) => {
+test('a purchase of another account is not restored', async ({
+  page,
+  phone,
+  account,
+  createAccount,
+}) => {
   const receiptToken = await grantPro(await createAccount());
   await phone.launchApp({ account, path: '/pro', state: { receiptToken } });
   await pressButton(page, 'Restore purchases');
   await expect(page.getByText('Bought for another account')).toBeVisible();
 });
 
-test('trip stats unlock with Pro, stay offline, and lock when Pro ends', async ({ page, phone, account }) => {
+test('trip stats unlock with Pro, stay offline, and lock when Pro ends', async ({
+  page,
+  phone,
+  account,
+}) => {
   await loadLangtangTrip(account);
   await phone.launchApp({ account });
   await openTrip(page, LANGTANG_TRIP_NAME);

@@ -16,14 +16,19 @@ test.use({ hasRenderedTiles: true });
 
 async function exportReel(page, outputPath: string) {
   await waitForReel(page);
-  const [download] = await Promise.all([page.waitForEvent('download'), pressButton(page, 'Export and share')]);
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    pressButton(page, 'Export and share'),
+  ]);
   expect(download.suggestedFilename()).toBe('Langtang-Valley.mp4');
   await download.saveAs(outputPath);
 }
 
 function probeVideo(file: string) {
   const options = '-v error -of json -show_entries stream=codec_name,width,height:format=duration';
-  const { streams, format } = JSON.parse(execFileSync('ffprobe', [...options.split(' '), file]).toString());
+  const { streams, format } = JSON.parse(
+    execFileSync('ffprobe', [...options.split(' '), file]).toString(),
+  );
   return { ...streams[0], durationS: Number(format.duration) };
 }
 
@@ -33,7 +38,11 @@ function readLuma(file: string, crop: string) {
   return execFileSync('ffmpeg', ['-v', 'error', '-ss', '6', '-i', file, ...output.split(' ')]);
 }
 
-test('acceptance 11: a 12 s, 1080×1920 reel has the watermark only without Pro', async ({ page, phone, account }, testInfo) => {
+test('acceptance 11: a 12 s, 1080×1920 reel has the watermark only without Pro', async ({
+  page,
+  phone,
+  account,
+}, testInfo) => {
   test.setTimeout(660_000);
   const [freeFile, proFile] = ['free.mp4', 'pro.mp4'].map((name) => testInfo.outputPath(name));
   await loadLangtangTrip(account);
@@ -48,9 +57,15 @@ test('acceptance 11: a 12 s, 1080×1920 reel has the watermark only without Pro'
   await exportReel(page, proFile);
 
   for (const file of [freeFile, proFile]) {
-    expect(probeVideo(file)).toMatchObject({ codec_name: 'h264', width: 1080, height: 1920, durationS: 12 });
+    expect(probeVideo(file)).toMatchObject({
+      codec_name: 'h264',
+      width: 1080,
+      height: 1920,
+      durationS: 12,
+    });
   }
-  const computeDarkening = (crop: string) => mean(readLuma(proFile, crop))! - mean(readLuma(freeFile, crop))!;
+  const computeDarkening = (crop: string) =>
+    mean(readLuma(proFile, crop))! - mean(readLuma(freeFile, crop))!;
   // The watermark is a dark plate over the map.
   expect(computeDarkening(WATERMARK_CROP)).toBeGreaterThan(20);
   expect(Math.abs(computeDarkening(MAP_CROP))).toBeLessThan(2);

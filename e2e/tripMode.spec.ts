@@ -1,13 +1,25 @@
 import { computeLinesLengthM } from '@core/geometry/line';
 import { decodePolyline } from '@core/geometry/polyline';
 
-import { createTrip, endDay, getFigure, openTab, openTrip, pressButton, startDay } from './harness/actions';
+import {
+  createTrip,
+  endDay,
+  getFigure,
+  openTab,
+  openTrip,
+  pressButton,
+  startDay,
+} from './harness/actions';
 import { expect, test } from './harness/fixtures';
 import { createTripInTripMode, expectPaywall, getTripModeSwitch, subscribe } from './harness/pro';
 import { fetchTrip, waitForUploadedDays } from './harness/serverTrips';
 import { createSteadyAscent } from './harness/tracks';
 
-test('acceptance 12: trip mode on a free account’s second trip opens the paywall', async ({ page, phone, account }) => {
+test('acceptance 12: trip mode on a free account’s second trip opens the paywall', async ({
+  page,
+  phone,
+  account,
+}) => {
   await phone.launchApp({ account });
   await createTrip(page, 'Camino 2025');
   await openTab(page, 'Trips');
@@ -26,10 +38,16 @@ test('acceptance 12: trip mode on a free account’s second trip opens the paywa
   await expect(nameField).toHaveValue('Pennine Way');
   await pressButton(page, 'Create trip');
   await pressButton(page, 'Finish and create');
-  await expect.poll(() => fetchTrip(account)).toMatchObject({ name: 'Pennine Way', tripMode: true });
+  await expect
+    .poll(() => fetchTrip(account))
+    .toMatchObject({ name: 'Pennine Way', tripMode: true });
 });
 
-test('trip mode’s line reaches the server after a restart offline, and stays out of the totals', async ({ page, phone, account }) => {
+test('trip mode’s line reaches the server after a restart offline, and stays out of the totals', async ({
+  page,
+  phone,
+  account,
+}) => {
   await phone.launchApp({ account });
   await createTripInTripMode(page, 'Camino 2025');
   await phone.loadTrack(createSteadyAscent(2000, 60));
@@ -45,7 +63,8 @@ test('trip mode’s line reaches the server after a restart offline, and stays o
   await phone.restartApp();
   await phone.setState({ isOnline: true });
 
-  const fetchLineLengthM = async () => computeLinesLengthM((await fetchTrip(account))!.passiveLines.map(decodePolyline));
+  const fetchLineLengthM = async () =>
+    computeLinesLengthM((await fetchTrip(account))!.passiveLines.map(decodePolyline));
   await expect.poll(fetchLineLengthM).toBeGreaterThan(3000);
   expect((await fetchTrip(account))!.totals).toEqual(totals);
   await openTrip(page, 'Camino 2025');
@@ -57,8 +76,16 @@ test('trip mode’s line reaches the server after a restart offline, and stays o
   await expect.poll(() => phone.getState()).toMatchObject({ trackingMode: 'off' });
 });
 
-test('switching trip mode on explains and asks for background location', async ({ page, phone, account }) => {
-  await phone.launchApp({ account, path: '/trips/new', permissions: { background: 'undetermined' } });
+test('switching trip mode on explains and asks for background location', async ({
+  page,
+  phone,
+  account,
+}) => {
+  await phone.launchApp({
+    account,
+    path: '/trips/new',
+    permissions: { background: 'undetermined' },
+  });
   await getTripModeSwitch(page).click();
   await pressButton(page, 'Not now');
   const warning = page.getByText(/^Trip mode draws nothing until/);

@@ -3,10 +3,12 @@ import { loadFinishedTrips } from './finishedTrips';
 import { loadLangtangRoute } from './followedRoute';
 import { loadLangtangPhotos } from './langtangPhotos';
 import { loadLangtangTrip } from './langtangTrip';
+import { loadPassiveLine } from './passiveLine';
 
 /** One loader for each kind of data, in dependency order. Each leaves existing data unchanged. */
 const LOADERS: ((session: ApiSession) => Promise<void>)[] = [
   loadFinishedTrips,
+  loadPassiveLine,
   loadLangtangTrip,
   loadLangtangPhotos,
   loadLangtangRoute,

@@ -10,4 +10,3 @@ export async function captureAtBothSizes(phone: Phone, name: string, text: strin
     await phone.captureScreen(name + suffix);
   }
 }
-

@@ -3,7 +3,9 @@ import { createCanvas } from '@napi-rs/canvas';
 
 /** A big-endian TIFF header, IFD0 with the Exif pointer, and an Exif IFD with DateTimeOriginal. */
 const TIFF_PREFIX = Buffer.from(
-  '4d4d002a00000008' + '000187690004000000010000001a00000000' + '000190030002000000140000002c00000000',
+  '4d4d002a00000008' +
+    '000187690004000000010000001a00000000' +
+    '000190030002000000140000002c00000000',
   'hex',
 );
 

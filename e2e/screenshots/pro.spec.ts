@@ -75,6 +75,7 @@ test('trip mode', async ({ page, phone, account, captureScreen }) => {
   await phone.moveAlongTrack(3600);
   await endDay(page);
   await openTrip(page, 'Langtang Valley');
+  await captureScreen('trip-mode-map');
   await captureAtBothSizes(phone, 'trip-mode-trip', /^Drawing a thin line/);
 
   await phone.setPermissions({ background: 'denied' });

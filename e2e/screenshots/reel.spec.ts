@@ -9,7 +9,10 @@ import { waitForReel } from '../harness/pro';
 test('reel editor', async ({ page, phone, account }) => {
   await loadLangtangTrip(account);
   await loadLangtangPhotos(account);
-  await phone.launchApp({ account, path: `/trips/${createDemoId(account, LANGTANG_TRIP_NAME)}/reel` });
+  await phone.launchApp({
+    account,
+    path: `/trips/${createDemoId(account, LANGTANG_TRIP_NAME)}/reel`,
+  });
   await captureAtBothSizes(phone, 'reel-rendering', /^Making your reel/);
   await waitForReel(page);
   await page.locator('video').evaluate((video: HTMLVideoElement) => (video.currentTime = 6));
@@ -18,7 +21,9 @@ test('reel editor', async ({ page, phone, account }) => {
   await phone.setState({ isOnline: false });
   await page.getByText('One day').click();
   await captureAtBothSizes(phone, 'reel-offline', 'Reels need signal');
-  await page.route('**/reels', (route) => route.fulfill({ status: 500, json: { code: 'internal', message: '' } }));
+  await page.route('**/reels', (route) =>
+    route.fulfill({ status: 500, json: { code: 'internal', message: '' } }),
+  );
   await phone.setState({ isOnline: true });
   await captureAtBothSizes(phone, 'reel-failed', 'Couldn’t make your reel');
 });

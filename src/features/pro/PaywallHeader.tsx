@@ -19,8 +19,8 @@ export function PaywallHeader(): ReactElement {
         <Svg
           width="100%"
           height="100%"
-          viewBox="0 110 390 320"
-          preserveAspectRatio="xMidYMid slice"
+          viewBox="0 116 390 340"
+          preserveAspectRatio="xMidYMin slice"
         >
           <Landscape />
           <Path d={TRAIL_PATH} fill="none" stroke={mapColors.track} strokeWidth={5} />
@@ -28,8 +28,8 @@ export function PaywallHeader(): ReactElement {
         <Svg width="100%" height="100%" style={StyleSheet.absoluteFill}>
           <Defs>
             <LinearGradient id={shadeId} x1={0} y1={0} x2={0} y2={1}>
-              <Stop offset={0.25} stopColor={mapColors.marker} stopOpacity={0} />
-              <Stop offset={0.62} stopColor={mapColors.marker} stopOpacity={0.72} />
+              <Stop offset={0.35} stopColor={mapColors.marker} stopOpacity={0} />
+              <Stop offset={0.62} stopColor={mapColors.marker} stopOpacity={0.66} />
               <Stop offset={0.9} stopColor={mapColors.marker} stopOpacity={0.95} />
             </LinearGradient>
           </Defs>

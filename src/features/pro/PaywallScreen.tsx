@@ -5,7 +5,7 @@ import { Button } from '@ui/Button';
 import { IconButton } from '@ui/IconButton';
 import { useColors } from '@ui/theme';
 import { radii, spacing } from '@ui/tokens';
-import type { ReactElement } from 'react';
+import { type ReactElement, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -22,9 +22,19 @@ export function PaywallScreen({ reason }: { reason?: string }): ReactElement {
   const backgroundColor = useColors().background;
   const insets = useSafeAreaInsets();
   const purchase = usePurchase();
+  const scrollView = useRef<ScrollView>(null);
+  const [isScrolled, setIsScrolled] = useState(false);
   return (
     <View style={[styles.screen, { backgroundColor }]}>
-      <ScrollView bounces={false} contentContainerStyle={styles.content}>
+      <ScrollView
+        ref={scrollView}
+        bounces={false}
+        scrollEventThrottle={16}
+        onScroll={(event) => setIsScrolled(event.nativeEvent.contentOffset.y > spacing.sm)}
+        // On a short screen, an outcome's notice would otherwise appear out of view.
+        onContentSizeChange={() => purchase.result && scrollView.current?.scrollToEnd()}
+        contentContainerStyle={styles.content}
+      >
         <PaywallHeader />
         <View
           style={[styles.panel, { backgroundColor, paddingBottom: insets.bottom + spacing.xs }]}
@@ -34,6 +44,7 @@ export function PaywallScreen({ reason }: { reason?: string }): ReactElement {
           <PaywallLinks purchase={purchase} />
         </View>
       </ScrollView>
+      {isScrolled && <View style={[styles.statusBar, { backgroundColor, height: insets.top }]} />}
       <View style={[styles.close, { top: insets.top + spacing.sm }]}>
         <IconButton icon="close" label="Close" variant="floating" onPress={navigateBack} />
       </View>
@@ -86,5 +97,6 @@ const styles = StyleSheet.create({
     borderTopRightRadius: radii.xl,
   },
   column: { gap: spacing.md },
+  statusBar: { position: 'absolute', width: '100%' },
   close: { position: 'absolute', right: spacing.lg },
 });

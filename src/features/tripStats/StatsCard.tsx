@@ -67,7 +67,7 @@ export const StatsCard = memo(function StatsCard({ stats }: { stats: TripStats }
         </>
       )}
       <FieldGrid title="Records" fields={listRecordFields(stats, units)} />
-      <FieldGrid title="Averages" fields={listAverageFields(stats, units)} />
+      {dayCount > 1 && <FieldGrid title="Averages" fields={listAverageFields(stats, units)} />}
     </Card>
   );
 });
