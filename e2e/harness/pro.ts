@@ -45,14 +45,9 @@ export async function createTripInTripMode(page: Page, name: string) {
   await pressButton(page, 'Create trip');
 }
 
-/** Scrolls the trip's screen, whose rows are virtualised, until the stats are at the top. */
+/** Scrolls a short trip's screen until the stats are at the top. */
 export async function scrollToStats(page: Page) {
   const heading = page.getByRole('heading', { name: 'Trip stats' });
-  await page.mouse.move(8, 400);
-  await expect(async () => {
-    await page.mouse.wheel(0, 100_000);
-    await expect(heading).toBeAttached({ timeout: 1000 });
-  }).toPass();
   await heading.evaluate((element: HTMLElement) => {
     element.style.scrollMarginTop = '120px';
     element.scrollIntoView();

@@ -7,8 +7,7 @@ import { createLangtangAscent } from '../../dev/simulator/demoTracks';
 import { endDay, openTrip, pressButton, startDay } from '../harness/actions';
 import { captureAtBothSizes } from '../harness/captureSizes';
 import { expect, test } from '../harness/fixtures';
-import { PHONE_SIZES } from '../harness/phoneSizes';
-import { createTripInTripMode, getTripModeSwitch, grantPro, scrollToStats } from '../harness/pro';
+import { createTripInTripMode, getTripModeSwitch, grantPro } from '../harness/pro';
 
 function createHillyDays(dayCount: number) {
   const getVertex = (step: number) => ({
@@ -91,28 +90,30 @@ test('trip mode', async ({ page, phone, account, captureScreen }) => {
 });
 
 test('trip stats', async ({ page, phone, account }) => {
-  async function captureStats(name: string, tripName: string, text: string) {
-    await phone.restartApp(`/trips/${createDemoId(account, tripName)}`);
-    for (const [suffix, size] of PHONE_SIZES) {
-      await page.setViewportSize(size);
-      await expect(async () => {
-        await scrollToStats(page);
-        await expect(page.getByText(text)).toBeVisible({ timeout: 1000 });
-      }).toPass();
-      await scrollToStats(page);
-      await phone.captureScreen(name + suffix);
-    }
-  }
-
   await loadLangtangTrip(account);
-  await phone.launchApp({ account });
-  await captureStats('stats-locked', LANGTANG_TRIP_NAME, 'Unlock with Pro');
+  await phone.launchApp({ account, path: `/trips/${createDemoId(account, LANGTANG_TRIP_NAME)}` });
+  await captureAtBothSizes(phone, 'stats-locked', 'Unlock with Pro');
   await grantPro(account);
-  await captureStats('stats', LANGTANG_TRIP_NAME, 'Records');
-  for (const dayCount of [1, 12, 140]) {
-    const name = `${dayCount} days`;
-    const trip = { name, timeZone: 'Europe/Madrid', startDaysAgo: 200, isFinished: true };
-    await uploadTrip(account, { ...trip, days: createHillyDays(dayCount) });
-    await captureStats(`stats-${dayCount}-days`, name, 'Records');
-  }
+  await page.route('**/stats', (route) => route.abort());
+  await phone.restartApp(page.url());
+  await captureAtBothSizes(phone, 'stats-offline', 'Stats need signal the first time.');
+  await page.unrouteAll();
+  await pressButton(page, 'Try again');
+  await captureAtBothSizes(phone, 'stats', 'Altitude, m');
 });
+
+for (const dayCount of [1, 12, 140]) {
+  test(`stats with a day count of ${dayCount}`, async ({ page, phone, account }) => {
+    const trip = {
+      name: 'Pyrenees',
+      timeZone: 'Europe/Madrid',
+      startDaysAgo: 200,
+      isFinished: true,
+    };
+    await uploadTrip(account, { ...trip, days: createHillyDays(dayCount) });
+    await grantPro(account);
+    await phone.launchApp({ account, path: `/trips/${createDemoId(account, trip.name)}/stats` });
+    await page.getByRole('slider', { name: 'Distance per day' }).click();
+    await captureAtBothSizes(phone, `stats-${dayCount}-days`, /^Distance per day/);
+  });
+}

@@ -5,6 +5,7 @@ import { useTripPhotos } from '@features/photos/useTripPhotos';
 import { TripLoader } from '@features/trips/TripLoader';
 import { NO_DAYS, useTripDays } from '@features/trips/useTripDays';
 import { TripStatsPanel } from '@features/tripStats/TripStatsPanel';
+import { TripStatsRow } from '@features/tripStats/TripStatsRow';
 import { Text } from '@ui/Text';
 import { useActionMenu } from '@ui/useActionMenu';
 import { type ReactElement, useState } from 'react';
@@ -45,6 +46,7 @@ function TripDetail({ trip }: { trip: Trip }): ReactElement {
       >
         <TripOverview trip={trip} days={days} />
         <GalleryRow photos={photos} />
+        <TripStatsRow trip={trip} />
         <Text role="heading" variant="title">
           Days
         </Text>
