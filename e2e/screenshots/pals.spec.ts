@@ -100,6 +100,6 @@ for (const [suffix, viewport] of [
     await openTab(page, 'Record');
     await endDay(page);
     await openTab(page, 'Pals');
-    await captureWithText('no-day', 'Start a day to see who’s out');
+    await captureWithText('no-day', 'Start a day to see pals');
   });
 }

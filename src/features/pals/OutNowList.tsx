@@ -1,4 +1,5 @@
 import { isOpen, type MeetRequest } from '@core/pals/meetRequest';
+import type { Block } from '@core/pals/moderation';
 import { useServices } from '@features/shell/ServicesContext';
 import type { Pal, PalList } from '@state/pals/types';
 import { EmptyState } from '@ui/EmptyState';
@@ -20,9 +21,18 @@ const ABSENT_POLL_INTERVAL_MS = 5000;
 interface OutNowListProps {
   openDayId: string;
   requests: MeetRequest[];
+  nowMs: number;
 }
 
-export function OutNowList({ openDayId, requests }: OutNowListProps): ReactElement {
+/** Ages the list, so that one that cannot be refreshed does not keep saying "just now". */
+function selectPals({ pals, fetchedAtMs }: PalList, blocks: Block[], nowMs: number): Pal[] {
+  const ageMin = Math.max(0, Math.floor((nowMs - fetchedAtMs) / 60_000));
+  return pals
+    .filter(({ id }) => !blocks.some(({ subjectId }) => subjectId === id))
+    .map((pal) => ({ ...pal, lastSeenMin: pal.lastSeenMin + ageMin }));
+}
+
+export function OutNowList({ openDayId, requests, nowMs }: OutNowListProps): ReactElement {
   const query = usePolledQuery({
     queryKey: ['pals', 'list', openDayId],
     queryFn: useServices().pals.fetchPals,
@@ -32,8 +42,7 @@ export function OutNowList({ openDayId, requests }: OutNowListProps): ReactEleme
   const blocks = usePals((state) => state.blocks);
   const showModerationMenu = useModerationMenu();
   const [askedPal, setAskedPal] = useState<Pal | null>(null);
-  const pals =
-    query.data?.pals.filter(({ id }) => !blocks.some(({ subjectId }) => subjectId === id)) ?? [];
+  const pals = query.data ? selectPals(query.data, blocks, nowMs) : [];
   const nearestFirst = (
     <Text variant="caption" color="textMuted">
       Nearest first
@@ -69,7 +78,7 @@ function NoPals({ state }: { state: PalList['state'] }): ReactElement {
     return (
       <EmptyState
         title="Nobody out right now"
-        message="Travellers show up here while they record a day."
+        message="Travellers show up here while they’re recording, nearest first."
       />
     );
   }

@@ -35,7 +35,7 @@ test('the list goes at End day, even offline', async () => {
   await runInApp(() => phone.setOnline(false));
   await runInApp(phone.endDay);
 
-  expect(screen.getByText('Start a day to see who’s out')).toBeOnTheScreen();
+  expect(screen.getByText('Start a day to see pals')).toBeOnTheScreen();
 });
 
 test('a refused request keeps its message and says why', async () => {
@@ -92,4 +92,15 @@ test('hiding offline says that the change has not been sent', async () => {
   await runInApp(() => fireEvent.press(screen.getByRole('switch', { name: 'Visible to pals' })));
 
   expect(screen.getByText('Your change is waiting for signal')).toBeOnTheScreen();
+});
+
+test('a list that cannot be refreshed shows its age', async () => {
+  const { phone } = await createPalsPhone();
+  await renderApp(phone, '/pals');
+  await screen.findByText('Day 2 · Seen 3 min ago');
+
+  await runInApp(() => phone.setOnline(false));
+  await runInApp(() => phone.clock.advance(120_000));
+
+  expect(screen.getByText('Day 2 · Seen 5 min ago')).toBeOnTheScreen();
 });

@@ -73,7 +73,7 @@ export function PalsScreen(): ReactElement {
           {openDayId === null ? (
             <NoOpenDay />
           ) : (
-            <OutNowList openDayId={openDayId} requests={requests} />
+            <OutNowList openDayId={openDayId} requests={requests} nowMs={nowMs} />
           )}
           <VisibilitySwitch style={styles.switch} />
         </>
@@ -87,8 +87,8 @@ export function PalsScreen(): ReactElement {
 function NoOpenDay(): ReactElement {
   return (
     <EmptyState
-      title="Start a day to see who’s out"
-      message="Between days, nobody sees you and you see nobody."
+      title="Start a day to see pals"
+      message="You see others, and they see you, only while your day is open."
       action={{
         label: 'Go to Record',
         icon: 'record-circle-outline',

@@ -14,7 +14,7 @@ import { PalPreview } from './PalPreview';
 const FACTS: { icon: IconName; text: string }[] = [
   { icon: 'map-marker-off-outline', text: 'A rough distance only, unless you agree to meet.' },
   { icon: 'weather-night', text: 'You show from Start day and disappear at End day.' },
-  { icon: 'alarm-light-outline', text: 'If someone within 10 km needs help, we can tell you.' },
+  { icon: 'alarm-light-outline', text: 'You hear if someone within 10 km needs help.' },
   { icon: 'shield-account-outline', text: 'Hide, or block anyone, at any time.' },
 ];
 

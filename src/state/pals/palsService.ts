@@ -30,7 +30,7 @@ export function createPalsService(
   { adapters, events }: ServiceContext,
   inbox: InboxService,
 ): PalsService {
-  const { system } = adapters;
+  const { clock, system } = adapters;
   const store = createStore<PalsState>(() => ({
     ...EMPTY_SNAPSHOT,
     hasUnsentPrivacyChange: false,
@@ -88,11 +88,14 @@ export function createPalsService(
     store,
     refreshInbox,
     blockAuthor,
-    fetchPals: () =>
-      requireRepository().account.api.send({
+    async fetchPals() {
+      const { api } = requireRepository().account;
+      const list = await api.send({
         endpoint: 'GET /presence',
         acknowledgement: { field: 'pals' },
-      }),
+      });
+      return { ...list, fetchedAtMs: clock.getNowMs() };
+    },
     refreshBlocks() {
       const { account, storeRead } = requireRepository();
       return storeRead(

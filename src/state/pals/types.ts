@@ -5,7 +5,7 @@ import type { PalsSnapshot } from '@data/pals/palsSnapshot';
 import type { StoreApi } from 'zustand/vanilla';
 
 export type Pal = Schemas['Pal'];
-export type PalList = Schemas['PalList'];
+export type PalList = Schemas['PalList'] & { fetchedAtMs: number };
 export type MeetingPosition = Schemas['MeetingPosition'];
 
 /** The stored inbox and blocks, with the unsent commands applied. */
