@@ -32,14 +32,28 @@ export function PresenceConsentSheet(): ReactElement {
     >
       <VisibilityDetails />
       <View style={styles.answers}>
-        <Button label="Be visible" onPress={() => saveAnswer(true)} />
-        <Button label="Stay hidden" variant="tonal" onPress={() => saveAnswer(false)} />
-        <Text variant="caption" color="textMuted" align="center">
-          Your day is recording. You can change this in Settings.
-        </Text>
+        <Button
+          label="Stay hidden"
+          variant="tonal"
+          size="medium"
+          onPress={() => saveAnswer(false)}
+          style={styles.answer}
+        />
+        <Button
+          label="Be visible"
+          size="medium"
+          onPress={() => saveAnswer(true)}
+          style={styles.answer}
+        />
       </View>
+      <Text variant="caption" color="textMuted" align="center">
+        Your day is recording. You can change this in Settings.
+      </Text>
     </Sheet>
   );
 }
 
-const styles = StyleSheet.create({ answers: { gap: spacing.sm } });
+const styles = StyleSheet.create({
+  answers: { flexDirection: 'row', gap: spacing.sm },
+  answer: { flex: 1 },
+});
