@@ -19,6 +19,8 @@ import { createPreferencesService } from './preferences/preferencesService';
 import type { PreferencesService } from './preferences/types';
 import { createProService } from './pro/proService';
 import type { ProService } from './pro/types';
+import { createPublicPageService } from './publicPage/publicPageService';
+import type { PublicPageService } from './publicPage/types';
 import { createFixHandler } from './recording/fixHandler';
 import { createRecordingService } from './recording/recordingService';
 import { createTrackingService, type TrackingService } from './recording/trackingService';
@@ -60,6 +62,7 @@ export interface Services extends SafetyServices {
   photos: PhotosService;
   preferences: PreferencesService;
   pro: ProService;
+  publicPages: PublicPageService;
   recording: RecordingService;
   reels: ReelService;
   routes: RoutesService;
@@ -126,6 +129,7 @@ export function createServices(adapters: Adapters): Services {
   const routes = createRoutesService(context, { sync, trips });
   const gpx = createGpxService(context, trips);
   const session = createSessionService(context, sync);
+  const publicPages = createPublicPageService(context);
   const shares = createShareService(context, { session, sync, trips });
   const photos = createPhotosService(context, { recording, session, sync, trips });
   const following = createFollowingService(context, { recording, routes, session, trips });
@@ -175,6 +179,7 @@ export function createServices(adapters: Adapters): Services {
     permissions,
     photos,
     preferences,
+    publicPages,
     pro,
     recording,
     reels: createReelService(context),

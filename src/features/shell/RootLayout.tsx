@@ -47,6 +47,7 @@ function RootStack(): ReactElement {
         <Stack.Screen name="trips/new" />
         <Stack.Screen name="trips/[tripId]/index" />
         <Stack.Screen name="trips/[tripId]/share" />
+        <Stack.Screen name="trips/[tripId]/public-page" />
         <Stack.Screen name="trips/[tripId]/photos/index" />
         <Stack.Screen name="trips/[tripId]/photos/[photoId]" options={{ animation: 'fade' }} />
         <Stack.Screen name="trips/[tripId]/place-photo" />

@@ -1,6 +1,7 @@
 import type { Trip } from '@core/trip/trip';
 import { GuardianAction } from '@features/guardian/GuardianAction';
 import { ImportPhotosAction } from '@features/photos/ImportPhotosAction';
+import { PublicPageAction } from '@features/publicPage/PublicPageAction';
 import { MakeReelAction } from '@features/reel/MakeReelAction';
 import { ShareAction } from '@features/share/ShareAction';
 import { spacing } from '@ui/tokens';
@@ -12,6 +13,7 @@ export function TripActions({ trip }: { trip: Trip }): ReactElement {
   return (
     <View role="toolbar" aria-label="Trip actions" style={styles.row}>
       <ShareAction trip={trip} />
+      <PublicPageAction tripId={trip.id} />
       <MakeReelAction tripId={trip.id} />
       <GuardianAction trip={trip} />
       <ImportPhotosAction tripId={trip.id} />

@@ -4,6 +4,7 @@ import { decodePolyline } from '@core/geometry/polyline';
 import { computeCameraBounds } from '@core/map/cameraBounds';
 import type { MapOverlay } from '@core/map/overlay';
 import { createDaysOverlay, createOpenDayOverlay } from '@core/map/trackOverlays';
+import { createPassiveOverlay } from '@core/tripMode/passiveOverlay';
 import { mapColors } from '@ui/tokens';
 import { Marker } from 'maplibre-gl';
 
@@ -90,7 +91,10 @@ export function createLiveMap(getPadding: () => MapPadding): LiveMap | null {
       shown = data;
       renderDot(data, status);
       if (data.snapshot !== previous?.snapshot) {
-        earlierOverlays = [createEarlierOverlay(data.snapshot)];
+        earlierOverlays = [
+          createPassiveOverlay(data.snapshot.passiveLines.map(decodePolyline), mapColors.track),
+          createEarlierOverlay(data.snapshot),
+        ];
         setPhotos(data.snapshot.photos);
       }
       const hasTrackChanged = data.todayLines !== previous?.todayLines;
