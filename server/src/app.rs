@@ -18,6 +18,7 @@ fn merge_resources() -> OpenApiRouter<AppState> {
         .merge(crate::guardians::router())
         .merge(crate::health::router())
         .merge(crate::inbox::router())
+        .merge(crate::legal::router())
         .merge(crate::media::router())
         .merge(crate::moderation::router())
         .merge(crate::pages::router())

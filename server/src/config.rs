@@ -7,7 +7,9 @@ use ipnet::IpNet;
 use lettre::message::Mailbox;
 use url::Url;
 
+use crate::apple::AppleConfig;
 use crate::entitlements::StoreConfig;
+use crate::legal::OperatorSettings;
 use crate::media::MediaSettings;
 use crate::pages::PageSettings;
 use crate::reels::ReelSettings;
@@ -54,6 +56,9 @@ pub struct Settings {
     pub sign_in_sends_per_client: u32,
 
     #[command(flatten)]
+    pub operator: OperatorSettings,
+
+    #[command(flatten)]
     pub media: MediaSettings,
 
     #[command(flatten)]
@@ -80,6 +85,9 @@ pub struct ServicesConfig {
 
     #[command(flatten)]
     pub stores: StoreConfig,
+
+    #[command(flatten)]
+    pub apple: AppleConfig,
 }
 
 impl ServicesConfig {

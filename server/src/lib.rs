@@ -17,6 +17,7 @@ pub mod health;
 pub mod http;
 pub mod inbox;
 pub mod jobs;
+pub mod legal;
 pub mod mail;
 pub mod media;
 pub mod moderation;

@@ -10,7 +10,7 @@ use daymark_server::entitlements::StoreVerifier;
 use daymark_server::inbox::InboxPushSender;
 use daymark_server::mail::SmtpMailer;
 use daymark_server::state::AppState;
-use daymark_server::{app, moderation, places, process, routes};
+use daymark_server::{app, moderation, places, process, routes, users};
 
 #[global_allocator]
 static ALLOCATOR: mimalloc::MiMalloc = mimalloc::MiMalloc;
@@ -32,6 +32,12 @@ enum Command {
     },
     /// Print the API description as JSON
     Openapi,
+    /// Delete an account whose owner has asked by e-mail
+    DeleteAccount {
+        email: String,
+        #[command(flatten)]
+        config: Box<ServeConfig>,
+    },
     /// Manage the gazetteer
     #[command(subcommand)]
     Places(PlacesCommand),
@@ -77,7 +83,15 @@ struct ServeConfig {
 async fn main() -> anyhow::Result<()> {
     process::init_tracing();
     match Command::parse() {
-        Command::Serve(config) => serve_api(*config).await?,
+        Command::Serve(config) => {
+            let state = create_state(*config).await?;
+            run_migrations(&state.pool).await?;
+            process::serve_until_signal(app::build_router(state.clone()), state).await?;
+        }
+        Command::DeleteAccount { email, config } => {
+            users::delete_account_by_email(&create_state(*config).await?, &email).await?;
+            println!("deleted the account");
+        }
         Command::Migrate(database) => run_migrations(&connect_pool(&database).await?).await?,
         Command::Moderation { command, database } => {
             let pool = connect_pool(&database).await?;
@@ -102,7 +116,7 @@ async fn main() -> anyhow::Result<()> {
     Ok(())
 }
 
-async fn serve_api(config: ServeConfig) -> anyhow::Result<()> {
+async fn create_state(config: ServeConfig) -> anyhow::Result<AppState> {
     let ServeConfig {
         database,
         settings,
@@ -113,7 +127,8 @@ async fn serve_api(config: ServeConfig) -> anyhow::Result<()> {
     let pool = connect_pool(&database).await?;
     let clock = Arc::new(SystemClock);
     let receipt_verifier = Arc::new(StoreVerifier::new(&services.stores)?);
-    let state = AppState {
+    Ok(AppState {
+        apple: services.apple.create_client()?.map(Arc::new),
         receipt_verifier,
         token_signer,
         mailer,
@@ -125,7 +140,5 @@ async fn serve_api(config: ServeConfig) -> anyhow::Result<()> {
         clock,
         settings: Arc::new(settings),
         pool,
-    };
-    run_migrations(&state.pool).await?;
-    process::serve_until_signal(app::build_router(state.clone()), state).await
+    })
 }

@@ -2,6 +2,7 @@ use std::sync::Arc;
 
 use sqlx::PgPool;
 
+use crate::apple::AppleClient;
 use crate::auth::TokenSigner;
 use crate::clock::Clock;
 use crate::config::Settings;
@@ -17,6 +18,7 @@ pub struct AppState {
     pub settings: Arc<Settings>,
     pub token_signer: Arc<TokenSigner>,
     pub clock: Arc<dyn Clock>,
+    pub apple: Option<Arc<AppleClient>>,
     pub mailer: Arc<dyn Mailer>,
     pub receipt_verifier: Arc<dyn ReceiptVerifier>,
     pub sms_sender: Option<Arc<dyn SmsSender>>,

@@ -1,5 +1,6 @@
 //! In-memory stand-ins for the server's outside services, for development and tests.
 
+mod apple;
 mod clock;
 mod jobs;
 mod mailer;
@@ -19,6 +20,7 @@ use daymark_server::state::AppState;
 use sqlx::PgPool;
 use tower_http::cors::CorsLayer;
 
+pub use apple::{FakeApple, FakeAppleState};
 pub use clock::FakeClock;
 pub use jobs::run_due_work;
 pub use mailer::{FakeMailer, SentEmail};
@@ -30,6 +32,7 @@ const SESSION_SECRET: &str = "daymark-development-session-secret";
 
 #[derive(Clone)]
 pub struct Fakes {
+    pub apple: Arc<FakeApple>,
     pub clock: Arc<FakeClock>,
     pub mailer: Arc<FakeMailer>,
     pub sms_sender: Arc<FakeSmsSender>,
@@ -41,6 +44,7 @@ impl Fakes {
     pub fn new(clock: FakeClock) -> Self {
         let clock = Arc::new(clock);
         Self {
+            apple: Arc::new(FakeApple::new(clock.clone())),
             mailer: Arc::new(FakeMailer::new(clock.clone())),
             sms_sender: Arc::new(FakeSmsSender::new(clock.clone())),
             push_outbox: Arc::new(Outbox::new(clock.clone())),
@@ -50,6 +54,7 @@ impl Fakes {
 
     pub fn create_state(&self, pool: PgPool, settings: Settings) -> anyhow::Result<AppState> {
         Ok(AppState {
+            apple: Some(Arc::new(self.apple.start_api(&settings.public_url)?)),
             sms_sender: Some(self.sms_sender.clone()),
             push_sender: Arc::new(push_sender::FakePushSender {
                 outbox: self.push_outbox.clone(),
@@ -71,6 +76,7 @@ impl Fakes {
 /// The real router, with the `/dev` routes and open to any origin.
 pub fn build_router(state: AppState, fakes: Fakes) -> Router {
     daymark_server::app::build_router(state)
+        .merge(apple::router(fakes.apple.clone()))
         .merge(routes::router(fakes))
         .layer(CorsLayer::very_permissive())
 }

@@ -14,6 +14,8 @@ use sqlx::migrate::MigrateDatabase;
 #[command(
     name = "daymark-dev",
     mut_arg("media_directory", |arg| arg.default_value("build/media")),
+    mut_arg("operator_name", |arg| arg.required(false).default_value("Daymark Development")),
+    mut_arg("contact_email", |arg| arg.required(false).default_value("help@daymark.test")),
     mut_arg("sign_in_sends_per_address", |arg| arg.default_value("100000")),
     mut_arg("sign_in_sends_per_client", |arg| arg.default_value("100000")),
 )]

@@ -4,13 +4,23 @@ use axum::http::StatusCode;
 
 use super::codes::{self, CODE_VALIDITY};
 use super::email::render_code_email;
-use super::types::{EmailSignInStart, EmailSignInVerification, SignIn, SignInCodeSent};
+use super::types::{
+    EmailSignInStart, EmailSignInVerification, SignIn, SignInCodeSent, SignInMethods,
+};
 use super::{SessionClaims, create_session, queries};
 use crate::error::{ApiError, ApiResult};
 use crate::http::{ClientNetwork, ValidJson};
 use crate::state::AppState;
 use crate::tombstones::Deletion;
 use crate::users;
+
+/// Tells which ways to sign in this server has besides e-mail.
+#[utoipa::path(get, path = "/auth/methods", security(()), responses((status = OK, body = SignInMethods)))]
+pub async fn get_sign_in_methods(State(state): State<AppState>) -> Json<SignInMethods> {
+    Json(SignInMethods {
+        has_apple: state.apple.is_some(),
+    })
+}
 
 /// E-mails a six-digit code. Errors: `rate_limited`, `mail_unavailable`.
 #[utoipa::path(
@@ -53,7 +63,7 @@ pub async fn verify_email_sign_in(
 ) -> ApiResult<Json<SignIn>> {
     let email = users::normalize_email(&body.email);
     codes::redeem_code(&state, &email, body.code).await?;
-    let user_id = users::queries::upsert_user(&state.pool, &email, state.clock.now()).await?;
+    let user_id = users::queries::upsert_user(&state.pool, Some(&email), state.clock.now()).await?;
     Ok(Json(create_session(&state, user_id).await?))
 }
 

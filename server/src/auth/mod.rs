@@ -18,6 +18,7 @@ pub use types::SignIn;
 
 pub fn router() -> OpenApiRouter<AppState> {
     OpenApiRouter::new()
+        .routes(routes!(handlers::get_sign_in_methods))
         .routes(routes!(handlers::start_email_sign_in))
         .routes(routes!(handlers::verify_email_sign_in))
         .routes(routes!(handlers::delete_session))

@@ -17,9 +17,10 @@ pub async fn create_session(state: &AppState, user_id: Uuid) -> ApiResult<SignIn
     let session_id =
         queries::insert_session(&state.pool, user_id, now, now + SESSION_LIFETIME).await?;
     Ok(SignIn {
-        token: state
-            .token_signer
-            .sign_token(&SessionClaims { session_id })?,
+        token: state.token_signer.sign_token(&SessionClaims {
+            session_id,
+            user_id,
+        })?,
         user: users::queries::get_user(&state.pool, user_id, now).await?,
     })
 }

@@ -15,6 +15,9 @@ use crate::state::AppState;
 pub struct SessionClaims {
     #[serde(rename = "sid")]
     pub session_id: Uuid,
+    /// Lets a repeated account deletion succeed after the session row has gone.
+    #[serde(rename = "sub")]
+    pub user_id: Uuid,
 }
 
 impl FromRequestParts<AppState> for SessionClaims {

@@ -5,6 +5,12 @@ use utoipa::ToSchema;
 use crate::users::User;
 use crate::validation::validate_email;
 
+#[derive(Serialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+pub struct SignInMethods {
+    pub has_apple: bool,
+}
+
 #[derive(Deserialize, Validate, ToSchema)]
 pub struct EmailSignInStart {
     #[garde(custom(validate_email))]

@@ -42,4 +42,6 @@ pub static PERIODIC_TASKS: &[PeriodicTask] = &[
     run_every!(MINUTE, crate::reels::recover_interrupted_reels),
     run_every!(HOUR, crate::reels::delete_expired_reels),
     run_every!(HOUR, super::queue::delete_finished_jobs),
+    run_every!(MINUTE, crate::apple::revoke_due_tokens),
+    run_every!(Duration::from_secs(5), crate::users::send_deletion_notices),
 ];

@@ -1,13 +1,14 @@
 use axum::Json;
 use axum::extract::State;
 
-use super::queries;
 use super::types::{User, UserPatch};
-use crate::auth::AuthUser;
+use super::{deletion, queries};
+use crate::auth::{AuthUser, SessionClaims};
 use crate::error::ApiResult;
 use crate::http::ValidJson;
 use crate::presence;
 use crate::state::AppState;
+use crate::tombstones::Deletion;
 
 /// Returns the signed-in account.
 #[utoipa::path(get, path = "/me", responses((status = OK, body = User)))]
@@ -30,4 +31,17 @@ pub async fn update_me(
         presence::queries::refresh_user_presence(&state.pool, user.id, state.clock.now()).await?;
     }
     get_me(State(state), user).await
+}
+
+/// Deletes the account and everything in it. Repeating it with the same token succeeds.
+#[utoipa::path(delete, path = "/me", responses((status = OK, body = Deletion)))]
+pub async fn delete_me(
+    State(state): State<AppState>,
+    claims: SessionClaims,
+) -> ApiResult<Json<Deletion>> {
+    if queries::has_user(&state.pool, claims.user_id).await? {
+        let user = AuthUser::from_claims(&state, &claims).await?;
+        deletion::delete_account(&state, user.id).await?;
+    }
+    Ok(Json(Deletion { id: claims.user_id }))
 }

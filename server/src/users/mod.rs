@@ -1,5 +1,7 @@
-//! The signed-in account's profile.
+//! The signed-in account's profile, and its deletion.
 
+mod deletion;
+mod deletion_notices;
 mod handlers;
 pub mod queries;
 mod types;
@@ -8,10 +10,16 @@ use utoipa_axum::{router::OpenApiRouter, routes};
 
 use crate::state::AppState;
 
+pub use deletion::delete_account_by_email;
+pub use deletion_notices::send_deletion_notices;
 pub use types::{Units, User};
 
 pub fn router() -> OpenApiRouter<AppState> {
-    OpenApiRouter::new().routes(routes!(handlers::get_me, handlers::update_me))
+    OpenApiRouter::new().routes(routes!(
+        handlers::get_me,
+        handlers::update_me,
+        handlers::delete_me
+    ))
 }
 
 pub fn normalize_email(email: &str) -> String {

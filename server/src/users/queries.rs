@@ -5,9 +5,10 @@ use uuid::Uuid;
 use super::types::{Units, User, UserPatch};
 
 /// Returns the id of the account with this normalised address, creating the account if need be.
+/// Without an address it always creates one.
 pub async fn upsert_user(
     executor: impl PgExecutor<'_>,
-    email: &str,
+    email: Option<&str>,
     now: DateTime<Utc>,
 ) -> sqlx::Result<Uuid> {
     sqlx::query_scalar!(
@@ -18,6 +19,11 @@ pub async fn upsert_user(
     )
     .fetch_one(executor)
     .await
+}
+
+pub(super) async fn has_user(executor: impl PgExecutor<'_>, id: Uuid) -> sqlx::Result<bool> {
+    let query = sqlx::query_scalar!("SELECT id FROM users WHERE id = $1", id);
+    Ok(query.fetch_optional(executor).await?.is_some())
 }
 
 pub async fn get_user(

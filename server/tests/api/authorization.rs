@@ -7,7 +7,7 @@ use crate::support::{Access, AccessRule, Client, TestApp};
 
 /// The owner's requests run in this order, so a module lists a deletion after the rules that need
 /// the entity, and `sessions`, which signs the owner out, stays last.
-async fn collect_rules(app: &TestApp, owner: &Client) -> Vec<AccessRule> {
+pub async fn collect_rules(app: &TestApp, owner: &Client) -> Vec<AccessRule> {
     let mut rules = Vec::new();
     rules.extend(crate::alerts::list_access_rules(app, owner).await);
     rules.extend(crate::apple::list_access_rules(app, owner).await);
@@ -34,7 +34,7 @@ async fn collect_rules(app: &TestApp, owner: &Client) -> Vec<AccessRule> {
     rules
 }
 
-async fn send_request(client: &Client, rule: &AccessRule) -> u16 {
+pub async fn send_request(client: &Client, rule: &AccessRule) -> u16 {
     let (method, _) = rule.operation.split_once(' ').unwrap();
     let client = client.with_header("content-type", &rule.content_type);
     client
@@ -107,6 +107,8 @@ async fn the_same_requests_succeed_for_the_permitted_caller() {
     for rule in collect_rules(&app, &owner).await {
         let client = if rule.access == Access::Public {
             &app.anonymous
+        } else if rule.operation == "DELETE /me" {
+            &app.sign_in("deleted@example.com").await
         } else {
             &owner
         };

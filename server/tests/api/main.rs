@@ -2,6 +2,7 @@
 //! They form one binary, because each further binary would link the whole server again.
 #![cfg(test)]
 
+mod account_deletion;
 mod alerts;
 mod apple;
 mod auth;
@@ -16,6 +17,7 @@ mod geometry;
 mod guardians;
 mod health;
 mod inbox;
+mod legal;
 mod media;
 mod openapi;
 mod pages;

@@ -6,6 +6,7 @@ use crate::support::{Access, AccessRule, TestApp};
 pub fn list_access_rules() -> Vec<AccessRule> {
     vec![
         AccessRule::new(Access::Account, "GET /me"),
+        AccessRule::new(Access::Account, "DELETE /me"),
         AccessRule::new(Access::Account, "PATCH /me")
             .with_json(&json!({ "changedAtMs": 1, "units": "mi" })),
     ]

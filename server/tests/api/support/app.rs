@@ -28,9 +28,13 @@ impl TestApp {
         let database = TestDatabase::create().await;
         let fakes = Fakes::new(FakeClock::frozen_at(START_TIME.parse().unwrap()));
         let directory = TestDirectory::create();
-        let mut settings = Settings::parse_from(
-            [&["test", "--public-url=https://daymark.example"], options].concat(),
-        );
+        let required_options = [
+            "test",
+            "--public-url=https://daymark.example",
+            "--operator-name=Example & Co",
+            "--contact-email=help@daymark.example",
+        ];
+        let mut settings = Settings::parse_from([&required_options, options].concat());
         settings.media.media_directory = directory.path.join("media");
         settings.pages.web_directory = directory.path.join("web");
         let state = fakes.create_state(database.pool.clone(), settings).unwrap();

@@ -24,6 +24,8 @@ pub fn create_serve_command(database: &TestDatabase, smtp_url: &str) -> Command 
         ("SESSION_SECRET", "a-session-secret-of-at-least-32-bytes"),
         ("SMTP_URL", smtp_url),
         ("MAIL_FROM", "Daymark <hello@daymark.example>"),
+        ("OPERATOR_NAME", "Example & Co"),
+        ("CONTACT_EMAIL", "help@daymark.example"),
         ("RUST_LOG", "daymark_server=debug"),
     ]);
     command

@@ -1,0 +1,1 @@
+<a href="mailto:{{ operator.contact_email }}">{{ operator.contact_email }}</a>
