@@ -32,6 +32,8 @@ export interface NotificationService {
   scheduleNotification(notification: LocalNotification, triggerAtMs: number): Promise<void>;
   /** Removes the notification, scheduled or shown; does nothing for an unknown `id`. */
   cancelNotification(id: string): Promise<void>;
+  /** Removes every scheduled and shown notification. */
+  cancelAllNotifications(): Promise<void>;
   /** For one subscriber. Reports each response once, starting with the one that launched the app. */
   subscribeToResponses(listener: (response: NotificationResponse) => void): Unsubscribe;
 }

@@ -1,6 +1,8 @@
 import { ApiError, ConnectionError } from '@data/api/apiError';
 
 const MESSAGES_BY_CODE: Record<string, string> = {
+  apple_refused: 'Signing in with Apple did not work. Try again, or use e-mail.',
+  apple_unavailable: 'We could not reach Apple. Try again in a moment, or use e-mail.',
   code_expired: 'That code has expired. Ask for a new one.',
   deleted: 'That has been deleted on another phone.',
   invalid_code: 'That code is not right. Check it and try again.',

@@ -23,6 +23,7 @@ const VARIANTS = {
   text: { content: 'accent' },
   danger: { fill: 'danger', content: 'onDanger' },
   dangerOutline: { border: 'danger', content: 'danger' },
+  apple: { fill: 'apple', content: 'onApple' },
 } satisfies Record<string, VariantColors>;
 
 const SIZES = {

@@ -24,6 +24,9 @@ export const lightColors = {
   /** Amber fill: a hold in progress, the paused edge, an avatar. */
   highlight: '#F2A03D',
   onHighlight: '#1C2429',
+  /** Apple requires its sign-in button to be black or white. */
+  apple: '#000000',
+  onApple: '#FFFFFF',
   contour: '#D9CBAE',
   scrim: '#12171A8C',
   mapBackground: '#DDE3C2',
@@ -57,6 +60,8 @@ export const darkColors: Colors = {
   dangerContainer: '#342D30',
   highlight: '#F2A03D',
   onHighlight: '#1C2429',
+  apple: '#FFFFFF',
+  onApple: '#000000',
   contour: '#2F3B42',
   scrim: '#000000A6',
   mapBackground: '#1E2A29',

@@ -137,6 +137,7 @@ export function createProcess(device: DeviceState, server: FakeServer) {
       presentNotification: createAsyncMock(),
       scheduleNotification: createAsyncMock(),
       cancelNotification: createAsyncMock(),
+      cancelAllNotifications: createAsyncMock(),
       subscribeToResponses: createSubscriptionMock(),
     },
     system: {

@@ -36,6 +36,7 @@ export type RouteHandler = (input: RouteInput) => unknown;
 export function createFakeServer() {
   const users = new Map<string, Schemas['User']>();
   const sessions = new Map<string, Schemas['User']>();
+  const deletedIdsByToken = new Map<string | undefined, string>();
   const tables = createTripTables();
   const inbox = createFakeInbox();
   const photos = new Map<string, Schemas['Photo']>();
@@ -62,11 +63,20 @@ export function createFakeServer() {
     return { token, user };
   }
 
+  function deleteAccount({ token, user }: RouteInput) {
+    users.delete(String(user.email));
+    sessions.forEach((owner, key) => owner === user && sessions.delete(key));
+    deletedIdsByToken.set(token, user.id);
+    return { id: user.id };
+  }
+
   /** Keyed by endpoint. A test adds or replaces the routes that it needs. */
   const routes: Record<string, RouteHandler> = {
+    'GET /auth/methods': () => ({ hasApple: false }),
     'POST /auth/email/start': ({ body }) => ({ email: body.email, expiresInS: 600 }),
     'POST /auth/email/verify': verifyCode,
     'DELETE /auth/session': ({ token = '' }) => sessions.delete(token) && { id: randomUUID() },
+    'DELETE /me': deleteAccount,
     'GET /me': ({ user }) => user,
     'PATCH /me': ({ user, body }) => tables.applyPatch(user, body),
     ...inbox.routes,
@@ -78,6 +88,9 @@ export function createFakeServer() {
 
   function routeRequest(request: FakeRequest): unknown {
     const user = sessions.get(request.token ?? '');
+    const deletedId = deletedIdsByToken.get(request.token);
+    if (deletedId && request.method === 'DELETE' && request.path === '/me')
+      return { id: deletedId };
     if (!user && !request.path.startsWith('/auth/')) throw createError(401, 'unauthorized');
     for (const [endpoint, handler] of Object.entries(routes)) {
       const pattern = new RegExp(`^${endpoint.replace(/\{\w+\}/g, '([^/]+)')}$`);

@@ -71,6 +71,7 @@ export function createNotificationTray({ store: simulator, clock }: Simulator): 
       requestPermission: async () => answerPermissionPrompt(simulator, 'notifications'),
       presentNotification: async (notification) => showNotification(notification),
       cancelNotification: async (id) => removeNotification(id),
+      cancelAllNotifications: async () => void store.setState({ shown: [], scheduled: [] }),
       async scheduleNotification(notification, triggerAtMs) {
         removeNotification(notification.id);
         store.setState({

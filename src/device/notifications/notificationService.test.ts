@@ -86,6 +86,12 @@ it('applies a cancellation after the request that it follows', async () => {
   expect(dismissOrder).toBeGreaterThan(postOrder);
 });
 
+it('cancels all scheduled and shown notifications', async () => {
+  await service.cancelAllNotifications();
+  expect(Notifications.cancelAllScheduledNotificationsAsync).toHaveBeenCalled();
+  expect(Notifications.dismissAllNotificationsAsync).toHaveBeenCalled();
+});
+
 it('reports a refusal that can be asked again as undetermined', async () => {
   Notifications.getPermissionsAsync.mockResolvedValue({ granted: false, canAskAgain: true });
   expect(await service.getPermission()).toBe('undetermined');

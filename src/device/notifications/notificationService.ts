@@ -90,6 +90,11 @@ export function createNotificationService(): NotificationService {
         await Notifications.cancelScheduledNotificationAsync(id);
         await Notifications.dismissNotificationAsync(id);
       }),
+    cancelAllNotifications: () =>
+      runSerially(async () => {
+        await Notifications.cancelAllScheduledNotificationsAsync();
+        await Notifications.dismissAllNotificationsAsync();
+      }),
     subscribeToResponses,
   };
 }

@@ -11,10 +11,12 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ExpiredSessionNotice } from './ExpiredSessionNotice';
+import { LegalLine } from './LegalLine';
+import { SignInButtons } from './SignInButtons';
 
 export function WelcomeStep({ onChooseEmail }: { onChooseEmail: () => void }): ReactElement {
   const backgroundColor = useColors().surface;
-  const paddingBottom = useSafeAreaInsets().bottom + spacing.xl;
+  const paddingBottom = useSafeAreaInsets().bottom + spacing.sm;
   const isSessionExpired = useSessionStatus() === 'expired';
   return (
     <ScrollView bounces={false} style={{ backgroundColor }} contentContainerStyle={styles.content}>
@@ -36,9 +38,11 @@ export function WelcomeStep({ onChooseEmail }: { onChooseEmail: () => void }): R
           </Text>
         )}
         <View style={styles.buttons}>
-          <Button label="Continue with e-mail" icon="email-outline" onPress={onChooseEmail} />
-          {isSessionExpired && (
+          <SignInButtons onChooseEmail={onChooseEmail} />
+          {isSessionExpired ? (
             <Button label="Not now" variant="text" size="medium" onPress={navigateBack} />
+          ) : (
+            <LegalLine />
           )}
         </View>
       </View>

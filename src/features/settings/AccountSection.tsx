@@ -1,6 +1,7 @@
 import { ListGroup } from '@ui/ListGroup';
 import { ListRow } from '@ui/ListRow';
 import { Section } from '@ui/Section';
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { useSignOut } from './useSignOut';
@@ -11,6 +12,12 @@ export function AccountSection(): ReactElement {
     <Section label="Account">
       <ListGroup>
         <ListRow icon="logout" title="Sign out" hasChevron={false} onPress={requestSignOut} />
+        <ListRow
+          icon="delete-outline"
+          title="Delete account"
+          isDestructive
+          onPress={() => router.push('/delete-account')}
+        />
       </ListGroup>
     </Section>
   );

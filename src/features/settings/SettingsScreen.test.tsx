@@ -69,3 +69,14 @@ describe('sign-out', () => {
     expect(phone.getRecording().openDay.state).toBe('recording');
   });
 });
+
+test.each([
+  [/Contact us/, '/contact'],
+  [/Privacy policy/, '/privacy'],
+  [/Terms of use/, '/terms'],
+  [/Map and data credits/, '/credits'],
+])('%s opens %s', async (name, path) => {
+  const phone = await openSettings();
+  await pressButton(name);
+  expect(phone.adapters.system.openUrl).toHaveBeenCalledWith(`https://api.test${path}`);
+});

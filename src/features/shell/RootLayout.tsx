@@ -67,6 +67,7 @@ function RootStack(): ReactElement {
         <Stack.Screen name="meet/[requestId]" />
         <Stack.Screen name="settings" />
         <Stack.Screen name="pro" options={{ animation: 'slide_from_bottom' }} />
+        <Stack.Screen name="delete-account" />
       </Stack.Protected>
       <Stack.Protected guard={status !== 'signedIn'}>
         <Stack.Screen name="sign-in" options={{ animation: 'fade' }} />

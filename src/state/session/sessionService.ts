@@ -8,6 +8,7 @@ import { createStore } from 'zustand/vanilla';
 import type { ServiceContext } from '../context';
 import type { SyncService } from '../sync/types';
 import { activateAccount, createContextApiClient, endOpenDay } from './accountLifecycle';
+import { requestAppleSignIn } from './appleSignIn';
 import { loadSessionRepository, type SessionRepository } from './sessionRepository';
 import type { SessionService, SessionState } from './types';
 import { applyProfileCommand, createProfileCommand, parseUser } from './userProfile';
@@ -94,6 +95,17 @@ export function createSessionService(
     if (!hasUnsentData) await account.storage.clear();
   }
 
+  /** The session is removed last, so that after a kill the user can repeat the deletion. */
+  async function deleteAccount(): Promise<void> {
+    const { api, storage, userId } = requireAccount();
+    await api.send({ endpoint: 'DELETE /me', acknowledgement: { field: 'id', value: userId } });
+    await activateAccount(context, null);
+    await adapters.notifications.cancelAllNotifications();
+    await storage.clear();
+    await requireSessions().remove();
+    void requireSessions().revocationLoop.runNow();
+  }
+
   events.dataChanged.subscribe(publishState);
   events.retryRequested.subscribe(() => {
     void loadedSessions?.revocationLoop.runNow();
@@ -119,7 +131,10 @@ export function createSessionService(
       });
       await runSerially(() => completeSignIn(signIn));
     },
-    completeSignIn: (signIn) => runSerially(() => completeSignIn(signIn)),
+    async signInWithApple() {
+      const signIn = await requestAppleSignIn(anonymousApi, adapters.authorization);
+      if (signIn) await runSerially(() => completeSignIn(signIn));
+    },
     refreshUser,
     async updateProfile(changes) {
       const { commands, installation, userId } = requireAccount();
@@ -128,5 +143,6 @@ export function createSessionService(
     },
     countUnsentItems,
     signOut: () => runSerially(signOut),
+    deleteAccount: () => runSerially(deleteAccount),
   };
 }

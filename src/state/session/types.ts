@@ -1,5 +1,4 @@
 import type { Profile, User } from '@core/account/user';
-import type { Schemas } from '@data/api/apiTypes';
 import type { StoreApi } from 'zustand/vanilla';
 
 /**
@@ -19,8 +18,8 @@ export interface SessionService {
   requestCode(email: string): Promise<void>;
   /** Needs the network. Pass a rejection to `getErrorMessage`. */
   verifyCode(email: string, code: string): Promise<void>;
-  /** Starts the session that a sign-in endpoint returned. */
-  completeSignIn(signIn: Schemas['SignIn']): Promise<void>;
+  /** Needs the network. Resolves without a session if the user cancels. */
+  signInWithApple(): Promise<void>;
   /** Fetches the user, as it does by itself on foreground. Rejects if the request fails. */
   refreshUser(): Promise<void>;
   /** Applies at once and is queued for upload. */
@@ -32,4 +31,6 @@ export interface SessionService {
    * again; if nothing is unsent, the account's data is removed from the phone.
    */
   signOut(): Promise<void>;
+  /** Needs the network. The phone's copy is erased only once the server has confirmed. */
+  deleteAccount(): Promise<void>;
 }
