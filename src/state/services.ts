@@ -9,6 +9,7 @@ import type { AppEvents } from './events';
 import { createInboxService } from './inbox/inboxService';
 import { createNotificationLinkService } from './inbox/notificationLinkService';
 import type { InboxService, NotificationLinkService } from './inbox/types';
+import { connectLockScreen } from './lockScreen/connectLockScreen';
 import { createPalsService } from './pals/palsService';
 import type { PalsService } from './pals/types';
 import { createPermissionsService } from './permissions/permissionsService';
@@ -163,6 +164,7 @@ export function createServices(adapters: Adapters): Services {
   );
   events.foregroundEntered.subscribe(permissions.refreshPermissions);
   permissions.store.subscribe(() => void tracking.retryMode());
+  connectLockScreen(context, { following, recording, session, trips });
   emitSystemEvents(context);
 
   return {

@@ -42,6 +42,13 @@
   color: var(--color-map-label);
 }
 
+.map-logo {
+  position: absolute;
+  z-index: 3;
+  bottom: calc(var(--map-bottom-inset, 0px) + var(--space-xs));
+  left: var(--space-sm);
+}
+
 .map-unavailable {
   padding: 96px var(--space-xl);
   font: var(--font-body);

@@ -1,6 +1,6 @@
 import { createMapStyle } from '@core/map/mapStyle';
 import type { MapOverlay } from '@core/map/overlay';
-import type { TileUrlTemplates } from '@core/map/tileConfiguration';
+import { isMapboxSource, type TileUrlTemplates } from '@core/map/tileConfiguration';
 import { mdiCrosshairsGps, mdiMinus, mdiPlus } from '@mdi/js';
 import { darkColors, lightColors } from '@ui/tokens';
 import {
@@ -12,6 +12,7 @@ import workerUrl from 'maplibre-gl/dist/maplibre-gl-worker.mjs';
 
 import { createElement, createIconButton } from '../dom/elements';
 import { createMap } from './createMap';
+import { createMapboxLogo } from './mapboxLogo';
 import { updateOverlays } from './overlays';
 
 /** The `data-tiles` attribute. It is null when the server has no tile source. */
@@ -83,6 +84,7 @@ function attachPageMap(container: HTMLElement, map: MapLibreMap, options: PageMa
 
   container.append(createControls(map, options));
   if (tiles) container.append(createElement('p', { class: 'map-attribution' }, tiles.attribution));
+  if (tiles && isMapboxSource(tiles)) container.append(createMapboxLogo());
 
   return {
     map,

@@ -11,3 +11,8 @@ export interface TileConfiguration {
   urlTemplates: Record<MapKind, TileUrlTemplates>;
   attribution: string;
 }
+
+/** Mapbox's terms require its logo on every map of its tiles. */
+export function isMapboxSource({ light }: TileUrlTemplates): boolean {
+  return light.startsWith('https://api.mapbox.com/');
+}

@@ -1,5 +1,6 @@
 import type { MapViewport, MapViewProps } from '@adapters/map';
 import { createMapStyle } from '@core/map/mapStyle';
+import { isMapboxSource } from '@core/map/tileConfiguration';
 import { useAdapters } from '@adapters/AdaptersContext';
 import { useServices } from '@features/shell/ServicesContext';
 import { Text } from '@ui/Text';
@@ -11,8 +12,6 @@ import { useStore } from 'zustand';
 
 import { MapboxLogo } from './mapboxLogo/MapboxLogo';
 import { ScaleBar } from './ScaleBar';
-
-const MAPBOX_ORIGIN = 'https://api.mapbox.com/';
 
 interface BaseMapProps extends Omit<MapViewProps, 'mapStyle'> {
   /** The height that other content covers at the bottom. Scale and attribution sit above it. */
@@ -54,7 +53,7 @@ export function BaseMap({
     >
       <MapView {...mapProps} mapStyle={mapStyle} onViewportChange={handleViewportChange} />
       <View style={[styles.footer, { bottom: bottomInset + spacing.xs }]}>
-        {tiles.urlTemplates[kind].light.startsWith(MAPBOX_ORIGIN) && <MapboxLogo />}
+        {isMapboxSource(tiles.urlTemplates[kind]) && <MapboxLogo />}
         {mapProps.isInteractive && viewport && <ScaleBar viewport={viewport} />}
         <Text
           variant="caption"

@@ -41,8 +41,9 @@
 
 <h2>How long we keep it</h2>
 <p>
-  Your trips stay until you delete them or <a href="/delete-account">your account</a>. Our web pages
-  set no cookies.
+  Your trips stay until you delete them or <a href="/delete-account">your account</a>. Closure
+  reports go after 14 days, and reels after 7. Our web pages use one cookie, which remembers your
+  choice of kilometres or miles.
 </p>
 
 <h2>Your choices</h2>

@@ -7,7 +7,6 @@ import paths from './paths.json';
 const WIDTH = 88;
 const HEIGHT = 23;
 const LOGO_PATH = `${paths.symbol} ${paths.wordmark}`;
-const SYMBOL_OUTLINE_PATH = 'M11.5 2.25a9.25 9.25 0 100 18.5 9.25 9.25 0 000-18.5z';
 
 /** Mapbox's terms require it on every map of its tiles, in these colours on any background. */
 export function MapboxLogo(): ReactElement {
@@ -15,7 +14,7 @@ export function MapboxLogo(): ReactElement {
     <View accessible role="img" aria-label="Mapbox">
       <Svg width={WIDTH} height={HEIGHT} viewBox={`0 0 ${WIDTH} ${HEIGHT}`}>
         <G opacity={0.3} stroke="black" strokeWidth={3} fill="black" fillRule="evenodd">
-          <Path d={SYMBOL_OUTLINE_PATH} />
+          <Path d={paths.symbolOutline} />
           <Path d={paths.wordmark} />
         </G>
         <Path d={LOGO_PATH} fill="white" fillRule="evenodd" opacity={0.9} />
