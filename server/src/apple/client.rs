@@ -144,7 +144,7 @@ impl AppleClient {
     }
 
     /// Uses the system's time, since Apple compares it with its own.
-    fn sign_client_secret(&self) -> jsonwebtoken::errors::Result<String> {
+    pub(super) fn sign_client_secret(&self) -> jsonwebtoken::errors::Result<String> {
         let now_s = jsonwebtoken::get_current_timestamp();
         let claims = json!({
             "iss": self.options.team_id,

@@ -7,6 +7,7 @@ use url::Url;
 use super::{AppleClient, AppleOptions, ISSUER};
 
 const APP_REDIRECT_URI: &str = "daymark://apple-sign-in";
+const INVALID_KEY_MESSAGE: &str = "APPLE_PRIVATE_KEY_FILE must hold a P-256 private key as PEM";
 
 /// Apple sign-in is off without these, and needs all four.
 #[derive(clap::Args)]
@@ -56,8 +57,7 @@ impl AppleConfig {
             return Ok(None);
         };
         let pem = std::fs::read(key_file).context("cannot read APPLE_PRIVATE_KEY_FILE")?;
-        let private_key = EncodingKey::from_ec_pem(&pem)
-            .context("APPLE_PRIVATE_KEY_FILE must hold an EC private key as PEM")?;
+        let private_key = EncodingKey::from_ec_pem(&pem).context(INVALID_KEY_MESSAGE)?;
         let api_url = Url::parse(ISSUER)?;
         let options = AppleOptions {
             client_id,
@@ -68,6 +68,8 @@ impl AppleConfig {
             api_url,
             is_redirect_uri_allowed: |uri| uri == APP_REDIRECT_URI,
         };
-        Ok(Some(AppleClient::new(options, reqwest::Client::builder())?))
+        let client = AppleClient::new(options, reqwest::Client::builder())?;
+        client.sign_client_secret().context(INVALID_KEY_MESSAGE)?;
+        Ok(Some(client))
     }
 }

@@ -11,7 +11,7 @@ use std::sync::{Arc, Mutex, MutexGuard, PoisonError};
 use daymark_server::apple::{AppleClient, AppleOptions, ISSUER};
 use daymark_server::clock::Clock;
 use jsonwebtoken::EncodingKey;
-use rcgen::KeyPair;
+use rcgen::{KeyPair, PKCS_ECDSA_P256_SHA256};
 use serde_json::{Value, json};
 use url::Url;
 use uuid::Uuid;
@@ -83,7 +83,7 @@ impl FakeApple {
 
     /// Serves the API on a free loopback port, and returns a client of it.
     pub(crate) fn start_api(self: &Arc<Self>, public_url: &Url) -> anyhow::Result<AppleClient> {
-        let client_key = KeyPair::generate()?;
+        let client_key = KeyPair::generate_for(&PKCS_ECDSA_P256_SHA256)?;
         let listener = std::net::TcpListener::bind("127.0.0.1:0")?;
         listener.set_nonblocking(true)?;
         let options = AppleOptions {
