@@ -27,6 +27,8 @@ export interface SessionRepository {
   updateUser(user: User): Promise<void>;
   /** Leaves the token to `revocationLoop`. */
   remove(): Promise<void>;
+  /** For a deleted account, whose token needs no revocation. */
+  erase(userId: string): Promise<void>;
   revocationLoop: RetryLoop;
   /** The account's data, with a client that sends only that account's token. */
   loadAccount(userId: string): Promise<AccountData>;
@@ -61,6 +63,11 @@ export async function loadSessionRepository(context: ServiceContext): Promise<Se
     await updateSession(userId, { isExpired: true });
   }
 
+  async function removeSession(): Promise<void> {
+    await credentials.retireToken();
+    await session.update(() => null);
+  }
+
   const updateUser = (user: User): Promise<void> => updateSession(user.id, { user });
 
   return {
@@ -70,9 +77,11 @@ export async function loadSessionRepository(context: ServiceContext): Promise<Se
       await session.update(() => ({ user, isExpired: false }));
     },
     updateUser,
-    async remove() {
-      await credentials.retireToken();
-      await session.update(() => null);
+    remove: removeSession,
+    async erase(userId) {
+      const token = await credentials.readToken(userId);
+      await removeSession();
+      if (token !== null) await credentials.deleteRetiredToken(token);
     },
     revocationLoop: createRevocationLoop(context, credentials),
     async loadAccount(userId) {

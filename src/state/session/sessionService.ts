@@ -102,8 +102,7 @@ export function createSessionService(
     await activateAccount(context, null);
     await adapters.notifications.cancelAllNotifications();
     await storage.clear();
-    await requireSessions().remove();
-    void requireSessions().revocationLoop.runNow();
+    await requireSessions().erase(userId);
   }
 
   events.dataChanged.subscribe(publishState);
