@@ -74,6 +74,7 @@ async fn delete_jobs(connection: &mut PgConnection, user_id: Uuid) -> sqlx::Resu
                  WHERE pal_id = $1
                     OR alert_id IN (SELECT id FROM alerts WHERE owner_id = $1)
                     OR guardian_id IN (SELECT id FROM guardians WHERE owner_id = $1)
+                 UNION ALL SELECT id FROM reels WHERE owner_id = $1
              ) AS job_rows
          )",
     )

@@ -1,5 +1,4 @@
-import { useAdapters } from '@adapters/AdaptersContext';
-import { useSnackbar } from '@ui/useSnackbar';
+import { useOpenServerPage } from '@features/shell/useOpenServerPage';
 import { Button } from '@ui/Button';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -7,15 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Purchase } from './usePurchase';
 
 export function PaywallLinks({ purchase }: { purchase: Purchase }): ReactElement {
-  const { configuration, system } = useAdapters();
-  const showSnackbar = useSnackbar();
-
-  function openPage(path: string): void {
-    system
-      .openUrl(configuration.apiUrl + path)
-      .catch(() => showSnackbar('That page could not be opened.'));
-  }
-
+  const openPage = useOpenServerPage();
   return (
     <View style={styles.row}>
       <Button

@@ -8,6 +8,7 @@ use serde_json::json;
 
 use crate::apple::sign_in_with_apple;
 use crate::authorization::{collect_rules, send_request};
+use crate::support::fixtures::build_points;
 use crate::support::{Client, TestApp};
 
 const EMAIL: &str = "owner@example.com";
@@ -26,7 +27,18 @@ async fn use_every_feature(app: &TestApp) -> Client {
         .delete(&owner.create_trip().await.path)
         .await
         .expect_ok();
+    view_public_page(app, &owner).await;
     owner
+}
+
+/// Viewing a track that enters a privacy zone caches its redacted geometry.
+async fn view_public_page(app: &TestApp, owner: &Client) {
+    let (trip, day) = owner.create_trip_with_day().await;
+    owner.upload_points(&day, &build_points(1..=500)).await;
+    owner.end_day(&day, 500).await;
+    let page = owner.get(&format!("{}/public-page", trip.path)).await;
+    let url: url::Url = page.expect_ok()["url"].as_str().unwrap().parse().unwrap();
+    assert_eq!(app.anonymous.get(url.path()).await.status, 200);
 }
 
 async fn count_rows_by_table(app: &TestApp) -> BTreeMap<String, i32> {

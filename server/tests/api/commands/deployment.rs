@@ -1,6 +1,7 @@
 //! The binary as an operator runs it: in a directory outside the checkout, with a mail relay.
 
 use std::fs;
+use std::time::Duration;
 
 use rcgen::{KeyPair, PKCS_ECDSA_P256_SHA256, PKCS_ECDSA_P384_SHA384, SignatureAlgorithm};
 use reqwest::{Method, Response};
@@ -155,6 +156,26 @@ async fn a_recorded_trip_is_served_to_its_owner_and_on_its_live_page() {
         .await;
     let url: url::Url = share["share"]["url"].as_str().unwrap().parse().unwrap();
     assert_eq!(client.get(url.path()).await.status(), 200);
+}
+
+#[tokio::test]
+async fn a_reel_is_rendered_and_served() {
+    let mut host = Host::create().await;
+    let client = host.start_signed_in().await;
+    let request_path = format!("{}/reels", client.record_trip().await);
+
+    let mut reel = client
+        .send_json(Method::POST, &request_path, json!({}))
+        .await;
+    while reel["state"] == "queued" || reel["state"] == "rendering" {
+        tokio::time::sleep(Duration::from_millis(250)).await;
+        let path = format!("/reels/{}", reel["id"].as_str().unwrap());
+        reel = client.send_json(Method::GET, &path, Value::Null).await;
+    }
+
+    assert_eq!(reel["state"], "ready");
+    let video = client.get(reel["videoUrl"].as_str().unwrap()).await;
+    assert_eq!(&video.bytes().await.unwrap()[4..8], b"ftyp");
 }
 
 #[tokio::test]
