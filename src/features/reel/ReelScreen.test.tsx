@@ -3,6 +3,9 @@ import { screen } from 'expo-router/testing-library';
 import { pressButton, renderApp, runInApp } from '../../../test/renderApp';
 import { createSignedInPhone } from '../../../test/support/testPhone';
 
+// Reanimated's own mock leaves this hook out.
+Object.assign(jest.requireMock('react-native-reanimated'), { useReducedMotion: () => false });
+
 async function createReelPhone(state: string) {
   const phone = await createSignedInPhone();
   const tripId = await phone.createTrip();
