@@ -5,11 +5,11 @@ import { range } from 'd3-array';
 
 import type { ApiSession } from './apiSession';
 
-const POINT_COUNT = 8;
-const POINT_INTERVAL_MS = 300_000;
+const POINT_COUNT = 30;
+const POINT_INTERVAL_MS = 60_000;
 const POINT_SPACING_M = 500;
 
-/** Gives the free trip a passive line: a synthetic detour on its first evening. */
+/** Gives the free trip a passive line: a synthetic bus ride on its first evening. */
 export async function loadPassiveLine({ api }: ApiSession): Promise<void> {
   const list = await api.send({ endpoint: 'GET /trips', acknowledgement: { field: 'trips' } });
   const { freeTripId } = await api.send({
@@ -29,7 +29,7 @@ export async function loadPassiveLine({ api }: ApiSession): Promise<void> {
   if (passiveLines.length > 0 || !dayEnd || !endedAt) return;
 
   const points = range(1, POINT_COUNT + 1).map((sequence) => ({
-    ...computeDestination(toPosition(dayEnd), 60 + sequence * 5, sequence * POINT_SPACING_M),
+    ...computeDestination(toPosition(dayEnd), 60 + sequence * 2, sequence * POINT_SPACING_M),
     sequence,
     segmentIndex: 0,
     altM: null,

@@ -1,7 +1,9 @@
 import { range } from 'd3-array';
 
 import { createDemoId } from '../../dev/demo/demoId';
+import { loadFinishedTrips } from '../../dev/demo/finishedTrips';
 import { LANGTANG_TRIP_NAME, loadLangtangTrip } from '../../dev/demo/langtangTrip';
+import { loadPassiveLine } from '../../dev/demo/passiveLine';
 import { uploadTrip } from '../../dev/demo/uploadTrip';
 import { createLangtangAscent } from '../../dev/simulator/demoTracks';
 import { endDay, openTrip, pressButton, startDay } from '../harness/actions';
@@ -87,6 +89,14 @@ test('trip mode', async ({ page, phone, account, captureScreen }) => {
   await captureAtBothSizes(phone, 'trip-mode-permission', 'Allow location all the time');
   await pressButton(page, 'Not now');
   await captureAtBothSizes(phone, 'trip-mode-denied', /^Trip mode draws nothing/);
+});
+
+test('passive line from the server', async ({ page, phone, account, captureScreen }) => {
+  await loadFinishedTrips(account);
+  await loadPassiveLine(account);
+  await phone.launchApp({ account, path: `/trips/${createDemoId(account, 'Camino Inglés')}` });
+  await expect(page.getByRole('img', { name: 'Day 1', exact: true }).first()).toBeVisible();
+  await captureScreen('trip-mode-finished');
 });
 
 test('trip stats', async ({ page, phone, account }) => {

@@ -2,9 +2,11 @@ import { createDemoId } from '../../dev/demo/demoId';
 import { loadLangtangPhotos } from '../../dev/demo/langtangPhotos';
 import { LANGTANG_TRIP_NAME, loadLangtangTrip } from '../../dev/demo/langtangTrip';
 import { createTrip, endDay, openTrip, pressButton, startDay } from '../harness/actions';
-import { test } from '../harness/fixtures';
+import { expect, test } from '../harness/fixtures';
 import { captureAtBothSizes } from '../harness/captureSizes';
 import { waitForReel } from '../harness/pro';
+
+const HAVE_ENOUGH_DATA = 4;
 
 test('reel editor', async ({ page, phone, account }) => {
   await loadLangtangTrip(account);
@@ -16,6 +18,7 @@ test('reel editor', async ({ page, phone, account }) => {
   await captureAtBothSizes(phone, 'reel-rendering', /^Making your reel/);
   await waitForReel(page);
   await page.locator('video').evaluate((video: HTMLVideoElement) => (video.currentTime = 6));
+  await expect(page.locator('video')).toHaveJSProperty('readyState', HAVE_ENOUGH_DATA);
   await captureAtBothSizes(phone, 'reel-ready', 'Your reel is ready');
 
   await phone.setState({ isOnline: false });

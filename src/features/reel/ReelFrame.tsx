@@ -3,7 +3,7 @@ import { radii, shadows } from '@ui/tokens';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-const MIN_HEIGHT = 240;
+const MIN_HEIGHT = 216;
 
 /** A 9:16 frame, as tall as the screen allows. */
 export function ReelFrame({ children }: PropsWithChildren): ReactElement {

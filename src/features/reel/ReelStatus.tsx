@@ -26,10 +26,15 @@ export function ReelStatus({ state, onSkipUploads }: ReelStatusProps): ReactElem
   }
   if (state.phase === 'ready') {
     return (
-      <View aria-live="polite" style={[styles.status, styles.row]}>
-        <Icon name="check-circle" color="accent" size={18} />
-        <Text variant="secondaryStrong" color="accent">
-          Your reel is ready
+      <View aria-live="polite" style={styles.status}>
+        <View style={styles.row}>
+          <Icon name="check-circle" color="accent" size={18} />
+          <Text variant="secondaryStrong" color="accent">
+            Your reel is ready
+          </Text>
+        </View>
+        <Text variant="caption" color="textMuted" align="center">
+          Anything in your privacy zones is left out.
         </Text>
       </View>
     );
@@ -48,6 +53,6 @@ export function ReelStatus({ state, onSkipUploads }: ReelStatusProps): ReactElem
 }
 
 const styles = StyleSheet.create({
-  status: { justifyContent: 'center', gap: 6, minHeight: spacing.xxl + 2 },
-  row: { flexDirection: 'row', alignItems: 'center' },
+  status: { justifyContent: 'space-between', minHeight: spacing.xxl + spacing.xs },
+  row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 6 },
 });
