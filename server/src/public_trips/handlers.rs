@@ -33,8 +33,9 @@ pub async fn update_public_page(
     State(state): State<AppState>,
     user: AuthUser,
     ValidPath(trip_id): ValidPath<Uuid>,
-    ValidJson(patch): ValidJson<PublicPagePatch>,
+    ValidJson(mut patch): ValidJson<PublicPagePatch>,
 ) -> ApiResult<Json<PublicPage>> {
+    patch.changed_at_ms = state.clock.clamp_change_time_ms(patch.changed_at_ms);
     prepare_page(&state, &user, trip_id, Some(patch)).await
 }
 

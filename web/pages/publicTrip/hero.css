@@ -1,6 +1,8 @@
-.hero {
+:root {
   --totals-overlap: 48px;
+}
 
+.hero {
   position: relative;
   display: flex;
   flex-direction: column;
@@ -85,7 +87,7 @@
   flex-wrap: wrap;
   align-items: center;
   gap: var(--space-lg) 48px;
-  margin-top: -48px;
+  margin-top: calc(-1 * var(--totals-overlap));
   padding: 20px clamp(var(--space-lg), 3vw, var(--space-xxl));
   border-radius: var(--radius-lg);
   background: var(--color-surface);
@@ -102,6 +104,15 @@
   flex: 1 1 12rem;
   min-width: 0;
   height: 56px;
+}
+
+@media (max-width: 599px) {
+  .totals .stats {
+    display: grid;
+    flex: 1 1 100%;
+    grid-template-columns: repeat(auto-fill, minmax(6rem, 1fr));
+    column-gap: var(--space-sm);
+  }
 }
 
 @media (min-width: 900px) {

@@ -47,6 +47,7 @@
   top: var(--space-sm);
   left: 50%;
   display: flex;
+  width: max-content;
   max-width: calc(100% - 2 * var(--space-md));
   overflow-x: auto;
   border: 2px solid var(--color-surface);
@@ -72,13 +73,12 @@
 }
 
 .day-marker {
-  z-index: 2;
   min-width: 26px;
   padding: 3px 4px;
-  border: 2px solid var(--map-on-marker);
+  border: 2px solid var(--map-marker);
   border-radius: var(--radius-pill);
-  background: var(--map-marker);
-  color: var(--map-on-marker);
+  background: var(--map-on-marker);
+  color: var(--map-marker);
   font: var(--font-caption-strong);
   text-align: center;
   white-space: nowrap;
@@ -97,7 +97,7 @@
 
 @media (min-width: 900px) {
   :root {
-    --map-height: calc(100vh - 2 * var(--space-xl));
+    --map-height: min(100vh - 2 * var(--space-xl), 44rem);
 
     scroll-padding-top: var(--space-xl);
   }

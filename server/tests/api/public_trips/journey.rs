@@ -85,12 +85,10 @@ impl<'a> Journey<'a> {
 
     /// Ends the latest day, with further `fields`.
     pub async fn end_day(&self, day: &Entity, point_count: i32, fields: Value) {
-        let end = json!({ "state": "ended", "finalPointCount": point_count });
-        let end_s = (self.day_count - 1) * DAY_S + WALK_S;
-        (self
-            .owner
-            .change_fields(&day.path, end_s, override_fields(end, &fields)))
-        .await;
+        let ended_at = format_time((self.day_count - 1) * DAY_S + WALK_S);
+        let end = json!({ "state": "ended", "endedAt": ended_at, "finalPointCount": point_count });
+        let fields = override_fields(end, &fields);
+        self.owner.change_fields(&day.path, 1, fields).await;
     }
 
     pub async fn record_day_with(&mut self, waypoints: &[OffsetM], fields: Value) -> Entity {
@@ -127,8 +125,9 @@ impl<'a> Journey<'a> {
     }
 
     pub async fn finish(&self) {
-        let (end_s, fields) = (self.day_count * DAY_S, json!({ "state": "finished" }));
-        (self.owner.change_fields(&self.trip.path, end_s, fields)).await;
+        let ended_at = format_time(self.day_count * DAY_S);
+        let fields = json!({ "state": "finished", "endedAt": ended_at });
+        self.owner.change_fields(&self.trip.path, 1, fields).await;
     }
 
     pub async fn load_settings(&self) -> Value {

@@ -1,6 +1,6 @@
 use serde_json::json;
 
-use super::journey::{Journey, list_photo_paths};
+use super::journey::{DAY_S, Journey, list_photo_paths};
 use crate::support::TestApp;
 
 /// Returns the journey, and the addresses of its page, photo and preview.
@@ -115,4 +115,20 @@ async fn a_trip_that_is_shared_anonymously_gets_an_anonymous_page() {
     .await;
 
     assert_eq!(journey.load_settings().await["anonymous"], true);
+}
+
+#[tokio::test]
+async fn a_change_from_a_clock_in_the_future_does_not_block_later_ones() {
+    let app = TestApp::start().await;
+    let journey = Journey::start(&app).await;
+    journey
+        .change_settings(365 * DAY_S, json!({ "hasZones": false }))
+        .await;
+    app.fakes.clock.advance(chrono::TimeDelta::days(2));
+
+    let page = journey
+        .change_settings(2 * DAY_S, json!({ "hasZones": true }))
+        .await;
+
+    assert_eq!(page["hasZones"], true);
 }
