@@ -86,7 +86,7 @@ fn draw_captions(canvas: &mut Canvas, description: &ReelDescription) -> Result<(
     let watermark = Watermark::new(&mut typesetter)?;
     let offset = (TEXT_RECT.x0 - WATERMARK_RECT.x0, 56.0 - WATERMARK_RECT.y0);
     canvas.draw_group(Affine::translate(offset), 1.0, |canvas| {
-        watermark.draw(canvas)
+        watermark.draw(canvas);
     });
 
     let title_box = TextBox {
