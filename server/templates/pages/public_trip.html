@@ -53,7 +53,7 @@
 
   <div class="story">
     {% if !story.route.is_empty() %}
-    <section class="story-map" aria-label="Map">
+    <section class="story-map" aria-label="Route">
       <div class="map" id="map" data-tiles="{{ tiles }}" data-passive-lines="{{ story.passive_lines }}">
         <svg class="sketch" viewBox="0 0 1000 1000" role="img" aria-label="The route">
           {% for path in story.route %}<path class="parity-{{ path.day_number % 2 }}" d="{{ path.data }}" />{% endfor %}

@@ -19,7 +19,7 @@ function listZoneItems({ zones }: HiddenContent, units: Units): HiddenItem[] {
   return ZONE_WORDING.flatMap(({ kind, icon, title }) => {
     const zone = zones.find((candidate) => candidate.kind === kind);
     if (!zone) return [];
-    const subtitle = `About ${formatDistance(zone.radiusM, units)} around it, and its name`;
+    const subtitle = `Its name, and a circle ${formatDistance(2 * zone.radiusM, units)} across`;
     return { icon, title, subtitle };
   });
 }
