@@ -49,6 +49,10 @@
   left: var(--space-sm);
 }
 
+.map:has(.map-logo) .map-attribution {
+  margin-left: 104px;
+}
+
 .map-unavailable {
   padding: 96px var(--space-xl);
   font: var(--font-body);
