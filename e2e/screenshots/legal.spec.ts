@@ -11,7 +11,7 @@ test('legal pages', async ({ page, backend }) => {
 
 test('account deletion', async ({ page, phone, account, captureScreen }) => {
   await phone.launchApp({ account, path: '/settings' });
-  await page.getByText(/^Daymark \d/).scrollIntoViewIfNeeded();
+  await page.getByRole('button', { name: 'Map and data credits' }).scrollIntoViewIfNeeded();
   await captureScreen('settings-about');
 
   await page.getByRole('button', { name: 'Delete account' }).click();

@@ -48,7 +48,7 @@
 
 <h2>Your choices</h2>
 <p>
-  You can export your tracks as GPX files, change your details and delete anything in the app. You
+  You can export your tracks as GPX files, change your name, and delete trips, days and photos in the app. You
   can withdraw location access in your phone’s settings. To get a copy of your data, correct it or
   object to its use, write to us. You can also complain to your data protection authority.
 </p>
