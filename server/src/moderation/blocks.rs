@@ -73,20 +73,24 @@ pub async fn create_block(
     let author = require_author(&mut *transaction, user.id, subject).await?;
     let block = sqlx::query_as!(
         Block,
-        r#"INSERT INTO blocks (id, blocker_id, blocked_id, subject_type, subject_id, name, created_at)
-           VALUES ($1, $2, $3, $4, $5, $6, $7) ON CONFLICT (id) DO NOTHING
+        r#"INSERT INTO blocks (
+               id, blocker_id, blocked_id, subject_type, subject_id, pal_id, name, created_at
+           )
+           VALUES ($1, $2, $3, $4, $5, $6, $7, $8) ON CONFLICT (id) DO NOTHING
            RETURNING id, subject_type AS "subject_type: SubjectType", subject_id, name, created_at"#,
         id,
         user.id,
         author.id,
         subject.r#type as SubjectType,
         subject.id,
+        author.pal_id,
         author.name,
         state.clock.now(),
     )
     .fetch_optional(&mut *transaction)
     .await?
     .ok_or_else(|| ApiError::not_found(BLOCK.0))?;
+    insert_unlisted_day(&mut *transaction, user.id, id).await?;
     close_requests(&mut *transaction, user.id, Some(author.id), None).await?;
     transaction.commit().await?;
     Ok(Json(block))
@@ -100,6 +104,8 @@ pub async fn delete_block(
     ValidPath(id): ValidPath<Uuid>,
 ) -> ApiResult<Json<Deletion>> {
     let mut transaction = state.pool.begin().await?;
+    insert_unlisted_day(&mut *transaction, user.id, id).await?;
+    delete_unlisted_day(&mut *transaction, user.id, id).await?;
     let deleted_ids = sqlx::query_scalar!(
         "DELETE FROM blocks WHERE blocker_id = $1 AND id = $2 RETURNING id",
         user.id,
@@ -112,6 +118,42 @@ pub async fn delete_block(
     Ok(Json(
         tombstones::confirm_deletion(&state.pool, BLOCK, user.id, id).await?,
     ))
+}
+
+/// Keeps the traveller whom `block_id` unlists off the blocker's list until their day ends.
+async fn insert_unlisted_day(
+    executor: impl PgExecutor<'_>,
+    blocker_id: Uuid,
+    block_id: Uuid,
+) -> sqlx::Result<()> {
+    sqlx::query!(
+        "INSERT INTO unlisted_days (blocker_id, day_id)
+         SELECT $1, day_id FROM unlisting_blocks($1) WHERE block_id = $2 ON CONFLICT DO NOTHING",
+        blocker_id,
+        block_id,
+    )
+    .execute(executor)
+    .await?;
+    Ok(())
+}
+
+/// Does nothing unless the traveller still has the blocked pal id, since their return under another
+/// id would link the two.
+async fn delete_unlisted_day(
+    executor: impl PgExecutor<'_>,
+    blocker_id: Uuid,
+    block_id: Uuid,
+) -> sqlx::Result<()> {
+    sqlx::query!(
+        "DELETE FROM unlisted_days WHERE blocker_id = $1 AND day_id IN (
+             SELECT day_id FROM unlisting_blocks($1) WHERE block_id = $2 AND is_current_pal_id
+         )",
+        blocker_id,
+        block_id,
+    )
+    .execute(executor)
+    .await?;
+    Ok(())
 }
 
 async fn select_blocks(

@@ -91,8 +91,10 @@ async fn insert_cheer(
     now: DateTime<Utc>,
 ) -> sqlx::Result<Option<bool>> {
     sqlx::query_scalar!(
-        "INSERT INTO cheers (id, from_id, from_name, to_id, to_pal_id, created_at, is_delivered)
-         VALUES ($1, $2, $3, $4, $5, $6, may_interact($2, $4) AND NOT EXISTS (
+        "INSERT INTO cheers (
+             id, from_id, from_name, to_id, to_pal_id, created_at, from_pal_id, is_delivered
+         )
+         VALUES ($1, $2, $3, $4, $5, $6, $8, may_interact($2, $4) AND NOT EXISTS (
              SELECT FROM cheers WHERE from_id = $2 AND to_id = $4 AND is_delivered AND created_at > $7
          ))
          ON CONFLICT (id) DO NOTHING RETURNING is_delivered",
@@ -103,15 +105,18 @@ async fn insert_cheer(
         contact.to_pal_id,
         now,
         now - CHEER_INTERVAL,
+        contact.from_pal_id,
     )
     .fetch_optional(transaction)
     .await
 }
 
+/// Omits a blocked pal id's cheers only, since omitting the account's would link its pal ids.
 pub async fn list_received_cheers(pool: &PgPool, user_id: Uuid) -> sqlx::Result<Vec<Cheer>> {
     sqlx::query!(
         "SELECT id, from_name, created_at FROM cheers
-         WHERE to_id = $1 AND is_delivered AND may_interact(from_id, to_id)
+         WHERE to_id = $1 AND is_delivered AND NOT (is_suspended(from_id) OR is_suspended(to_id))
+           AND NOT EXISTS (SELECT FROM blocks WHERE blocker_id = $1 AND pal_id = from_pal_id)
          ORDER BY created_at DESC, id LIMIT 50",
         user_id,
     )

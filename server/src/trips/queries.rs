@@ -11,7 +11,8 @@ pub async fn find_trip(
 ) -> sqlx::Result<Option<Trip>> {
     sqlx::query_as!(
         Trip,
-        r#"SELECT id, name, state AS "state: TripState", trip_mode, started_at, ended_at,
+        r#"SELECT id, name, state AS "state: TripState", trip_mode, ended_at,
+                  get_trip_start(id, started_at) AS "started_at!",
                   followed_route_id(trips) AS route_id
            FROM trips WHERE owner_id = $1 AND id = $2"#,
         owner_id,
@@ -24,9 +25,10 @@ pub async fn find_trip(
 pub async fn list_trips(executor: impl PgExecutor<'_>, owner_id: Uuid) -> sqlx::Result<Vec<Trip>> {
     sqlx::query_as!(
         Trip,
-        r#"SELECT id, name, state AS "state: TripState", trip_mode, started_at, ended_at,
+        r#"SELECT id, name, state AS "state: TripState", trip_mode, ended_at,
+                  get_trip_start(id, started_at) AS "started_at!",
                   followed_route_id(trips) AS route_id
-           FROM trips WHERE owner_id = $1 ORDER BY started_at DESC, id"#,
+           FROM trips WHERE owner_id = $1 ORDER BY "started_at!" DESC, id"#,
         owner_id,
     )
     .fetch_all(executor)

@@ -277,3 +277,20 @@ async fn markup_quotes_and_emoji_in_a_name_stay_text() {
         assert_eq!(owner.get(&trip.path).await.expect_ok()["name"], name);
     }
 }
+
+#[tokio::test]
+async fn a_trip_starts_with_an_earlier_day_until_that_day_is_deleted() {
+    let app = TestApp::start().await;
+    let client = app.sign_in("maya@example.com").await;
+    let trip = client.create_trip().await;
+    let day_start = "2026-04-20T06:00:00Z";
+    let body = override_fields(build_day(&trip), &json!({ "startedAt": day_start }));
+
+    let day = client.create_entity("days", body).await;
+    let list = client.get("/trips").await.expect_ok();
+    assert_eq!(list["trips"][0]["startedAt"], day_start);
+
+    client.delete(&day.path).await.expect_ok();
+    let detail = client.get(&trip.path).await.expect_ok();
+    assert_eq!(detail["startedAt"], START_TIME);
+}

@@ -35,6 +35,7 @@ impl From<RequestRow> for MeetRequest {
 }
 
 /// Keeps the user's own request to someone who blocked them, so that the block is not announced.
+/// Omits a blocked pal id's requests only, since omitting the account's would link its pal ids.
 pub async fn list_requests(
     pool: &PgPool,
     user_id: Uuid,
@@ -46,8 +47,8 @@ pub async fn list_requests(
                   message AS "message!", state AS "state!: MeetState", created_at AS "created_at!",
                   expires_at AS "expires_at!"
            FROM viewed_meet_requests($1, $2)
-           WHERE NOT (is_incoming AND is_suspended(other_id)) AND other_id NOT IN (
-               SELECT blocked_id FROM blocks WHERE blocker_id = $1 AND subject_type <> 'closure'
+           WHERE NOT (is_incoming AND is_suspended(other_id)) AND pal_id NOT IN (
+               SELECT pal_id FROM blocks WHERE blocker_id = $1 AND pal_id IS NOT NULL
            )
            ORDER BY state = 'accepted' DESC, state = 'pending' DESC, created_at DESC, id LIMIT 100"#,
         user_id,

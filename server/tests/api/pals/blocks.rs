@@ -32,6 +32,29 @@ async fn a_block_follows_a_traveller_who_becomes_anonymous() {
 }
 
 #[tokio::test]
+async fn a_block_from_a_cheer_unlists_its_sender_at_once() {
+    let (_app, maya, jonas) = start_with_pair().await;
+    let cheer = jonas.cheer_nearest().await;
+
+    maya.block(build_subject("cheer", &cheer)).await;
+
+    assert_eq!(maya.list_pals().await, json!([]));
+}
+
+#[tokio::test]
+async fn unblocking_the_current_pal_id_lists_it_at_once() {
+    let (_app, maya, _) = start_with_pair().await;
+    let block = maya.block_nearest().await;
+
+    maya.client
+        .delete(&get_path("blocks", &block))
+        .await
+        .expect_ok();
+
+    assert_eq!(maya.list_pal_names().await, json!(["Jonas"]));
+}
+
+#[tokio::test]
 async fn a_blocked_traveller_cannot_cheer_or_ask() {
     let (_app, maya, jonas) = start_with_pair().await;
     let pal_id = jonas.get_nearest_id().await;

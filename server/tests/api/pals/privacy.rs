@@ -1,6 +1,6 @@
 use serde_json::{Value, json};
 
-use super::support::{LAT, LON, Traveller, build_subject, start_with_pair};
+use super::support::{LAT, LON, Traveller, build_subject, get_path, start_with_pair};
 use crate::support::TestApp;
 
 /// Everything that `stranger` can obtain about `target` without her accepting a request.
@@ -102,6 +102,57 @@ async fn a_named_id_stops_working_when_its_traveller_becomes_anonymous() {
         .send_cheer(&named_id)
         .await
         .expect_error(404, "not_found");
+}
+
+#[tokio::test]
+async fn blocking_an_earlier_trips_id_does_not_show_who_is_behind_an_anonymous_one() {
+    let (app, maya, jonas) = start_with_pair().await;
+    let named_subject = build_subject("pal", &jonas.list_pals().await[0]);
+    maya.end_day().await;
+    maya.change_profile(json!({ "anonymousDefault": true }))
+        .await;
+    let mut maya = Traveller::start_day(&app, maya.client, LAT).await;
+    let expected = jonas.list_pals().await;
+
+    jonas.block(named_subject).await;
+
+    assert_eq!(jonas.list_pals().await, expected);
+    assert_eq!(maya.list_pals().await, json!([]));
+    maya.start_next_day(&app).await;
+    assert_eq!(jonas.list_pals().await, json!([]));
+}
+
+#[tokio::test]
+async fn unblocking_a_named_id_does_not_show_who_is_behind_an_anonymous_one() {
+    let (app, mut maya, jonas) = start_with_pair().await;
+    let block = jonas.block_nearest().await;
+    maya.change_profile(json!({ "anonymousDefault": true }))
+        .await;
+    maya.start_next_day(&app).await;
+
+    jonas
+        .client
+        .delete(&get_path("blocks", &block))
+        .await
+        .expect_ok();
+
+    assert_eq!(jonas.list_pals().await, json!([]));
+    maya.start_next_day(&app).await;
+    assert_eq!(jonas.list_pal_names().await, json!(["Traveller"]));
+}
+
+#[tokio::test]
+async fn blocking_an_anonymous_id_leaves_the_named_ids_cheers_and_requests() {
+    let (_app, maya, jonas) = start_with_pair().await;
+    maya.cheer_nearest().await;
+    jonas.stop_meeting(&jonas.ask_nearest().await).await;
+    maya.change_profile(json!({ "anonymousDefault": true }))
+        .await;
+    let expected = jonas.get_json("/pals/inbox").await;
+
+    jonas.block_nearest().await;
+
+    assert_eq!(jonas.get_json("/pals/inbox").await, expected);
 }
 
 /// Returns the stranger's list from each of 25 positions around the target.
