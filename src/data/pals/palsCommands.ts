@@ -50,7 +50,7 @@ export function createReportCommand(
 }
 
 /** True for a command that takes someone's sight of the traveller away. */
-export function isPrivacyCommand(command: Command): boolean {
+export function isPalsPrivacyCommand(command: Command): boolean {
   if (command.endpoint === 'PATCH /me') {
     return command.body.isVisibleToPals === false || command.body.anonymousDefault === true;
   }

@@ -7,6 +7,7 @@ import type { Schemas } from '../api/apiTypes';
 import { hasElapsed } from '../async/deadline';
 import { createRetryLoop, type RetryLoop } from '../async/retryLoop';
 import type { CommandQueue } from '../commands/commandQueue';
+import { createPrivacyCommandSender } from '../commands/privacyCommandSender';
 import type { RefusalList } from '../refusals';
 import type { LocalRemoval } from '../trips/localRemoval';
 import { slicePointsAfter } from './pointLog';
@@ -46,6 +47,7 @@ export function createPointUploader(options: PointUploaderOptions): PointUploade
   const { adapters, api, commands, localRemoval, recorder, recordings, refusals } = options;
   const { getUploadIntervalMs, onProgress, onUnreadMessages } = options;
   const { clock, system } = adapters;
+  const sendPrivacyCommands = createPrivacyCommandSender(api, commands);
   const refusedDayIds = new Set<string>();
   /** When the open day last had nothing left to upload; null makes its next upload due. */
   let lastUploadAtMs: number | null = null;
@@ -85,11 +87,14 @@ export function createPointUploader(options: PointUploaderOptions): PointUploade
     points: TrackPoint[],
   ): Promise<void> {
     const batteryPercent = await system.getBatteryPercent().catch(() => null);
+    // Read first, so that it cannot be newer than a command that is queued during the wait.
+    const latestFix = findLatestFix(tripId);
+    await sendPrivacyCommands();
     const response = await api.send(
       {
         endpoint: 'POST /days/{id}/points',
         params: { id },
-        body: { points, totals, latestFix: findLatestFix(tripId), batteryPercent },
+        body: { points, totals, latestFix, batteryPercent },
         acknowledgement: { field: 'dayId', value: id },
       },
       { timeoutMs: BATCH_TIMEOUT_MS },

@@ -3,6 +3,7 @@ import type { Clock } from '@adapters/clock';
 import type { Account } from '../accountData';
 import { isDeletedError, isRefusal } from '../api/apiError';
 import { createRetryLoop, type RetryLoop } from '../async/retryLoop';
+import { createPrivacyCommandSender } from '../commands/privacyCommandSender';
 import type { PassiveTracks } from './passiveTracks';
 
 /** Small enough for the default timeout on a slow connection. */
@@ -21,6 +22,7 @@ export function createPassiveUploader(
   clock: Clock,
 ): PassiveUploader {
   const refusedTripIds = new Set<string>();
+  const sendPrivacyCommands = createPrivacyCommandSender(api, commands);
   const listTripIds = (): string[] => Object.keys(tracks.getPointsByTripId());
 
   function isUploadDue(id: string): boolean {
@@ -32,6 +34,7 @@ export function createPassiveUploader(
 
   async function uploadBatch(id: string): Promise<void> {
     const points = tracks.getUnsentPoints(id, BATCH_SIZE);
+    await sendPrivacyCommands();
     const { acknowledgedSequence } = await api.send({
       endpoint: 'POST /trips/{id}/passive-points',
       params: { id },

@@ -1,4 +1,5 @@
-import { createPalsPhone } from '../../../test/support/fakePals';
+import { createPalsPhone, PAL } from '../../../test/support/fakePals';
+import { createError } from '../../../test/support/fakeTripRoutes';
 import type { TestPhone } from '../../../test/support/testPhone';
 
 function getState({ services }: TestPhone) {
@@ -73,6 +74,23 @@ test('accepting offline fails, and is not sent later', async () => {
 
   await phone.setOnline(true);
   expect(request.state).toBe('pending');
+});
+
+test.each([
+  ['a cheer', (pals) => pals.sendCheer(PAL.id)],
+  ['a request', (pals) => pals.askToMeet({ id: 'request-2', palId: PAL.id, message: '' })],
+  ['an acceptance', (pals) => pals.acceptRequest('request-1')],
+])('%s is not sent while "Hide my name" is unsent', async (_, sendAction) => {
+  const { phone, server, data } = await createPalsPhone();
+  data.addRequest();
+  server.routes['PATCH /me'] = () => {
+    throw createError(503, 'unavailable');
+  };
+  await phone.services.session.updateProfile({ anonymousDefault: true });
+
+  await expect(sendAction(phone.services.pals)).rejects.toThrow('privacy command');
+
+  expect(server.requests.filter(({ path }) => /^\/(cheers|meet)/.test(path))).toEqual([]);
 });
 
 test('blocking a pal offline removes their request at once', async () => {

@@ -1,4 +1,5 @@
 import type { ModerationSubject } from '@core/pals/moderation';
+import { ConnectionError } from '@data/api/apiError';
 import type { Schemas } from '@data/api/apiTypes';
 import type { Command, CommandOutcome } from '@data/commands/command';
 import {
@@ -7,7 +8,7 @@ import {
   createReportCommand,
   createStopCommand,
   createUnblockCommand,
-  isPrivacyCommand,
+  isPalsPrivacyCommand,
 } from '@data/pals/palsCommands';
 import {
   applyPendingCommand,
@@ -47,7 +48,7 @@ export function createPalsService(
     const commands = repository?.account.commands.getPending() ?? [];
     store.setState({
       ...commands.reduce(applyPendingCommand, repository?.getSnapshot() ?? EMPTY_SNAPSHOT),
-      hasUnsentPrivacyChange: commands.some(isPrivacyCommand),
+      hasUnsentPrivacyChange: commands.some(isPalsPrivacyCommand),
     });
   }
 
@@ -58,6 +59,14 @@ export function createPalsService(
 
   function enqueueCommand(command: Command): Promise<void> {
     return requireRepository().account.commands.enqueue(command);
+  }
+
+  /** A cheer, request or acceptance must not overtake a queued "Hide my name" or block. */
+  async function flushPrivacyCommands(): Promise<void> {
+    const { commands } = requireRepository().account;
+    const isAnyPending = (): boolean => commands.getPending().some(isPalsPrivacyCommand);
+    if (isAnyPending()) await commands.loop.runNow();
+    if (isAnyPending()) throw new ConnectionError('A queued privacy command could not be sent');
   }
 
   function blockAuthor(subject: ModerationSubject): Promise<void> {
@@ -114,7 +123,9 @@ export function createPalsService(
       return (await storeRead(request, upsertRequest)).position;
     },
     async sendCheer(palId) {
-      await requireRepository().account.api.send({
+      const { api } = requireRepository().account;
+      await flushPrivacyCommands();
+      await api.send({
         endpoint: 'POST /cheers',
         body: { id: system.createUuid(), palId },
         acknowledgement: { field: 'id' },
@@ -122,12 +133,14 @@ export function createPalsService(
     },
     async askToMeet(body) {
       const { account, updateSnapshot } = requireRepository();
+      await flushPrivacyCommands();
       const acknowledgement = { field: 'id', value: body.id } as const;
       const request = await account.api.send({ endpoint: 'POST /meet', body, acknowledgement });
       await updateSnapshot((snapshot) => upsertRequest(snapshot, request));
     },
     async acceptRequest(id) {
       const { account, updateSnapshot } = requireRepository();
+      await flushPrivacyCommands();
       const request = await account.api.send({
         endpoint: 'POST /meet/{id}/answer',
         params: { id },
