@@ -127,13 +127,13 @@ export function createServices(adapters: Adapters): Services {
   const trips = createTripsService(context);
   const recording = createRecordingService(context, { permissions, tracking, trips });
   const sync = createSyncService(context);
-  const routes = createRoutesService(context, { sync, trips });
+  const routes = createRoutesService(context, { pals, sync, trips });
   const gpx = createGpxService(context, trips);
   const session = createSessionService(context, sync);
   const publicPages = createPublicPageService(context);
   const shares = createShareService(context, { session, sync, trips });
   const photos = createPhotosService(context, { recording, session, sync, trips });
-  const following = createFollowingService(context, { recording, routes, session, trips });
+  const following = createFollowingService(context, { pals, recording, routes, session, trips });
   const pro = createProService(context, { session, sync, trips });
   const tripMode = createTripModeService(context, { permissions, pro, sync, tracking, trips });
 

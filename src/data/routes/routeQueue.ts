@@ -19,8 +19,8 @@ export type RouteWrite =
   | { kind: 'closureDeletion'; routeId: string; closureId: string };
 
 /**
- * Sends the writes in order, so that a closure follows its route and a deletion its upload. They
- * are not commands, because megabytes of lines or photos would delay a day's points.
+ * Sends the writes in order, and a failed one delays only those that depend on it. They are not
+ * commands, because megabytes of lines or photos would delay a day's points.
  */
 export interface RouteQueue {
   /** Oldest first, including the write in flight. */
@@ -40,16 +40,40 @@ interface RouteQueueOptions {
   onChange(): void;
 }
 
+/** A closure follows its route's upload, and a deletion follows the writes of what it deletes. */
+function dependsOnWrite(write: RouteWrite, earlierWrite: RouteWrite): boolean {
+  if (write.kind !== 'closureDeletion') return write.routeId === earlierWrite.routeId;
+  return earlierWrite.kind === 'closureReport' && earlierWrite.closure.id === write.closureId;
+}
+
 export async function loadRouteQueue(options: RouteQueueOptions): Promise<RouteQueue> {
   const { clock, storage, sendWrite, onSent, onChange } = options;
   const writes = await loadPersistedValue(storage.getValue<RouteWrite[]>('routeWrites'), []);
 
+  async function trySendWrite(write: RouteWrite, deferredWrites: RouteWrite[]): Promise<boolean> {
+    if (deferredWrites.some((deferred) => dependsOnWrite(write, deferred))) return false;
+    return sendWrite(write).then(
+      () => true,
+      () => false,
+    );
+  }
+
+  async function removeWrite(write: RouteWrite): Promise<void> {
+    await writes.update((current) => current.filter((other) => other !== write));
+    onChange();
+    await onSent(write);
+  }
+
   async function sendPendingWrites(): Promise<void> {
-    for (let [write] = writes.get(); write; [write] = writes.get()) {
-      await sendWrite(write);
-      await writes.update((current) => current.slice(1));
-      onChange();
-      await onSent(write);
+    const deferredWrites: RouteWrite[] = [];
+    const findNextWrite = (): RouteWrite | undefined =>
+      writes.get().find((write) => !deferredWrites.includes(write));
+    for (let write = findNextWrite(); write; write = findNextWrite()) {
+      if (await trySendWrite(write, deferredWrites)) await removeWrite(write);
+      else deferredWrites.push(write);
+    }
+    if (deferredWrites.length > 0) {
+      throw new Error(`${deferredWrites.length} route writes need another attempt`);
     }
   }
 

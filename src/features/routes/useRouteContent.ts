@@ -26,10 +26,7 @@ export function useLoadedRouteContent(routeId: string): RouteContent | undefined
   return useRouteContent(routeId);
 }
 
-/** Also leaves out a closure whose block has not reached the server yet. */
 export function useUnexpiredClosures(content: RouteContent | undefined): Closure[] {
   const nowMs = useAdapters().clock.getNowMs();
-  const blockedIds = usePals((state) => state.blocks).map(({ subjectId }) => subjectId);
-  const closures = filterUnexpiredClosures(content?.closures ?? [], nowMs);
-  return closures.filter(({ id }) => !blockedIds.includes(id));
+  return filterUnexpiredClosures(content?.closures ?? [], nowMs);
 }

@@ -3,6 +3,7 @@ import { createRetryLoop } from '@data/async/retryLoop';
 import type { StoreApi } from 'zustand/vanilla';
 
 import type { ServiceContext } from '../context';
+import type { PalsService } from '../pals/types';
 import type { FollowingState, RoutesService } from './types';
 
 const REFRESH_INTERVAL_MS = 30 * 60_000;
@@ -11,7 +12,7 @@ const RETRY_DELAY_MS = 60_000;
 /** Keeps the followed route's lines, closures and photos on the phone and current. */
 export function connectFollowedRouteSync(
   { adapters: { clock }, events }: ServiceContext,
-  routes: RoutesService,
+  { pals, routes }: { pals: PalsService; routes: RoutesService },
   store: StoreApi<FollowingState>,
 ): void {
   let lastRefresh: { routeId: string; atMs: number } | null = null;
@@ -47,6 +48,10 @@ export function connectFollowedRouteSync(
 
   store.subscribe((state, previousState) => {
     if (state.routeId !== previousState.routeId) refreshNow();
+  });
+  // Only the server knows which other closures a block covers.
+  pals.store.subscribe((state, previousState) => {
+    if (state.visibilityVersion !== previousState.visibilityVersion) refreshNow();
   });
   events.retryRequested.subscribe(refreshNow);
   events.fixReceived.subscribe(() => void loop.runIfDue());

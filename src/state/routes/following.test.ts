@@ -168,6 +168,31 @@ test('a stored closure is announced once, 2 km ahead, with no network', async ()
   expect(getNotifications(phone)).toEqual([]);
 });
 
+test('a closure that was blocked offline is not announced', async () => {
+  const { phone, library } = await startFollowing();
+  const [closureId] = library.closures.keys();
+  await phone.setOnline(false);
+  await phone.services.pals.blockAuthor({ type: 'closure', id: closureId });
+  await phone.restart();
+
+  await phone.deliverFixes(phone.createWalk(90));
+  expect(getNotifications(phone)).toEqual([]);
+});
+
+test('a closure is not announced after its reporter is blocked as a pal', async () => {
+  const { phone, library } = await startFollowing();
+  phone.server.routes['POST /blocks'] = ({ body: { id, subject } }) => {
+    library.closures.clear();
+    const createdAt = new Date(phone.clock.getNowMs()).toISOString();
+    return { id, subjectType: subject.type, subjectId: subject.id, name: null, createdAt };
+  };
+  await phone.services.pals.blockAuthor({ type: 'pal', id: 'pal-1' });
+  await flushPromises();
+
+  await phone.deliverFixes(phone.createWalk(90));
+  expect(getNotifications(phone)).toEqual([]);
+});
+
 test('a closure reported during the day is fetched in the background', async () => {
   const { phone, library, routeId } = await startFollowing();
   await phone.setForeground(false);

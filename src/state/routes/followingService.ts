@@ -14,6 +14,7 @@ import { createStore } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
 
 import type { ServiceContext } from '../context';
+import type { PalsService } from '../pals/types';
 import type { RecordingService } from '../recording/types';
 import type { SessionService } from '../session/types';
 import type { TripsService } from '../trips/types';
@@ -26,6 +27,7 @@ import {
 import type { FollowingService, FollowingState, RouteContent, RoutesService } from './types';
 
 interface Dependencies {
+  pals: PalsService;
   recording: RecordingService;
   routes: RoutesService;
   session: SessionService;
@@ -35,7 +37,7 @@ interface Dependencies {
 /** Matches each fix of the open day to the active trip's route. It needs no screen. */
 export function createFollowingService(
   context: ServiceContext,
-  { recording, routes, session, trips }: Dependencies,
+  { pals, recording, routes, session, trips }: Dependencies,
 ): FollowingService {
   const { adapters, events } = context;
   const { clock, crashReporter, notifications } = adapters;
@@ -124,7 +126,7 @@ export function createFollowingService(
   events.dayStateChanged.subscribe(publishState);
   trips.store.subscribe(publishState);
   routes.store.subscribe(publishState);
-  connectFollowedRouteSync(context, routes, store);
+  connectFollowedRouteSync(context, { pals, routes }, store);
 
   return {
     store,

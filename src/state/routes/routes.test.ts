@@ -101,6 +101,38 @@ test('a refused report leaves the queue and the user is told why', async () => {
   expect(phone.getSync().refusals[0].message).toMatch(/too far from the route/);
 });
 
+test('a rate-limited report does not delay the removal of a posted one', async () => {
+  const { phone, library } = await setUp();
+  const routeId = await importRoute(phone);
+  await reportClosure(phone, routeId);
+  const [postedId] = library.closures.keys();
+  phone.server.routes['POST /closures'] = () => {
+    throw createError(429, 'rate_limited');
+  };
+  await reportClosure(phone, routeId);
+
+  await phone.services.routes.deleteClosure(routeId, postedId);
+  await phone.clock.advance(10_000);
+
+  expect(library.closures.size).toBe(0);
+  expect(phone.getSync().pendingOtherCount).toBe(1);
+});
+
+test('a failing route upload delays its own closures and no others', async () => {
+  const { phone, library } = await setUp();
+  const libraryRouteId = library.addLibraryRoute(phone.position);
+  phone.server.routes['PUT /routes/{id}'] = () => {
+    throw createError(500, 'internal');
+  };
+  await reportClosure(phone, await importRoute(phone));
+
+  await reportClosure(phone, libraryRouteId);
+  await phone.clock.advance(10_000);
+
+  expect([...library.closures.values()]).toMatchObject([{ routeId: libraryRouteId }]);
+  expect(phone.getSync()).toMatchObject({ pendingOtherCount: 2, refusals: [] });
+});
+
 test('a note of 281 characters is rejected, and one of 280 emoji is accepted', async () => {
   const { phone, library } = await setUp();
   const routeId = await importRoute(phone);

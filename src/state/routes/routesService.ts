@@ -8,19 +8,21 @@ import { loadRouteData, type RouteData } from '@data/routes/routeData';
 import { createStore } from 'zustand/vanilla';
 
 import type { ServiceContext } from '../context';
+import type { PalsService } from '../pals/types';
 import type { SyncService } from '../sync/types';
 import type { TripsService } from '../trips/types';
 import { EMPTY_ROUTES_STATE, selectRoutes } from './routesView';
 import type { NewClosure, RoutesService, RoutesState, RouteStatus } from './types';
 
 interface Dependencies {
+  pals: PalsService;
   sync: SyncService;
   trips: TripsService;
 }
 
 export function createRoutesService(
   context: ServiceContext,
-  { sync, trips }: Dependencies,
+  { pals, sync, trips }: Dependencies,
 ): RoutesService {
   const { adapters, events, getAccount } = context;
   const { clock, crashReporter, mediaFiles, system } = adapters;
@@ -29,7 +31,7 @@ export function createRoutesService(
   let loading: Promise<RouteData> | null = null;
 
   function publishRoutes(): void {
-    if (data) store.setState(selectRoutes(data, store.getState()));
+    if (data) store.setState(selectRoutes(data, pals.store.getState().blocks, store.getState()));
     sync.refreshStatus();
   }
 
@@ -113,6 +115,9 @@ export function createRoutesService(
     data = null;
     loading = null;
     store.setState(EMPTY_ROUTES_STATE);
+  });
+  pals.store.subscribe((state, previousState) => {
+    if (state.blocks !== previousState.blocks) publishRoutes();
   });
   events.accountChanged.subscribe(async (account) => {
     if (account) void (await requireData()).queue.loop.runNow();

@@ -1,3 +1,4 @@
+import type { Block } from '@core/pals/moderation';
 import type { RouteData } from '@data/routes/routeData';
 import { applyClosureWrites, isRouteDeletionPending } from '@data/routes/routeQueue';
 import { shallow } from 'zustand/vanilla/shallow';
@@ -11,9 +12,10 @@ export const EMPTY_ROUTES_STATE: RoutesState = {
   deletedRouteIds: [],
 };
 
-/** The stored data with the unsent writes applied. Unchanged content keeps its identity. */
+/** The stored data with the unsent writes and the blocks applied. Unchanged content keeps its identity. */
 export function selectRoutes(
   { queue, repository }: RouteData,
+  blocks: readonly Block[],
   previousState: RoutesState,
 ): Omit<RoutesState, 'statusByRouteId'> {
   const writes = queue.getPending();
@@ -26,7 +28,9 @@ export function selectRoutes(
     if (!lines) continue;
     const previous = previousState.contentByRouteId[route.id];
     const storedClosures = repository.getClosures(route.id);
-    const closures = applyClosureWrites(route.id, storedClosures ?? [], writes);
+    const closures = applyClosureWrites(route.id, storedClosures ?? [], writes).filter(
+      ({ id }) => !blocks.some(({ subjectId }) => subjectId === id),
+    );
     const content: RouteContent = {
       route,
       lines,
