@@ -4,12 +4,12 @@ import { useUser } from '@features/shell/useSession';
 import { useQueryClient } from '@tanstack/react-query';
 import { EmptyState } from '@ui/EmptyState';
 import { IconButton } from '@ui/IconButton';
+import { PullToRefresh } from '@ui/PullToRefresh';
 import { Screen } from '@ui/Screen';
-import { useColors } from '@ui/theme';
 import { spacing } from '@ui/tokens';
 import { router } from 'expo-router';
-import { type ReactElement, useState } from 'react';
-import { RefreshControl, StyleSheet } from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { OutNowList } from './OutNowList';
 import { RequestHighlight } from './RequestHighlight';
@@ -22,23 +22,15 @@ import { VisibilitySwitch } from './VisibilitySwitch';
 export function PalsScreen(): ReactElement {
   useInboxQuery();
   const queryClient = useQueryClient();
-  const colors = useColors();
   const isVisible = useUser()?.isVisibleToPals === true;
   const openDayId = useOpenDayId();
   const { requests, nowMs } = useMeetRequests();
   const unreadCheerCount = usePals((state) => state.cheers.filter(({ isRead }) => !isRead).length);
-  const [isRefreshing, setIsRefreshing] = useState(false);
   const unanswered = requests.filter(needsAnswer);
   const highlighted = [
     ...unanswered.slice(0, 1),
     ...requests.filter(({ state }) => state === 'accepted'),
   ];
-
-  async function refreshPals(): Promise<void> {
-    setIsRefreshing(true);
-    await queryClient.refetchQueries({ queryKey: ['pals'] });
-    setIsRefreshing(false);
-  }
 
   return (
     <Screen
@@ -55,13 +47,7 @@ export function PalsScreen(): ReactElement {
         </>
       }
       refreshControl={
-        <RefreshControl
-          refreshing={isRefreshing}
-          onRefresh={() => void refreshPals()}
-          tintColor={colors.textMuted}
-          colors={[colors.accent]}
-          progressBackgroundColor={colors.surface}
-        />
+        <PullToRefresh onRefresh={() => queryClient.refetchQueries({ queryKey: ['pals'] })} />
       }
     >
       <UnsentChangeBanner />

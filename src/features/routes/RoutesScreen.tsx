@@ -5,12 +5,12 @@ import { useServices } from '@features/shell/ServicesContext';
 import { Button } from '@ui/Button';
 import { Divider } from '@ui/Divider';
 import { EmptyState } from '@ui/EmptyState';
+import { PullToRefresh } from '@ui/PullToRefresh';
 import { Screen } from '@ui/Screen';
-import { useColors } from '@ui/theme';
 import { spacing } from '@ui/tokens';
 import { router, useFocusEffect } from 'expo-router';
 import { type ReactElement, useCallback, useState } from 'react';
-import { FlatList, RefreshControl, StyleSheet } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
@@ -24,22 +24,14 @@ function RowDivider(): ReactElement {
 }
 
 export function RoutesScreen(): ReactElement {
-  const colors = useColors();
   const paddingBottom = useSafeAreaInsets().bottom + spacing.lg;
   const followedRouteId = useStore(useServices().following.store, (state) => state.routeId);
   const [filter, setFilter] = useState(EMPTY_ROUTE_FILTER);
-  const [isRefreshing, setIsRefreshing] = useState(false);
   const list = useRouteList(filter, followedRouteId);
   const importRoute = useRouteImport();
   const { refresh } = list;
   // Another screen can have changed the closure counts.
   useFocusEffect(useCallback(() => void refresh(), [refresh]));
-
-  async function refreshList(): Promise<void> {
-    setIsRefreshing(true);
-    await refresh();
-    setIsRefreshing(false);
-  }
 
   function renderEmptyState(): ReactElement {
     if (filter.isMineOnly && filter.search.trim() === '') {
@@ -98,15 +90,7 @@ export function RoutesScreen(): ReactElement {
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         contentContainerStyle={[styles.list, { paddingBottom }]}
-        refreshControl={
-          <RefreshControl
-            refreshing={isRefreshing}
-            onRefresh={() => void refreshList()}
-            tintColor={colors.textMuted}
-            colors={[colors.accent]}
-            progressBackgroundColor={colors.surface}
-          />
-        }
+        refreshControl={<PullToRefresh onRefresh={refresh} />}
       />
     </Screen>
   );

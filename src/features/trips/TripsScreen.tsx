@@ -3,11 +3,10 @@ import { useServices } from '@features/shell/ServicesContext';
 import { SyncStatus } from '@features/sync/SyncStatus';
 import { Button } from '@ui/Button';
 import { IconButton } from '@ui/IconButton';
+import { PullToRefresh } from '@ui/PullToRefresh';
 import { Screen } from '@ui/Screen';
-import { useColors } from '@ui/theme';
 import { router } from 'expo-router';
-import { type ReactElement, useState } from 'react';
-import { RefreshControl } from 'react-native';
+import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
 import { ActiveTripCard } from './ActiveTripCard';
@@ -20,18 +19,14 @@ function openNewTrip(): void {
 
 export function TripsScreen(): ReactElement {
   const { trips: tripsService, sync } = useServices();
-  const colors = useColors();
   const trips = useStore(tripsService.store, (state) => state.trips);
   const activeTrip = useStore(tripsService.store, (state) => state.activeTrip);
-  const [isRefreshing, setIsRefreshing] = useState(false);
   const otherTrips = trips.filter((trip) => trip.id !== activeTrip?.id);
 
   async function refreshTrips(): Promise<void> {
-    setIsRefreshing(true);
     void sync.flushUploads();
     await tripsService.refreshTrips();
     if (activeTrip) await tripsService.loadTrip(activeTrip.id);
-    setIsRefreshing(false);
   }
 
   return (
@@ -43,15 +38,7 @@ export function TripsScreen(): ReactElement {
           <SettingsButton />
         </>
       }
-      refreshControl={
-        <RefreshControl
-          refreshing={isRefreshing}
-          onRefresh={() => void refreshTrips()}
-          tintColor={colors.textMuted}
-          colors={[colors.accent]}
-          progressBackgroundColor={colors.surface}
-        />
-      }
+      refreshControl={<PullToRefresh onRefresh={refreshTrips} />}
     >
       {trips.length === 0 ? (
         <TripsPlaceholder />
