@@ -5,7 +5,7 @@ LATERAL (
     SELECT fix_lat, fix_lon, fix_alt_m, fix_accuracy_m, fix_time_ms, interval '0'
     UNION ALL
     SELECT fix_lat, fix_lon, fix_alt_m, fix_accuracy_m, fix_time_ms, interval '0'
-    FROM days WHERE trip_id = alerts.trip_id AND owner_id = alerts.owner_id
+    FROM days WHERE trip_id = alerts.trip_id AND owner_id = alerts.owner_id AND NOT is_imported
     UNION ALL
     -- A passive point may be 500 m out, so it outranks a fix only if it is clearly newer.
     (SELECT lat, lon, NULL, 500, time_ms, interval '10 minutes'

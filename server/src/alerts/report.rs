@@ -69,7 +69,7 @@ pub async fn load_report(
                   coalesce((
                       SELECT battery_percent FROM days
                       WHERE trip_id = alerts.trip_id AND owner_id = alerts.owner_id
-                        AND battery_percent IS NOT NULL
+                        AND battery_percent IS NOT NULL AND NOT is_imported
                         AND (alerts.battery_percent IS NULL OR fix_time_ms > alerts.fix_time_ms)
                       ORDER BY started_at DESC LIMIT 1
                   ), battery_percent) AS battery_percent

@@ -29,8 +29,8 @@ pub async fn find_alert(
                   resolution AS "resolution: AlertResolution",
                   found_count AS "found_count!", sent_count AS "sent_count!", sent_at
            FROM alerts, (
-               SELECT count(*) AS found_count, count(first_sent_at) AS sent_count,
-                      min(first_sent_at) AS sent_at
+               SELECT count(*) AS found_count, count(*) FILTER (WHERE sent_count > 0) AS sent_count,
+                      min(first_sent_at) FILTER (WHERE sent_count > 0) AS sent_at
                FROM deliveries WHERE alert_id = $2 AND pal_id IS NOT NULL
            ) AS pals
            WHERE owner_id = $1 AND id = $2"#,
@@ -62,13 +62,14 @@ pub async fn find_alert(
     }))
 }
 
+/// An alert that became an SOS has a `sent_count` of 0 until the SOS itself is sent.
 async fn find_guardian_delivery(
     pool: &PgPool,
     alert_id: Uuid,
 ) -> sqlx::Result<Option<GuardianDelivery>> {
     sqlx::query!(
         r#"SELECT name, coalesce(answer = 'declined', false) AS "is_declined!", failure_count,
-                  first_sent_at, seen_at
+                  CASE WHEN sent_count > 0 THEN first_sent_at END AS sent_at, seen_at
            FROM deliveries JOIN guardians ON guardians.id = guardian_id
            WHERE alert_id = $1 AND is_current"#,
         alert_id,
@@ -79,14 +80,14 @@ async fn find_guardian_delivery(
             DeliveryState::Declined
         } else if row.seen_at.is_some() {
             DeliveryState::Seen
-        } else if row.first_sent_at.is_some() {
+        } else if row.sent_at.is_some() {
             DeliveryState::Sent
         } else if row.failure_count > 0 {
             DeliveryState::Failed
         } else {
             DeliveryState::Sending
         },
-        sent_at: row.first_sent_at,
+        sent_at: row.sent_at,
         seen_at: row.seen_at,
     })
     .fetch_optional(pool)

@@ -12,7 +12,7 @@ pub struct SafetyTransaction<'a> {
     pub connection: PgTransaction<'static>,
     pub owner_id: Uuid,
     pub now: DateTime<Utc>,
-    state: &'a AppState,
+    pub state: &'a AppState,
     notifications: Vec<PushPayload>,
 }
 

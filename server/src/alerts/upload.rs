@@ -13,7 +13,7 @@ const PROMPT_DURATION_S: f64 = 300.0;
 
 pub async fn apply_upload(state: &AppState, owner_id: Uuid, upload: &AlertUpload) -> ApiResult<()> {
     let mut transaction = SafetyTransaction::begin(state, owner_id).await?;
-    apply_guardian_changes(state, &mut transaction, upload).await?;
+    apply_guardian_changes(&mut transaction, upload).await?;
     let Some(previous) = insert_or_find_alert(&mut transaction, upload).await? else {
         return Err(ApiError::not_found("alert"));
     };
@@ -46,7 +46,6 @@ fn get_clock_offset(transaction: &SafetyTransaction<'_>, upload: &AlertUpload) -
 }
 
 async fn apply_guardian_changes(
-    state: &AppState,
     transaction: &mut SafetyTransaction<'_>,
     upload: &AlertUpload,
 ) -> sqlx::Result<()> {
@@ -57,7 +56,8 @@ async fn apply_guardian_changes(
         changes::remove_guardian(transaction, trip_id, changed_at_ms).await?;
     }
     if let Some(settings) = &upload.guardian
-        && require_reachable_contact(state, &settings.contact).is_ok()
+        && require_reachable_contact(transaction.state, &settings.contact).is_ok()
+        && changes::may_name_contact(transaction, &settings.contact).await?
     {
         changes::save_guardian(transaction, trip_id, settings).await?;
     }

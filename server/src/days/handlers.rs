@@ -80,8 +80,7 @@ pub async fn update_day(
     let day = require_day(&state.pool, user.id, id).await?;
     if patch.state == Some(DayState::Ended) {
         let mut transaction = SafetyTransaction::begin(&state, user.id).await?;
-        guardians::changes::record_contact(&mut transaction, day.trip_id).await?;
-        guardians::changes::announce_day_end(&mut transaction, id).await?;
+        guardians::changes::record_day_end(&mut transaction, id).await?;
         transaction.commit().await?;
     }
     if day.is_fully_uploaded {

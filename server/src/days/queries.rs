@@ -80,8 +80,9 @@ pub(super) async fn insert_day(
     now: DateTime<Utc>,
 ) -> sqlx::Result<()> {
     sqlx::query!(
-        "INSERT INTO days (owner_id, id, trip_id, installation_id, started_at, time_zone, last_contact_at)
-         VALUES ($1, $2, $3, $4, $5, $6, $7) ON CONFLICT (id) DO NOTHING",
+        "INSERT INTO days (owner_id, id, trip_id, installation_id, started_at, time_zone,
+                           last_contact_at, is_imported)
+         VALUES ($1, $2, $3, $4, $5, $6, $7, $8) ON CONFLICT (id) DO NOTHING",
         owner_id,
         id,
         day.trip_id,
@@ -89,6 +90,7 @@ pub(super) async fn insert_day(
         day.started_at,
         day.time_zone,
         now,
+        day.is_imported,
     )
     .execute(executor)
     .await?;

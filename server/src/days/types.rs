@@ -85,6 +85,9 @@ pub struct NewDay {
     /// An IANA name, such as `Asia/Kathmandu`.
     #[garde(custom(validate_time_zone))]
     pub time_zone: String,
+    /// A past day added from a file. Alerts, Guardian messages and presence ignore it.
+    #[serde(default)]
+    pub is_imported: bool,
 }
 
 #[derive(Deserialize, Validate, ToSchema)]

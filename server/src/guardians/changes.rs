@@ -10,6 +10,7 @@ use crate::http::generate_url_token;
 
 const DAILY_INVITATIONS_PER_ACCOUNT: i64 = 10;
 const DAILY_INVITATIONS_PER_CONTACT: i64 = 5;
+pub const DAILY_NEW_CONTACTS_PER_ACCOUNT: i64 = 20;
 /// A return time that arrives late waits this long for an Extend or Finish queued behind it.
 const LATE_ARRIVAL_DELAY: TimeDelta = TimeDelta::minutes(2);
 
@@ -46,7 +47,27 @@ pub async fn save_guardian(
     Ok(())
 }
 
-/// Returns false, and changes nothing, unless `changed_at_ms` is the trip's newest change.
+/// Alerts have no limit, so this bounds the number of strangers that one account can write to.
+pub async fn may_name_contact(
+    transaction: &mut SafetyTransaction<'_>,
+    contact: &str,
+) -> sqlx::Result<bool> {
+    sqlx::query_scalar!(
+        r#"SELECT coalesce(bool_or(contact = $2), false) OR count(DISTINCT contact)
+                  FILTER (WHERE created_at > $3::timestamptz - interval '24 hours') < $4
+                  AS "is_allowed!"
+           FROM guardians JOIN deliveries ON guardian_id = guardians.id AND kind = 'invitation'
+           WHERE owner_id = $1"#,
+        transaction.owner_id,
+        normalize_contact(contact),
+        transaction.now,
+        DAILY_NEW_CONTACTS_PER_ACCOUNT,
+    )
+    .fetch_one(&mut *transaction.connection)
+    .await
+}
+
+/// Returns false, and changes nothing, if the trip has a change newer than `changed_at_ms`.
 pub async fn remove_guardian(
     transaction: &mut SafetyTransaction<'_>,
     trip_id: Uuid,
@@ -56,7 +77,7 @@ pub async fn remove_guardian(
         r#"WITH change AS (
                INSERT INTO guardian_changes (owner_id, trip_id, changed_at_ms) VALUES ($1, $2, $3)
                ON CONFLICT (owner_id, trip_id) DO UPDATE SET changed_at_ms = $3
-                   WHERE guardian_changes.changed_at_ms < $3
+                   WHERE guardian_changes.changed_at_ms <= $3
                RETURNING true
            ),
            removed AS (
@@ -66,7 +87,7 @@ pub async fn remove_guardian(
            SELECT EXISTS (SELECT FROM change) AS "is_newest!""#,
         transaction.owner_id,
         trip_id,
-        changed_at_ms,
+        transaction.state.clock.clamp_change_time_ms(changed_at_ms),
     )
     .fetch_one(&mut *transaction.connection)
     .await
@@ -90,9 +111,27 @@ pub async fn record_contact(
     Ok(())
 }
 
+/// Ending a day is contact, and may be announced. Neither applies to an imported day.
+pub async fn record_day_end(
+    transaction: &mut SafetyTransaction<'_>,
+    day_id: Uuid,
+) -> sqlx::Result<()> {
+    let trip_id = sqlx::query_scalar!(
+        "SELECT trip_id FROM days WHERE id = $1 AND NOT is_imported",
+        day_id
+    )
+    .fetch_optional(&mut *transaction.connection)
+    .await?;
+    let Some(trip_id) = trip_id else {
+        return Ok(());
+    };
+    record_contact(transaction, trip_id).await?;
+    announce_day_end(transaction, day_id).await
+}
+
 /// Schedules the "day ended" message if the Guardian gets them. Days that ended over 12 hours ago
 /// are skipped, and at most one message goes in 6 hours, so that a backlog sends no burst.
-pub async fn announce_day_end(
+async fn announce_day_end(
     transaction: &mut SafetyTransaction<'_>,
     day_id: Uuid,
 ) -> sqlx::Result<()> {

@@ -49,6 +49,11 @@ pub async fn save_guardian(
         }
     }
     let mut transaction = SafetyTransaction::begin(&state, user.id).await?;
+    if !changes::may_name_contact(&mut transaction, &settings.contact).await? {
+        let limit = changes::DAILY_NEW_CONTACTS_PER_ACCOUNT;
+        let message = format!("must not exceed the limit of {limit} new contacts in 24 hours");
+        return Err(ApiError::invalid_field("contact", message));
+    }
     changes::save_guardian(&mut transaction, trip_id, &settings).await?;
     transaction.commit().await?;
     load_trip_guardian(&state, user.id, trip_id).await

@@ -54,7 +54,8 @@ pub(super) async fn find_recording_installation_id(
     trip_id: Uuid,
 ) -> sqlx::Result<Option<String>> {
     sqlx::query_scalar!(
-        "SELECT installation_id FROM days WHERE trip_id = $1 ORDER BY started_at DESC LIMIT 1",
+        "SELECT installation_id FROM days WHERE trip_id = $1 AND NOT is_imported
+         ORDER BY started_at DESC LIMIT 1",
         trip_id,
     )
     .fetch_optional(executor)
@@ -77,7 +78,7 @@ pub struct GuardianContext {
     pub inactivity_min: i32,
     pub no_contact_h: Option<i32>,
     pub last_contact_at: DateTime<Utc>,
-    /// That of the trip's latest day, else the one saved with the Guardian.
+    /// That of the trip's latest recorded day, else the one saved with the Guardian.
     pub time_zone: String,
     pub traveller_name: String,
     /// `None` if the trip has not arrived yet, or was deleted.
@@ -96,7 +97,7 @@ pub async fn get_guardian_context(
                   is_guardian_active(g) AS "is_active!",
                   get_last_contact_at(g) AS "last_contact_at!",
                   coalesce(
-                      (SELECT time_zone FROM days WHERE trip_id = trips.id
+                      (SELECT time_zone FROM days WHERE trip_id = trips.id AND NOT is_imported
                        ORDER BY started_at DESC LIMIT 1),
                       g.time_zone
                   ) AS "time_zone!",

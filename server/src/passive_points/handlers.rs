@@ -4,8 +4,10 @@ use uuid::Uuid;
 
 use super::queries;
 use super::types::{PassivePointBatch, PassivePointBatchAcknowledgement};
+use crate::alerts::SafetyTransaction;
 use crate::auth::AuthUser;
 use crate::error::ApiResult;
+use crate::guardians;
 use crate::http::{ValidJson, ValidPath};
 use crate::points::{RejectedPoint, TrackPoint};
 use crate::state::AppState;
@@ -29,9 +31,10 @@ pub async fn upload_passive_points(
     let rejected_points = points.iter().filter_map(find_rejection).collect();
     points.retain(|point| find_rejection(point).is_none());
 
-    let mut transaction = state.pool.begin().await?;
-    require_locked_trip(&mut transaction, user.id, trip_id).await?;
-    queries::insert_points(&mut *transaction, trip_id, &points).await?;
+    let mut transaction = SafetyTransaction::begin(&state, user.id).await?;
+    require_locked_trip(&mut transaction.connection, user.id, trip_id).await?;
+    queries::insert_points(&mut *transaction.connection, trip_id, &points).await?;
+    guardians::changes::record_contact(&mut transaction, trip_id).await?;
     transaction.commit().await?;
     Ok(Json(PassivePointBatchAcknowledgement {
         trip_id,

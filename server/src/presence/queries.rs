@@ -13,7 +13,7 @@ pub async fn refresh_day_presence(
         "INSERT INTO presences (user_id, day_id, cell)
          SELECT owner_id, days.id, snap_to_grid(fix_lat, fix_lon)
          FROM days JOIN users ON users.id = owner_id
-         WHERE days.id = $1 AND is_visible_to_pals
+         WHERE days.id = $1 AND is_visible_to_pals AND NOT is_imported
            AND is_day_current(state, last_contact_at, fix_time_ms, $2)
          ON CONFLICT (user_id) DO UPDATE SET day_id = excluded.day_id, cell = excluded.cell",
         day_id,
@@ -32,7 +32,7 @@ pub async fn refresh_user_presence(
 ) -> sqlx::Result<()> {
     let day_id = sqlx::query_scalar!(
         "SELECT days.id FROM trips JOIN days ON days.trip_id = trips.id
-         WHERE trips.owner_id = $1 AND days.state <> 'ended'
+         WHERE trips.owner_id = $1 AND days.state <> 'ended' AND NOT is_imported
          ORDER BY days.last_contact_at DESC LIMIT 1",
         user_id,
     )

@@ -84,7 +84,8 @@ pub async fn record_success(
     sqlx::query!(
         "UPDATE deliveries SET
              leased_until = NULL, enqueued_at = NULL, due_at = coalesce(due_at, $3),
-             failure_count = 0, first_sent_at = coalesce(first_sent_at, $2),
+             failure_count = 0,
+             first_sent_at = CASE WHEN sent_count = 0 THEN $2 ELSE first_sent_at END,
              sent_count = sent_count + (due_at IS NULL OR kind <> 'alert')::integer
          WHERE id = $1",
         id,

@@ -4,6 +4,7 @@ use super::{LAT, LON};
 use crate::guardians::support::{Journey, assert_contains};
 use crate::inbox::list_payloads;
 use crate::presence::upload_fix;
+use crate::support::fixtures::build_point;
 
 const OVERDUE_SUBJECT: &str = "Urgent: Maya is overdue";
 const NO_CONTACT_SUBJECT: &str = "Urgent: No contact from Maya";
@@ -197,4 +198,30 @@ async fn contact_by_sos_sends_no_reassuring_notice() {
         subjects,
         ["Maya still has an open alert", super::SOS_SUBJECT]
     );
+}
+
+#[tokio::test]
+async fn a_passive_upload_is_contact() {
+    let journey = start_with_no_contact_limit().await;
+    journey.advance_minutes(60).await;
+
+    let path = format!("{}/passive-points", journey.trip.path);
+    let body = json!({ "points": [build_point(1)] });
+    journey.owner.post(&path, body).await.expect_ok();
+
+    let guardian = journey.get_guardian().await;
+    assert_eq!(guardian["noContactDeadlineAt"], "2026-05-02T07:00:00Z");
+}
+
+#[tokio::test]
+async fn an_imported_day_is_not_contact_and_does_not_change_the_recording_phone() {
+    let journey = start_with_no_contact_limit().await;
+    journey.advance_minutes(60).await;
+
+    journey.import_day("tablet-at-home").await;
+
+    let after_import = report_contact(&journey, "tablet-at-home").await;
+    let after_recorder = report_contact(&journey, "first-phone").await;
+    assert_eq!(after_import["lastContactAt"], "2026-05-01T06:00:00Z");
+    assert_eq!(after_recorder["lastContactAt"], "2026-05-01T07:00:00Z");
 }

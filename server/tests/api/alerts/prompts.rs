@@ -112,3 +112,18 @@ async fn send_help_reaches_a_guardian_who_has_seen_the_inactivity_alert() {
 
     assert_eq!(journey.list_subjects(), [INACTIVITY_SUBJECT, SOS_SUBJECT]);
 }
+
+#[tokio::test]
+async fn send_help_is_not_reported_as_sent_because_the_inactivity_alert_was() {
+    let journey = Journey::start(json!({})).await;
+    journey.upload_prompt("sent").await;
+    journey.app.fakes.mailer.set_failing(true);
+
+    let undelivered = journey.send_sos(json!({})).await;
+    journey.app.fakes.mailer.set_failing(false);
+    journey.advance_minutes(1).await;
+
+    assert_eq!(undelivered["guardian"]["state"], "failed");
+    let delivered = journey.get_alert().await;
+    assert_eq!(delivered["guardian"]["sentAt"], "2026-05-01T06:01:00Z");
+}

@@ -126,3 +126,32 @@ async fn a_phone_number_gets_its_messages_by_sms() {
         ],
     );
 }
+
+#[tokio::test]
+async fn an_imported_day_sends_no_day_ended_message() {
+    let journey = Journey::start(json!({ "notifyDayEnd": true })).await;
+
+    journey.import_day("first-phone").await;
+
+    assert!(journey.list_subjects().is_empty());
+}
+
+#[tokio::test]
+async fn an_account_names_twenty_new_contacts_a_day_and_its_sos_still_goes() {
+    let journey = Journey::start(json!({})).await;
+    for index in 1..20 {
+        let contact = json!({ "contact": format!("contact{index}@example.com") });
+        journey.save_guardian(index, contact).await;
+    }
+    journey.save_guardian(20, json!({})).await;
+    let excess = build_guardian(21, &json!({ "contact": "stranger@example.com" }));
+    let path = journey.get_guardian_path();
+
+    let response = journey.owner.put(&path, excess.clone()).await;
+    journey.send_sos(json!({ "guardian": excess })).await;
+
+    response.expect_invalid_field("contact");
+    assert_eq!(journey.list_subjects(), ["Urgent: Maya has sent an SOS"]);
+    journey.advance_minutes(24 * 60).await;
+    journey.owner.put(&path, excess).await.expect_ok();
+}

@@ -92,3 +92,14 @@ async fn a_change_time_after_the_return_time_from_a_wrong_clock_is_accepted() {
     let guardian = journey.save_guardian(365 * 24 * 3600, json!({})).await;
     assert_eq!(guardian["name"], "Tom");
 }
+
+#[tokio::test]
+async fn a_save_from_a_clock_a_year_ahead_does_not_block_later_saves() {
+    let journey = Journey::start_without_guardian().await;
+    journey.save_guardian(365 * 24 * 3600, json!({})).await;
+    journey.advance_minutes(10).await;
+
+    let guardian = journey.save_guardian(600, json!({ "name": "Later" })).await;
+
+    assert_eq!(guardian["name"], "Later");
+}

@@ -2,7 +2,7 @@ use chrono::TimeDelta;
 use daymark_dev::{SentEmail, run_due_work};
 use serde_json::{Value, json};
 
-use crate::support::fixtures::{Entity, START_TIME_MS, override_fields};
+use crate::support::fixtures::{Entity, START_TIME_MS, build_day, override_fields};
 use crate::support::{Client, TestApp};
 
 pub const GUARDIAN_ADDRESS: &str = "tom@example.com";
@@ -72,6 +72,19 @@ impl Journey {
 
     pub async fn get_guardian(&self) -> Value {
         self.owner.get(&self.get_guardian_path()).await.expect_ok()["guardian"].clone()
+    }
+
+    /// Adds an ended day from a file, which starts a minute after the open day.
+    pub async fn import_day(&self, installation_id: &str) {
+        let fields = json!({
+            "installationId": installation_id,
+            "startedAt": "2026-05-01T06:01:00Z",
+            "isImported": true,
+        });
+        let body = override_fields(build_day(&self.trip), &fields);
+        let day = self.owner.create_entity("days", body).await;
+        self.owner.end_day(&day, 0).await;
+        self.run_jobs().await;
     }
 
     pub async fn run_jobs(&self) {
