@@ -63,6 +63,9 @@ export function addSafetyRoutes(server: FakeServer, getNowMs: () => number) {
     listAlerts();
     if (upload.guardian) guardians.set(upload.tripId!, upload.guardian);
     const previous = alerts.get(upload.id);
+    if (previous?.state === 'cancelled' || previous?.state === 'resolved') {
+      return describeAlert(previous);
+    }
     const deadlineMs = getNowMs() + upload.secondsRemaining! * 1000;
     const alert: AlertRow = {
       ...previous,

@@ -60,6 +60,12 @@ export function updateAlert(
   return { ...state, alerts };
 }
 
+/** Adds alerts that were read from storage late. They replace copies adopted from the server. */
+export function restoreAlerts(state: SafetyState, storedAlerts: Alert[]): SafetyState {
+  const others = state.alerts.filter(({ id }) => !storedAlerts.some((stored) => stored.id === id));
+  return { ...state, alerts: [...storedAlerts, ...others] };
+}
+
 /** The prompt, inactivity alert or SOS that this phone has open. There is at most one. */
 export function findOwnOpenAlert({ alerts }: Pick<SafetyState, 'alerts'>): Alert | undefined {
   return alerts.find((alert) => !alert.isRemote && isOpen(alert));
@@ -152,6 +158,7 @@ export function applyServerAlert(
   state: SafetyState,
   serverAlert: Alert & { confirmation: AlertConfirmation },
   nowMs: number,
+  createId: () => string,
 ): SafetyState {
   const { id, confirmation } = serverAlert;
   if (!state.alerts.some((alert) => alert.id === id)) {
@@ -159,6 +166,11 @@ export function applyServerAlert(
     return { ...state, alerts: [...state.alerts, serverAlert] };
   }
   const next = updateAlert(state, id, (alert) => confirmAlert(alert, confirmation));
-  const isAnsweredElsewhere = findOwnOpenAlert(state)?.id === id && !isOpen(confirmation);
-  return isAnsweredElsewhere ? restartTimer(next, nowMs, null) : next;
+  const open = findOwnOpenAlert(state);
+  if (open?.id !== id || isOpen(confirmation)) return next;
+  // Another phone ended the inactivity alert before it became an SOS, so its id is final.
+  const isSosIgnored = open.kind === 'sos' && confirmation.kind !== 'sos';
+  return isSosIgnored
+    ? updateAlert(state, id, (alert) => ({ ...alert, id: createId(), confirmation: null }))
+    : restartTimer(next, nowMs, null);
 }

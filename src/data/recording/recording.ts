@@ -13,6 +13,8 @@ export interface Recording {
   installationId: string;
   startedAtMs: number;
   timeZone: string;
+  /** Set for a past day added from a file. */
+  isImported?: boolean;
   state: DayState;
   endedAtMs: number | null;
   /** Null unless `state` is `paused`. */

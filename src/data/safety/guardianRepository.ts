@@ -15,13 +15,14 @@ import { loadPersistedValue } from '../storage/persistedValue';
 /** The Guardians that the server has confirmed, and the changes that wait in the command queue. */
 export interface GuardianRepository {
   getAll(): Record<string, TripGuardian>;
-  /** A trip that is finished here, but whose Guardian the server would still alert. */
+  /** A trip that is finished or deleted here, but whose Guardian the server would still alert. */
   findFinishingTripId(): string | null;
   save(tripId: string, guardian: Guardian): Promise<void>;
   remove(tripId: string, changedAtMs: number): Promise<void>;
   /** Counts as contact if this phone records the trip, and fetches the trip's Guardian. */
   reportContact(tripId: string): Promise<void>;
-  removeTrip(tripId: string): Promise<void>;
+  /** Keeps the Guardian of an unfinished trip until the server has answered its deletion. */
+  removeTrip(tripId: string, isFinishedOnServer: boolean): Promise<void>;
 }
 
 type ApiSettings = Schemas['GuardianSettings'];
@@ -102,6 +103,9 @@ export async function loadGuardianRepository(
     ) {
       acknowledgementCount += 1;
       await storeResponse(outcome.response);
+    } else if (outcome.command.endpoint === 'DELETE /trips/{id}') {
+      acknowledgementCount += 1;
+      await storeConfirmation(outcome.command.params.id, null);
     }
   });
 
@@ -118,6 +122,9 @@ export async function loadGuardianRepository(
     findFinishingTripId() {
       const statesByTripId = new Map<string, string>();
       for (const command of commands.getPending()) {
+        if (command.endpoint === 'DELETE /trips/{id}') {
+          statesByTripId.set(command.params.id, 'finished');
+        }
         if (command.endpoint !== 'PATCH /trips/{id}' || !command.body.state) continue;
         statesByTripId.set(command.params.id, command.body.state);
       }
@@ -151,6 +158,13 @@ export async function loadGuardianRepository(
       // A change that was acknowledged meanwhile may be newer than this response.
       if (acknowledgementCount === countBeforeRequest) await storeResponse(response);
     },
-    removeTrip: (tripId) => storeConfirmation(tripId, null),
+    async removeTrip(tripId, isFinishedOnServer) {
+      const isDeletionQueued = commands
+        .getPending()
+        .some(
+          (command) => command.endpoint === 'DELETE /trips/{id}' && command.params.id === tripId,
+        );
+      if (!isDeletionQueued || isFinishedOnServer) await storeConfirmation(tripId, null);
+    },
   };
 }

@@ -1,4 +1,5 @@
 import type { Clock } from '@adapters/clock';
+import type { Alert } from '@core/safety/alert';
 import { INITIAL_SAFETY_STATE, type SafetyState } from '@core/safety/safetyMachine';
 
 import { createRetryLoop, type RetryLoop } from '../async/retryLoop';
@@ -13,13 +14,32 @@ export interface SafetyRepository {
   writeLoop: RetryLoop;
 }
 
+/**
+ * Starts empty if storage is unreadable, so that an SOS still works. It then writes nothing until
+ * a read succeeds, and passes the stored alerts to `onLateRead`.
+ */
 export async function loadSafetyRepository(
   storage: AccountStorage,
   clock: Clock,
+  onLateRead: (alerts: Alert[]) => void,
 ): Promise<SafetyRepository> {
   const document = storage.getValue<SafetyState>('safety');
-  let state = (await readCache(document)) ?? INITIAL_SAFETY_STATE;
-  const writeLoop = createRetryLoop({ clock, attempt: () => document.write(state) });
+  const readState = async (): Promise<SafetyState> =>
+    (await readCache(document)) ?? INITIAL_SAFETY_STATE;
+  const storedState = await readState().catch(() => null);
+  let state = storedState ?? INITIAL_SAFETY_STATE;
+  let isRead = storedState !== null;
+
+  async function writeState(): Promise<void> {
+    if (!isRead) {
+      onLateRead((await readState()).alerts);
+      isRead = true;
+    }
+    await document.write(state);
+  }
+
+  const writeLoop = createRetryLoop({ clock, attempt: writeState });
+  if (!isRead) void writeLoop.runNow();
   return {
     get: () => state,
     async set(nextState) {

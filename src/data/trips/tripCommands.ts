@@ -33,11 +33,12 @@ export function createTripDeletionCommand(tripId: string): Command {
 }
 
 export function createDayCreationCommand(recording: Recording): Command {
-  const { id, tripId, installationId, startedAtMs, timeZone } = recording;
+  const { id, tripId, installationId, startedAtMs, timeZone, isImported } = recording;
+  const startedAt = formatTimestamp(startedAtMs);
   return {
     endpoint: 'PUT /days/{id}',
     ...identifyEntity(id),
-    body: { tripId, installationId, startedAt: formatTimestamp(startedAtMs), timeZone },
+    body: { tripId, installationId, startedAt, timeZone, isImported },
     tripId,
     refusalMessage: 'A day could not be uploaded. It is still on this phone.',
   };

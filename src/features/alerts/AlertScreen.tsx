@@ -66,9 +66,17 @@ export function AlertScreen({ alert }: { alert: Alert }): ReactElement {
         <View style={[styles.content, { backgroundColor }]}>
           {isAnswered ? (
             <ListGroup dividerInset={52}>
-<ListRow icon="signal" title="Find signal if you can" subtitle="Your answer goes as soon as Daymark has some. Open the app again if you’ve closed it." />
-<ListRow icon="message-text-outline" title="Tell them another way" subtitle="A call or a text message may get through first." />
-</ListGroup>
+              <ListRow
+                icon="signal"
+                title="Find signal if you can"
+                subtitle="Your answer goes as soon as Daymark has some. Open the app again if you’ve closed it."
+              />
+              <ListRow
+                icon="message-text-outline"
+                title="Tell them another way"
+                subtitle="A call or a text message may get through first."
+              />
+            </ListGroup>
           ) : (
             <RecipientList alert={alert} />
           )}

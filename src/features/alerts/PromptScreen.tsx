@@ -47,6 +47,12 @@ export function PromptScreen({ alert }: { alert: Alert }): ReactElement {
     });
   }
 
+  /** Answers first, because ending the day fails on a full disk. */
+  async function endDay(): Promise<void> {
+    await alerts.answerOk(alert.id);
+    await recording.endDay();
+  }
+
   return (
     <View style={[styles.screen, { paddingTop: insets.top }]}>
       <ContourTexture height={460} />
@@ -103,7 +109,7 @@ export function PromptScreen({ alert }: { alert: Alert }): ReactElement {
             icon={isCompact ? undefined : 'tent'}
             variant="tonal"
             size="small"
-            onPress={() => runAction(() => recording.endDay())}
+            onPress={() => runAction(endDay)}
             style={styles.quiet}
           />
         </View>

@@ -121,3 +121,21 @@ test.each([
   expect(user.isVisibleToPals).toBe(isVisibleToPals);
   expect(screen.queryByText('Let other travellers see you?')).toBeNull();
 });
+
+test('deleting a trip without signal says that the Guardian may still be alerted', async () => {
+  const { phone, tripId } = await createGuardedPhone();
+  await phone.setOnline(false);
+  await phone.services.trips.deleteTrip(tripId);
+  await renderApp(phone, `/trips/${tripId}/check-in`);
+  expect(screen.getByText('“Delete trip” not sent yet. Tom may still be alerted.')).toBeTruthy();
+  expect(screen.getByText('Deleted on this phone only')).toBeTruthy();
+});
+
+test('"Done for today" answers the prompt when the disk is full', async () => {
+  const { phone, safety } = await createGuardedPhone();
+  await phone.clock.advance(PROMPT_DELAY_MS);
+  await renderApp(phone, '/record');
+  phone.device.disk.isFull = true;
+  await pressButton('Done for today');
+  expect(safety.listAlerts()).toMatchObject([{ state: 'cancelled' }]);
+});

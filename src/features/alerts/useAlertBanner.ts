@@ -15,13 +15,16 @@ export interface AlertBannerContent {
   onPress: () => void;
 }
 
-/** The most pressing of: an own open alert, an unsent "I'm OK" or Finish, and a nearby traveller's alert. */
+/** The most pressing of: an own open alert, an unsent "I'm OK", Finish or Delete, and a nearby alert. */
 export function useAlertBanner(): AlertBannerContent | null {
   const services = useServices();
   const alerts = useAlerts((state) => state.alerts);
   const hasUploadFailed = useAlerts((state) => state.hasUploadFailed);
   const nearbyAlerts = useStore(services.nearbyAlerts.store, (state) => state.alerts);
   const finishingTripId = useStore(services.guardians.store, (state) => state.finishingTripId);
+  const isTripListed = useStore(services.trips.store, (state) =>
+    state.trips.some(({ id }) => id === finishingTripId),
+  );
   const isOffline = useStore(services.sync.store, (state) => state.status === 'offline');
   const pathname = usePathname();
 
@@ -53,7 +56,7 @@ export function useAlertBanner(): AlertBannerContent | null {
     return {
       icon: 'cloud-alert',
       tone: 'warning',
-      text: `“Finish trip” not sent yet. ${name} may still be alerted.`,
+      text: `“${isTripListed ? 'Finish' : 'Delete'} trip” not sent yet. ${name} may still be alerted.`,
       onPress: () => router.navigate(`/trips/${finishingTripId}/check-in`),
     };
   }

@@ -24,14 +24,15 @@ export function GuardedTrip({ tripId, renderScreen }: GuardedTripProps): ReactEl
   const isFinishing = useStore(guardians.store, (state) => state.finishingTripId === tripId);
   useEffect(() => void guardians.refreshGuardian(tripId), [guardians, tripId]);
 
-  if (!trip) return <MissingItemScreen itemName="trip" isLoading={isLoading} />;
-  if (trip.state === 'active') return renderScreen(trip, guardian);
+  if (!trip && !isFinishing) return <MissingItemScreen itemName="trip" isLoading={isLoading} />;
+  if (trip?.state === 'active') return renderScreen(trip, guardian);
+  const unsentTitle = `${trip ? 'Finished' : 'Deleted'} on this phone only`;
   return (
     <Screen title="Guardian" onBack={navigateBack}>
       <EmptyState
         icon="flag-checkered"
         tone={isFinishing ? 'warning' : 'accent'}
-        title={isFinishing ? 'Finished on this phone only' : 'This trip is finished'}
+        title={isFinishing ? unsentTitle : 'This trip is finished'}
         message={
           isFinishing
             ? 'Open Daymark with signal so that your Guardian isn’t alerted, or tell them another way that you’re back.'

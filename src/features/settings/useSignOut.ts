@@ -1,3 +1,4 @@
+import { describeSignOutRisk } from '@features/alerts/signOutRisk';
 import { useServices } from '@features/shell/ServicesContext';
 import { useRunAction } from '@features/shell/useRunAction';
 import { useConfirm } from '@ui/useConfirm';
@@ -9,7 +10,8 @@ const UNSENT_MESSAGE =
 
 /** Returns a function that asks for confirmation, naming what is at risk, and then signs out. */
 export function useSignOut(): () => void {
-  const { session, recording } = useServices();
+  const services = useServices();
+  const { session, recording } = services;
   const confirm = useConfirm();
   const runAction = useRunAction();
 
@@ -17,9 +19,10 @@ export function useSignOut(): () => void {
     const { openDay } = recording.store.getState();
     const hasUnsentItems = session.countUnsentItems() > 0;
     const openDayWarning = openDay ? `This ends day ${openDay.dayNumber}. ` : '';
+    const warnings = describeSignOutRisk(services) + openDayWarning;
     const isConfirmed = await confirm({
       title: hasUnsentItems ? 'Not everything has uploaded' : 'Sign out?',
-      message: openDayWarning + (hasUnsentItems ? UNSENT_MESSAGE : SAVED_MESSAGE),
+      message: warnings + (hasUnsentItems ? UNSENT_MESSAGE : SAVED_MESSAGE),
       confirmLabel: hasUnsentItems ? 'Sign out anyway' : 'Sign out',
       cancelLabel: 'Stay signed in',
     });

@@ -70,3 +70,13 @@ test('acknowledges a message of an unknown type', async () => {
   await phone.services.inbox.collectMessages();
   expect(phone.server.inbox.messages).toEqual([]);
 });
+
+test('a full disk neither repeats a message nor holds up the next', async () => {
+  const phone = await createSignedInPhone();
+  setHandler(phone);
+  phone.device.disk.isFull = true;
+  phone.server.inbox.addMessage(MESSAGE);
+  phone.server.inbox.addMessage({ ...MESSAGE, alertId: 'second' });
+  await phone.clock.advance(2 * INBOX_POLL_INTERVAL_MS);
+  expect(getShownIds(phone)).toEqual(['first', 'second']);
+});

@@ -2,6 +2,7 @@ import type { Account } from '@data/accountData';
 import type { ApiClient } from '@data/api/apiClient';
 import { isRefusal } from '@data/api/apiError';
 import type { Schemas } from '@data/api/apiTypes';
+import { reportFailure } from '@data/async/reportFailure';
 import { createRetryLoop } from '@data/async/retryLoop';
 import { loadPersistedValue } from '@data/storage/persistedValue';
 
@@ -18,7 +19,7 @@ function acknowledgeMessages(api: ApiClient, messageIds: number[]): Promise<Sche
 
 /** Collects the server's messages and shows each once, as a local notification. */
 export function createInboxService({ adapters, events, getAccount }: ServiceContext): InboxService {
-  const { clock, notifications, system } = adapters;
+  const { clock, crashReporter, notifications, system } = adapters;
   const handlers = new Map<InboxMessageType, InboxHandler>();
   let cancelPoll: (() => void) | null = null;
   let isUnreadReported = false;
@@ -54,7 +55,10 @@ export function createInboxService({ adapters, events, getAccount }: ServiceCont
       for (const message of messages) {
         if (messageIds.includes(message.id) || !(await handleMessage(message, account))) continue;
         messageIds.push(message.id);
-        await handledIds.update(() => [...messageIds]);
+        // A full disk must not hold up the next message, which may be an alert.
+        await reportFailure(crashReporter, async () => {
+          await handledIds.update(() => [...messageIds]);
+        });
       }
       if (messageIds.length === 0) return;
       ({ messages } = await acknowledgeMessages(api, messageIds));

@@ -42,6 +42,7 @@ export function createGpxService(context: ServiceContext, trips: TripsService): 
       installationId: installation.id,
       startedAtMs,
       timeZone: findNearestTimeZone(days, startedAtMs) ?? clock.getTimeZone(),
+      isImported: true,
       state: 'ended',
       endedAtMs,
       pausedAtMs: null,

@@ -8,6 +8,7 @@ import {
   findOwnOpenAlert,
   getNextPromptTimeMs,
   type GuardedDay,
+  restoreAlerts,
   type SafetyState,
 } from '@core/safety/safetyMachine';
 import type { Account } from '@data/accountData';
@@ -59,7 +60,9 @@ export async function loadAlertController(
   { guardians, recording, store, sync, tracking }: AlertControllerOptions,
 ): Promise<AlertController> {
   const { clock, crashReporter, notifications, system } = adapters;
-  const repository = await loadSafetyRepository(storage, clock);
+  const repository = await loadSafetyRepository(storage, clock, (alerts) => {
+    void dispatch((state) => restoreAlerts(state, alerts));
+  });
   const updatePromptNotification = createPromptNotifier(adapters);
   const warnedAlertIds = new Set<string>();
   /** A delayed response must not bring back an alert that the server has since closed. */
@@ -110,7 +113,8 @@ export async function loadAlertController(
       promptDelayMin === published.promptDelayMin;
     if (isUnchanged) return;
     const [previousAlert, alert] = [findOwnOpenAlert(published), findOwnOpenAlert({ alerts })];
-    const isNewlyRaised = alert?.state === 'sent' && previousAlert?.state !== 'sent';
+    const isNewlyRaised =
+      alert?.state === 'sent' && (previousAlert?.state !== 'sent' || previousAlert.id !== alert.id);
     const shownAlertId = isNewlyRaised ? alert.id : published.shownAlertId;
     const hasUploadFailed = alerts.length > 0 && published.hasUploadFailed;
     store.setState({ alerts, lastFix, promptDelayMin, shownAlertId, hasUploadFailed });
@@ -158,7 +162,9 @@ export async function loadAlertController(
     if (!isOpen(serverAlert)) closedAlertIds.add(serverAlert.id);
     const alert = getAlerts().find(({ id }) => id === serverAlert.id);
     store.setState({ hasUploadFailed: false });
-    await dispatch((state, nowMs) => applyServerAlert(state, serverAlert, nowMs));
+    await dispatch((state, nowMs) =>
+      applyServerAlert(state, serverAlert, nowMs, system.createUuid),
+    );
     uploader.uploadIfDue();
     if (!alert || isOpen(serverAlert)) return;
     await reportFailure(crashReporter, () =>

@@ -79,7 +79,9 @@ export function createGuardianService(
     if (hasElapsed(clock, lastContactAttemptMs, CONTACT_INTERVAL_MS)) refreshGuardedTrip();
   });
   events.tripDeleted.subscribe(async (tripId) => {
-    await repository?.removeTrip(tripId);
+    const serverTrips = getAccount()?.tripCache.getSnapshot().trips ?? [];
+    const isFinished = serverTrips.some(({ id, state }) => id === tripId && state === 'finished');
+    await repository?.removeTrip(tripId, isFinished);
     publishGuardians();
   });
   trips.store.subscribe((state, previousState) => {

@@ -102,3 +102,26 @@ test('a delayed refresh does not undo a newer save', async () => {
   await refresh;
   expect(phone.services.guardians.getTripGuardian(tripId).confirmed).toMatchObject(EXTENDED);
 });
+
+test('a trip that is deleted offline keeps its reminders until the server has the deletion', async () => {
+  const { phone, tripId } = await createGuardedPhone();
+  await phone.setOnline(false);
+  await phone.services.trips.deleteTrip(tripId);
+  await phone.restart();
+  const { store } = phone.services.guardians;
+  expect(store.getState().finishingTripId).toBe(tripId);
+  expect(getScheduled(phone, 'return-due')?.body).toContain('hasn’t reached us');
+  await phone.setOnline(true);
+  await phone.clock.advance(2000);
+  expect(store.getState().finishingTripId).toBeNull();
+  expect(store.getState().byTripId).toEqual({});
+});
+
+test('deleting a finished trip offline gives no warning', async () => {
+  const { phone, tripId } = await createGuardedPhone();
+  await phone.services.trips.finishTrip(tripId);
+  await flushPromises();
+  await phone.setOnline(false);
+  await phone.services.trips.deleteTrip(tripId);
+  expect(phone.services.guardians.store.getState().finishingTripId).toBeNull();
+});

@@ -208,3 +208,46 @@ test('an unsent SOS is kept through sign-out, and never sent as another account'
   await flushPromises();
   expect(safety.listRaisedAlerts()).toHaveLength(1);
 });
+
+test('an SOS goes under a new id if another phone has ended the alert that it replaced', async () => {
+  const { phone, safety } = await createGuardedPhone();
+  await standStill(phone, 20);
+  await phone.setOnline(false);
+  safety.listAlerts()[0].state = 'resolved';
+  await sendSos(phone);
+  await phone.setOnline(true);
+  expect(safety.listAlerts()).toMatchObject([
+    { kind: 'inactivity', state: 'resolved' },
+    { kind: 'sos', state: 'sent' },
+  ]);
+  expect(phone.services.alerts.store.getState().shownAlertId).toBe(getAlerts(phone)[0].id);
+});
+
+/** Makes reads of the stored alerts fail until the returned spy is restored. */
+function failAlertReads({ device }: TestPhone) {
+  const { values } = device.disk;
+  return jest.spyOn(values, 'get').mockImplementation((key) => {
+    if (key.endsWith('safety')) throw new Error(`Reading ${key} failed`);
+    return Map.prototype.get.call(values, key);
+  });
+}
+
+test('an SOS is sent when the stored alerts are unreadable', async () => {
+  const { phone, safety } = await createGuardedPhone();
+  failAlertReads(phone);
+  await phone.restart();
+  await sendSos(phone);
+  expect(safety.listRaisedAlerts()).toHaveLength(1);
+});
+
+test('an unsent SOS that is unreadable at launch is sent once it can be read', async () => {
+  const { phone, safety } = await createGuardedPhone();
+  await phone.setOnline(false);
+  await sendSos(phone);
+  const spy = failAlertReads(phone);
+  await phone.restart();
+  await phone.setOnline(true);
+  spy.mockRestore();
+  await phone.clock.advance(60_000);
+  expect(safety.listRaisedAlerts()).toHaveLength(1);
+});

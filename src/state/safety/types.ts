@@ -22,7 +22,7 @@ export interface SafetyDependencies {
 
 export interface GuardiansState {
   byTripId: Record<string, TripGuardian>;
-  /** A trip that is finished on this phone only, so that its Guardian can still be alerted. */
+  /** A trip that is finished or deleted on this phone only, whose Guardian can still be alerted. */
   finishingTripId: string | null;
   /** False until the server has said that it can send text messages. */
   canSendSms: boolean;
