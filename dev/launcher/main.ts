@@ -39,6 +39,7 @@ function defineServices(settings: LauncherSettings, executable: string): Service
       port: ports.API_PORT,
       publicUrl,
       tileUrl,
+      hasReelTiles: true,
     }),
     defineTileServer(listenHost, ports.TILE_PORT),
     defineMetro('browser', ports.BROWSER_PORT, {

@@ -121,6 +121,8 @@ export interface ServerOptions {
   publicUrl: string;
   /** The tile server's address as browsers reach it. */
   tileUrl: string;
+  /** Whether the server itself can fetch from `tileUrl`. If not, reels get a drawn backdrop. */
+  hasReelTiles: boolean;
 }
 
 export function defineServer(options: ServerOptions): ServiceDefinition {
@@ -134,8 +136,10 @@ export function defineServer(options: ServerOptions): ServiceDefinition {
       LISTEN_ADDRESS: `${options.listenHost}:${options.port}`,
       PLACES_FILE: options.placesFile,
       PUBLIC_URL: options.publicUrl,
-      REEL_TILE_ATTRIBUTION: attribution,
-      REEL_TILE_URL: urlTemplates.topo.light,
+      ...(options.hasReelTiles && {
+        REEL_TILE_ATTRIBUTION: attribution,
+        REEL_TILE_URL: urlTemplates.topo.light,
+      }),
       TILE_ATTRIBUTION: attribution,
       TILE_URL: urlTemplates.topo.light,
       TILE_URL_DARK: urlTemplates.topo.dark ?? '',

@@ -52,8 +52,8 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
 
   // Tests advance the server's clock, so each worker has its own server and database.
   backend: [
-    async ({ tileUrl }, provide) => {
-      const backend = await startTestServer(tileUrl);
+    async ({ tileUrl, hasRenderedTiles }, provide) => {
+      const backend = await startTestServer(tileUrl, hasRenderedTiles);
       await provide(backend);
       await backend.stop();
     },

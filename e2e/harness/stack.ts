@@ -24,7 +24,7 @@ async function startQuietService(definition: ServiceDefinition) {
 }
 
 /** Starts the server's development binary on a free port and a new database. */
-export async function startTestServer(tileUrl: string) {
+export async function startTestServer(tileUrl: string, hasReelTiles: boolean) {
   const databaseName = `daymark_e2e_${randomBytes(6).toString('hex')}`;
   const databaseUrl = getSiblingDatabaseUrl(databaseName);
   const port = await findFreePort();
@@ -38,6 +38,7 @@ export async function startTestServer(tileUrl: string) {
       port,
       publicUrl: apiUrl,
       tileUrl,
+      hasReelTiles,
     }),
   );
   return {
