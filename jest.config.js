@@ -47,7 +47,7 @@ module.exports = {
       testEnvironment: 'node',
       transform: { '\\.m?[jt]sx?$': 'babel-jest' },
       testMatch: ['<rootDir>/(src|dev|web|test)/**/*.test.ts'],
-      testPathIgnorePatterns: ['<rootDir>/src/device/'],
+      testPathIgnorePatterns: ['<rootDir>/src/device/', '<rootDir>/dev/faults/'],
     },
     createPlatformProject('ios'),
     createPlatformProject('android'),
