@@ -12,11 +12,17 @@ export function mutateBytes(original: Uint8Array, tokens: string[] = []): fc.Arb
       fc.constantFrom(Buffer.alloc(0), ...insertions),
     ),
   });
-  return fc.array(edit, { maxLength: 4 }).map((edits) =>
-    edits.reduce(
-      (bytes: Buffer, { index, deletedCount, insertion }) =>
-        Buffer.concat([bytes.subarray(0, index), insertion, bytes.subarray(index + deletedCount)]),
-      Buffer.from(original),
-    ),
-  );
+  return fc
+    .array(edit, { maxLength: 4 })
+    .map((edits) =>
+      edits.reduce(
+        (bytes: Buffer, { index, deletedCount, insertion }) =>
+          Buffer.concat([
+            bytes.subarray(0, index),
+            insertion,
+            bytes.subarray(index + deletedCount),
+          ]),
+        Buffer.from(original),
+      ),
+    );
 }

@@ -1,9 +1,11 @@
 import { checkServerPrerequisites } from '../launcher/prerequisites';
 import { buildBinary, buildDevelopmentServer } from '../launcher/services';
+import { selectByScale } from './scale';
 
-/** Debug builds by default, since they also panic on integer overflow. */
+/** A debug build also panics on integer overflow, but is too slow for the largest images. */
 export default async function buildServers(): Promise<void> {
   await checkServerPrerequisites();
-  process.env.SERVER_BINARY ??= buildBinary('daymark-server', 'dev');
+  const profile = selectByScale<'dev' | 'release'>({ quick: 'dev', full: 'release' });
+  process.env.SERVER_BINARY ??= buildBinary('daymark-server', profile);
   process.env.DEVELOPMENT_SERVER_BINARY ??= buildDevelopmentServer();
 }

@@ -67,7 +67,9 @@ export async function finishUploads(phone: TestPhone) {
 
 /** Each of `serverDays` has `id`, `state`, `totals`, `isFullyUploaded` and its `points` in order. */
 export function expectServerToMatchPhone(phone: TestPhone, { tripId, serverDays, expectedTimes }) {
-  const serverTimes = new Set(serverDays.flatMap(({ points }) => points).map(({ timeMs }) => timeMs));
+  const serverTimes = new Set(
+    serverDays.flatMap(({ points }) => points).map(({ timeMs }) => timeMs),
+  );
   expect(expectedTimes.filter((timeMs) => !serverTimes.has(timeMs))).toEqual([]);
   for (const { dayId, points } of readStoredPoints(phone)) {
     expect(serverDays.find(({ id }) => id === dayId)?.points).toEqual(points);

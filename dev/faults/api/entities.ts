@@ -6,7 +6,7 @@ import { formatTimestamp } from '@data/api/timestamps';
 
 import { createGuardianSettings, createSos } from '../../bench/data/safety';
 import { createPoint } from '../../bench/data/tracks';
-import type { Traveller } from '../../bench/data/travellers';
+import { grantPro, type Traveller } from '../../bench/data/travellers';
 import { createDayEnd, createNewDay, uploadPoints } from '../../bench/data/uploads';
 import type { Stack } from '../../bench/stack/withStack';
 import { createImageForm } from '../images';
@@ -44,6 +44,18 @@ export async function findPalId({ database }: Stack, { userId }: Traveller): Pro
   return String(row?.pal_id);
 }
 
+/** Gives `pals` the grid cell of `owner`, since only neighbours can ask to meet. */
+export async function moveBeside(
+  { database }: Stack,
+  owner: Traveller,
+  pals: Traveller[],
+): Promise<void> {
+  await database.query(
+    'UPDATE presences SET cell = (SELECT cell FROM presences WHERE user_id = $1) WHERE user_id = ANY($2)',
+    [owner.userId, pals.map(({ userId }) => userId)],
+  );
+}
+
 /** Adds an ended day with a photo to the traveller's trip, and returns the photo's id. */
 async function uploadEndedDay({ http }: Stack, owner: Traveller, image: Buffer): Promise<string> {
   const { token, tripId } = owner;
@@ -71,7 +83,9 @@ export async function createEntities(
     (await stack.http.send<Body>(requestLine, { token: caller.token, body })).readJson();
   const [routeId, closureId, meetId] = [randomUUID(), randomUUID(), randomUUID()];
 
+  await grantPro(stack.database, owner.userId);
   const photoId = await uploadEndedDay(stack, owner, image);
+  await moveBeside(stack, owner, [pal]);
   await send(`PUT /routes/${routeId}`, { name: 'Route', lengthM: 800, lines: [encodeLine(owner)] });
   const closure = { id: closureId, routeId, lat, lon, createdAt: formatTimestamp(Date.now()) };
   await send('POST /closures', createImageForm(closure, image));

@@ -51,7 +51,10 @@ function generatePath(operation: Operation, options: RequestOptions): fc.Arbitra
   return fc.tuple(...segments).map((values) => values.join('/'));
 }
 
-function generateQuery({ parameters = [] }: Operation, context: ValueContext): fc.Arbitrary<string> {
+function generateQuery(
+  { parameters = [] }: Operation,
+  context: ValueContext,
+): fc.Arbitrary<string> {
   const queryParameters = parameters.filter((parameter) => parameter.in === 'query');
   if (queryParameters.length === 0) return fc.constant('');
   const schema: Schema = {
@@ -79,7 +82,9 @@ function generateBody({ requestBody }: Operation, options: RequestOptions): fc.A
     });
   }
   const json = value.map((body) => JSON.stringify(body ?? null));
-  const damagedJson = json.chain((text) => mutateBytes(Buffer.from(text), ['1e999', '"', '['])).map(String);
+  const damagedJson = json
+    .chain((text) => mutateBytes(Buffer.from(text), ['1e999', '"', '[']))
+    .map(String);
   return fc.oneof(
     { arbitrary: json, weight: 20 },
     { arbitrary: damagedJson, weight: Math.min(badWeight, 1) },

@@ -80,7 +80,9 @@ function generateValidValue(
       .filter(([, property]) => property.format !== 'binary')
       .map(([key, property]) => [key, generateValue(property, key, context)]);
     const requiredKeys = schema.required?.filter((key) => entries.some(([name]) => name === key));
-    return fc.record(Object.fromEntries(entries), { requiredKeys: requiredKeys ?? [] });
+    return fc.record<Record<string, unknown>, string>(Object.fromEntries(entries), {
+      requiredKeys: requiredKeys ?? [],
+    });
   }
   const type = getType(schema);
   if (type === undefined) return fc.constant(null);

@@ -7,7 +7,11 @@ import {
   startReleaseServer,
   type ReleaseServer,
 } from '../../bench/stack/releaseServer';
-import { startSmtpListener, type ReceivedMessage, type SmtpListener } from '../../bench/stack/smtpListener';
+import {
+  startSmtpListener,
+  type ReceivedMessage,
+  type SmtpListener,
+} from '../../bench/stack/smtpListener';
 import { createFailoverClient, type FailoverClient } from './failoverClient';
 import { createPostgresCluster, type PostgresCluster } from './postgresCluster';
 
@@ -73,9 +77,7 @@ export async function withDeployment(
     const media = await createMediaComponent(mediaDirectory);
     const database = await createPostgresCluster();
     disposers.push(database.drop);
-    const smtp = await startRestartable<SmtpListener>((first) =>
-      startSmtpListener(first?.port),
-    );
+    const smtp = await startRestartable<SmtpListener>((first) => startSmtpListener(first?.port));
     disposers.push(smtp.injectFault);
 
     const startServer = (first?: ReleaseServer): Promise<ReleaseServer> =>

@@ -18,9 +18,33 @@ const START_MS = Date.UTC(2026, 4, 4);
 const NOW_MS = Date.UTC(2026, 4, 10);
 
 const XML_TOKENS = [
-  ...['<', '>', '/>', '"', '&', '&amp;', '&#0;', '&#x110000;', '&#xD800;', '<!--', '-->', '<?', '?>'],
+  ...[
+    '<',
+    '>',
+    '/>',
+    '"',
+    '&',
+    '&amp;',
+    '&#0;',
+    '&#x110000;',
+    '&#xD800;',
+    '<!--',
+    '-->',
+    '<?',
+    '?>',
+  ],
   ...['<![CDATA[', ']]>', '<!DOCTYPE gpx [<!ENTITY a "b">]>', '<__proto__/>', '<constructor>'],
-  ...['<trk>', '</trk>', '<trkseg>', '</trkseg>', '<rte>', '<trkpt/>', '<name>', '</gpx>', '\ufeff'],
+  ...[
+    '<trk>',
+    '</trk>',
+    '<trkseg>',
+    '</trkseg>',
+    '<rte>',
+    '<trkpt/>',
+    '<name>',
+    '</gpx>',
+    '\ufeff',
+  ],
 ];
 
 const createDetails = (index: number) =>
@@ -54,15 +78,12 @@ const pointElement = fc
       `<trkpt lat="${lat}" lon="${lon}"><ele>${ele}</ele><time>${time}</time></trkpt>`,
   );
 
-const fileArbitrary = fc.oneof(
-  ...VALID_FILES.map((file) => mutateBytes(file, XML_TOKENS)),
-  {
-    arbitrary: fc
-      .array(pointElement, { minLength: 2, maxLength: 6 })
-      .map((points) => Buffer.from(createGpxText(createTrackElement(points.join(''))))),
-    weight: 3,
-  },
-);
+const fileArbitrary = fc.oneof(...VALID_FILES.map((file) => mutateBytes(file, XML_TOKENS)), {
+  arbitrary: fc
+    .array(pointElement, { minLength: 2, maxLength: 6 })
+    .map((points) => Buffer.from(createGpxText(createTrackElement(points.join(''))))),
+  weight: 3,
+});
 
 function ignoreGpxError(error: unknown) {
   if (!(error instanceof GpxError)) throw error;

@@ -20,6 +20,7 @@ mod inbox;
 mod legal;
 mod media;
 mod openapi;
+mod page_authorization;
 mod pages;
 mod pals;
 mod passive_points;

@@ -3,12 +3,7 @@ use daymark_server::config::Settings;
 use serde_json::json;
 
 use crate::shares::get_page_path;
-use crate::support::{AccessRule, Client, Response, TestApp};
-
-/// Pages and assets are not operations of the API description.
-pub async fn list_access_rules(_app: &TestApp, _owner: &Client) -> Vec<AccessRule> {
-    std::future::ready(Vec::new()).await
-}
+use crate::support::{Response, TestApp};
 
 async fn fetch_live_page(options: &[&str]) -> Response {
     let app = TestApp::start_with_options(options).await;
