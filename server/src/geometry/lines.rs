@@ -30,6 +30,12 @@ pub fn encode_lines(lines: &[LineString]) -> anyhow::Result<Vec<String>> {
         .map_err(|_| anyhow::anyhow!("line coordinate is out of range"))
 }
 
+/// Counts without decoding: each of a point's two numbers ends at a character below `_`.
+pub fn count_encoded_points(encoded_lines: &[String]) -> usize {
+    let bytes = encoded_lines.iter().flat_map(|line| line.bytes());
+    bytes.filter(|&byte| byte < b'_').count() / 2
+}
+
 pub fn decode_lines(encoded_lines: &[String]) -> anyhow::Result<Vec<LineString>> {
     let lines = encoded_lines
         .iter()

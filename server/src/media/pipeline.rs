@@ -2,13 +2,12 @@
 
 use std::io::Cursor;
 
+use anyhow::Context;
 use axum::body::Bytes;
 use axum::http::StatusCode;
 use fast_image_resize::Resizer;
 use image::codecs::jpeg::JpegEncoder;
-use image::{
-    DynamicImage, ImageDecoder, ImageError, ImageReader, RgbImage, Rgba, RgbaImage, imageops,
-};
+use image::{DynamicImage, ImageDecoder, ImageError, ImageReader, Pixel, RgbImage, Rgba};
 use moxcms::{ColorProfile, Layout, TransformOptions};
 use tokio::sync::Semaphore;
 
@@ -86,21 +85,29 @@ fn decode_for_display(file: &[u8]) -> ApiResult<RgbImage> {
     let original = DynamicImage::from_decoder(decoder).map_err(describe_decoding_error)?;
 
     // Colour conversion and rotation come after resizing, where they touch fewer pixels.
-    let resized = shrink_to_fit(&flatten_to_rgb(original), DISPLAY_SIDE_PX)?;
+    let resized = shrink_to_fit(&flatten_to_rgb(original)?, DISPLAY_SIDE_PX)?;
     let converted = icc_profile.and_then(|profile| convert_to_srgb(&resized, &profile));
     let mut image = DynamicImage::from(converted.unwrap_or(resized));
     image.apply_orientation(orientation);
     Ok(image.into_rgb8())
 }
 
-/// JPEG has no transparency, so transparent pixels become white.
-fn flatten_to_rgb(image: DynamicImage) -> RgbImage {
+/// JPEG has no transparency, so transparent pixels become white. Works in place, since each copy
+/// of the largest image takes about 200 MB.
+fn flatten_to_rgb(image: DynamicImage) -> anyhow::Result<RgbImage> {
     if !image.has_alpha() {
-        return image.into_rgb8();
+        return Ok(image.into_rgb8());
     }
-    let mut background = RgbaImage::from_pixel(image.width(), image.height(), Rgba([u8::MAX; 4]));
-    imageops::overlay(&mut background, &image.into_rgba8(), 0, 0);
-    DynamicImage::from(background).into_rgb8()
+    let (width_px, height_px) = (image.width(), image.height());
+    let mut bytes = image.into_rgba8().into_raw();
+    let pixel_count = bytes.len() / 4;
+    for index in 0..pixel_count {
+        let mut pixel = Rgba([u8::MAX; 4]);
+        pixel.blend(Rgba::from_slice(&bytes[4 * index..][..4]));
+        bytes[3 * index..][..3].copy_from_slice(&pixel.to_rgb().0);
+    }
+    bytes.truncate(3 * pixel_count);
+    RgbImage::from_raw(width_px, height_px, bytes).context("pixel buffer is too short")
 }
 
 fn shrink_to_fit(image: &RgbImage, max_side_px: u32) -> anyhow::Result<RgbImage> {

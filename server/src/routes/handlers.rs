@@ -4,14 +4,14 @@ use uuid::Uuid;
 
 use super::queries::{self, RouteFilter};
 use super::search::build_search_patterns;
-use super::storage::{Origin, RouteContent, RouteGeometry, count_points, store_route};
+use super::storage::{Origin, RouteContent, RouteGeometry, store_route};
 use super::types::{
     MAX_PAGE_SIZE, NewRoute, Route, RouteDetail, RouteList, RouteMetadata, RouteQuery,
 };
 use super::{ROUTE, require_route};
 use crate::auth::AuthUser;
 use crate::error::{ApiError, ApiResult};
-use crate::geometry::lines::decode_lines;
+use crate::geometry::lines::{count_encoded_points, decode_lines};
 use crate::http::{ValidJson, ValidPath, ValidQuery};
 use crate::state::AppState;
 use crate::tombstones::{self, Deletion};
@@ -96,13 +96,17 @@ pub async fn create_route(
 }
 
 fn parse_geometry(encoded_lines: &[String]) -> anyhow::Result<RouteGeometry> {
-    let lines = decode_lines(encoded_lines)?;
-    let point_count = count_points(&lines);
+    // Checked first, since decoded lines take up to eight times the memory of their text.
+    let point_count = count_encoded_points(encoded_lines);
     anyhow::ensure!(
         point_count <= MAX_POINT_COUNT,
         "must have at most {MAX_POINT_COUNT} points, got {point_count}"
     );
-    RouteGeometry::new(&lines)
+    anyhow::ensure!(
+        point_count >= 2 * encoded_lines.len(),
+        "each line must have at least 2 points"
+    );
+    RouteGeometry::new(&decode_lines(encoded_lines)?)
 }
 
 /// Deletes a private route, after which its trips have no route. Repeating it succeeds.
