@@ -79,12 +79,17 @@ test('no generated request causes a server error, and none makes a later read fa
       for (const weight of BAD_WEIGHTS) await sendRequests(operation, entities, weight, batchSize);
     }
 
+    const travellers = await insertTravellers(
+      stack.database,
+      2 * batchCount * (writes.length + 1),
+      'all',
+    );
+    const createNextEntities = () => {
+      const [owner, pal] = travellers.splice(0, 2);
+      return createEntities(stack, { owner, pal }, images[0]);
+    };
+
     for (let batchIndex = 0; batchIndex < batchCount; batchIndex++) {
-      const travellers = await insertTravellers(stack.database, 2 * (writes.length + 1), 'all');
-      const createNextEntities = () => {
-        const [owner, pal] = travellers.splice(0, 2);
-        return createEntities(stack, { owner, pal }, images[0]);
-      };
       const sharedEntities = await createNextEntities();
       for (const read of OPERATIONS.filter(isRead)) await runBatch(read, sharedEntities);
       for (const write of writes) {
