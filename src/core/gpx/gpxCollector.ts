@@ -18,6 +18,13 @@ interface CollectedLine {
 
 const DATE_TIME_PATTERN = /^(\d{4}-\d\d-\d\d)[T ](\d\d:\d\d(?::\d\d(?:\.\d+)?)?)(Z|[+-][\d:]+)?$/;
 
+/** Well above the length of a route's name. A longer name is cut, since it would only use memory. */
+const MAX_NAME_LENGTH = 2000;
+
+function appendToName(name: string, text: string): string {
+  return (name + text).trimStart().slice(0, MAX_NAME_LENGTH);
+}
+
 /** Gathers the tracks and routes of a GPX file from its elements. */
 export class GpxCollector implements XmlVisitor {
   private documentName = '';
@@ -60,11 +67,11 @@ export class GpxCollector implements XmlVisitor {
         break;
       case '/gpx/trk/name':
       case '/gpx/rte/name':
-        this.source.name += text;
+        this.source.name = appendToName(this.source.name, text);
         break;
       case '/gpx/name':
       case '/gpx/metadata/name':
-        this.documentName += text;
+        this.documentName = appendToName(this.documentName, text);
         break;
     }
   }

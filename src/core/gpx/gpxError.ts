@@ -6,6 +6,7 @@ export const GPX_ERROR_TITLE = 'This file has no usable route';
 const DETAILS = {
   unreadable: 'It could not be opened. Save it to this phone and try again.',
   tooLarge: 'It is larger than 10 MB.',
+  textTooLong: 'One of its names or descriptions is too long.',
   empty: 'It is empty.',
   notGpx: 'It is not a GPX file.',
   malformed: 'It is damaged or incomplete. Try exporting it again.',

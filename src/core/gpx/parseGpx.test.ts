@@ -172,6 +172,7 @@ describe('refusals', () => {
       `<!DOCTYPE gpx [<!ENTITY e0 "x">${entities.join('')}]><gpx>&e9;</gpx>`,
       'entityDeclaration',
     ],
+    ['a huge text', createGpxText(`<desc>${'a'.repeat(3_000_000)}</desc>`), 'textTooLong'],
     ['over 10 MB', validText.padEnd(MAX_GPX_BYTES + 1), 'tooLarge'],
   ])('refuses %s', async (_, text, reason) => {
     await expect(parseText(text)).rejects.toMatchObject({ name: 'GpxError', reason });

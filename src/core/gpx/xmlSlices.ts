@@ -4,6 +4,8 @@ import { GpxError } from './gpxError';
 
 /** In characters. A slice takes tens of milliseconds to parse without a JIT compiler. */
 const SLICE_LENGTH = 32_768;
+/** A text or tag is never split, and the parser takes tens of bytes for each of its characters. */
+const MAX_SLICE_LENGTH = 2_000_000 + 2 * SLICE_LENGTH;
 const MAX_DEPTH = 32;
 
 /** Appended to each slice: its ancestors in the parsed tree are the elements left open. */
@@ -50,6 +52,7 @@ export function* visitXmlSlices(xml: string, visitor: XmlVisitor): Generator<num
   for (let start = 0; start < xml.length;) {
     if (start > 0) yield start / xml.length;
     const end = findSliceEnd(xml, start);
+    if (end - start > MAX_SLICE_LENGTH) throw new GpxError('textTooLong');
     const reopenedTags = openPath.replace(/\/([^/]+)/g, `<$1 ${REOPENED_ATTRIBUTE}="">`);
     const nodes = parseSlice(`${reopenedTags}${xml.slice(start, end)}<${END_MARKER}/>`);
     openPath = findOpenPath(nodes);
