@@ -78,6 +78,15 @@ test.each([
   ],
   ['closures', 10, 'rate_limited', createClosure],
   ['renders', 30, 'rate_limited', createReel],
+  [
+    'new Guardian contacts',
+    20,
+    'invalid_field',
+    ({ owner, index }) => [
+      `PUT /trips/${owner.tripId}/guardian`,
+      { ...createGuardianSettings(owner), contact: index + email },
+    ],
+  ],
   ['free imports', 20, 'pro_required', createPhoto],
 ])('%s: %i are accepted, and the next gets %s', (name, maxCount, code, createRequest) =>
   withOwner(name, async (send, context) => {
