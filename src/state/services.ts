@@ -132,10 +132,10 @@ export function createServices(adapters: Adapters): Services {
   const session = createSessionService(context, sync);
   const publicPages = createPublicPageService(context);
   const shares = createShareService(context, { session, sync, trips });
-  const photos = createPhotosService(context, { recording, session, sync, trips });
   const following = createFollowingService(context, { pals, recording, routes, session, trips });
   const pro = createProService(context, { session, sync, trips });
   const tripMode = createTripModeService(context, { permissions, pro, sync, tracking, trips });
+  const photos = createPhotosService(context, { pro, recording, session, sync, tripMode, trips });
 
   const { ready, loop: startUpLoop } = runStartUp(adapters, async () => {
     await Promise.all([preferences.loadPreferences(), permissions.refreshPermissions()]);

@@ -1,6 +1,7 @@
 import type { PickedPhoto } from '@adapters/photos';
 
 import { flushPromises } from './fakeClock';
+import { DAY_MS } from './proPhone';
 import type { TestPhone } from './testPhone';
 
 /** A library image with an EXIF position, taken `index` seconds after the test's start. */
@@ -49,8 +50,9 @@ export function listImagePaths(phone: TestPhone) {
   return [...phone.device.disk.files.keys()].filter((path) => path.endsWith('.jpg'));
 }
 
-export async function setPro(phone: TestPhone, isPro: boolean) {
-  phone.server.users.forEach((user) => (user.isPro = isPro));
+export async function setPro(phone: TestPhone, isPro: boolean, durationMs = 30 * DAY_MS) {
+  const proExpiresAt = isPro ? new Date(phone.clock.getNowMs() + durationMs).toISOString() : null;
+  phone.server.users.forEach((user) => Object.assign(user, { isPro, proExpiresAt }));
   await phone.services.session.refreshUser();
   await flushPromises();
 }

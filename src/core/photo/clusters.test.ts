@@ -21,3 +21,13 @@ test('an area across the antimeridian has the pins of both sides and no others',
   const clusters = indexPhotoClusters(photos)([179, -1, 181, 1], 10);
   expect(clusters.map(({ cover }) => cover.lon)).toEqual([179.5, -179.5]);
 });
+
+test('one index lists every photo once at each zoom, in any order of zooms', () => {
+  const listClusters = indexPhotoClusters(PHOTOS);
+  const counts = [18.6, -0.5, 24, 8].map((zoom) =>
+    listClusters(WORLD, zoom)
+      .map(({ photos }) => photos.length)
+      .sort(),
+  );
+  expect(counts).toEqual([[1, 2], [3], [1, 2], [3]]);
+});

@@ -17,22 +17,29 @@ export interface PhotoCluster<Item> {
 
 export type ListClusters<Item> = (bounds: Bounds, zoom: number) => PhotoCluster<Item>[];
 
-/** Indexes `photos` once, and returns the function that lists the clusters of an area. */
-export function indexPhotoClusters<Item extends Position>(
-  photos: readonly Item[],
-): ListClusters<Item> {
-  const clusters = new Supercluster<{ index: number }>({
-    radius: CLUSTER_RADIUS_PX,
-    maxZoom: MAX_CLUSTER_ZOOM,
-  }).load(
-    photos.map(({ lat, lon }, index) => ({
+type ClusterIndex = Supercluster<{ index: number }>;
+
+function createZoomIndex(positions: readonly Position[], zoom: number): ClusterIndex {
+  const options = { radius: CLUSTER_RADIUS_PX, minZoom: zoom, maxZoom: zoom };
+  return new Supercluster<{ index: number }>(options).load(
+    positions.map(({ lat, lon }, index) => ({
       type: 'Feature',
       properties: { index },
       geometry: { type: 'Point', coordinates: [lon, lat] },
     })),
   );
-  return (bounds, zoom) =>
-    clusters.getClusters(bounds, zoom).flatMap(({ properties }) => {
+}
+
+/** Returns the function that lists the clusters of an area. It indexes each zoom at first use. */
+export function indexPhotoClusters<Item extends Position>(
+  photos: readonly Item[],
+): ListClusters<Item> {
+  const indexByZoom = new Map<number, ClusterIndex>();
+  return (bounds, exactZoom) => {
+    const zoom = Math.min(Math.max(Math.floor(exactZoom), 0), MAX_CLUSTER_ZOOM);
+    const clusters = indexByZoom.get(zoom) ?? createZoomIndex(photos, zoom);
+    indexByZoom.set(zoom, clusters);
+    return clusters.getClusters(bounds, zoom).flatMap(({ properties }) => {
       const indices =
         'cluster_id' in properties
           ? clusters.getLeaves(properties.cluster_id, Infinity).map((leaf) => leaf.properties.index)
@@ -40,4 +47,5 @@ export function indexPhotoClusters<Item extends Position>(
       const members = indices.sort(ascending).flatMap((index) => photos[index] ?? []);
       return members[0] ? [{ cover: members[0], photos: members }] : [];
     });
+  };
 }

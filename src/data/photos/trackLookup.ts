@@ -7,7 +7,11 @@ import type { AccountData } from '../accountData';
 import { ConnectionError } from '../api/apiError';
 
 /** Null when no point is near `timeMs`. Rejects when the points need the server and it fails. */
-export type TrackLookup = (days: readonly Day[], timeMs: number) => Promise<Position | null>;
+export type TrackLookup = (
+  days: readonly Day[],
+  passivePoints: readonly TrackPoint[],
+  timeMs: number,
+) => Promise<Position | null>;
 
 /** For one batch of photos in time order: it keeps only the points of the latest lookup. */
 export function createTrackLookup({ api, recordings }: AccountData): TrackLookup {
@@ -36,12 +40,12 @@ export function createTrackLookup({ api, recordings }: AccountData): TrackLookup
     });
   }
 
-  return async (days, timeMs) => {
+  return async (days, passivePoints, timeMs) => {
     const loaded = new Map<string, TrackPoint[]>();
     for (const day of listNearbyDays(days, timeMs)) {
       loaded.set(day.id, pointsByDayId.get(day.id) ?? (await loadPoints(day)));
     }
     pointsByDayId = loaded;
-    return findPositionByTime([...loaded.values()].flat(), timeMs);
+    return findPositionByTime([...loaded.values(), passivePoints].flat(), timeMs);
   };
 }

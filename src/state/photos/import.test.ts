@@ -10,6 +10,7 @@ import {
   listStatuses,
   setPro,
 } from '../../../test/support/photoFixtures';
+import { DAY_MS } from '../../../test/support/proPhone';
 import { createRecordingPhone, createSignedInPhone } from '../../../test/support/testPhone';
 
 const getImport = (phone) => phone.services.photos.store.getState().photoImport;
@@ -88,6 +89,21 @@ describe('placement', () => {
     expect([...server.photos.values()]).toMatchObject([{ lat: 43, lon: -1 }]);
   });
 
+  test('a photo between days is placed by trip mode’s points, also after a restart', async () => {
+    const phone = await createSignedInPhone();
+    const tripId = await phone.services.trips.createTrip({ name: 'Camino', tripMode: true });
+    await phone.recordDay(5);
+    await phone.clock.advance(3 * 3_600_000);
+    phone.move(2000);
+    const fix = phone.createFix({ accuracyM: 200 });
+    await phone.deliverFixes([fix]);
+    await phone.restart();
+
+    const picked = createPickedPhoto(3 * 3600, { position: null });
+    await importPhotos(phone, tripId, [picked]);
+    expect(listPhotos(phone, tripId)).toMatchObject([{ position: { lat: fix.lat, lon: fix.lon } }]);
+  });
+
   test('a camera photo takes the current fix, not its EXIF position', async () => {
     const { phone, dayId } = await createRecordingPhone();
     await phone.walk(3);
@@ -159,12 +175,23 @@ describe('the free limit', () => {
   test('imports that the server refuses after Pro lapsed upload when it is renewed', async () => {
     const { phone, server, tripId } = await createRecordingPhone();
     await setPro(phone, true);
-    server.users.forEach((user) => (user.isPro = false));
+    server.users.forEach((user) => Object.assign(user, { isPro: false, proExpiresAt: null }));
     await importPhotos(phone, tripId, createPickedPhotos(23));
     expect(countStatus(phone, tripId, 'needsPro')).toBe(3);
 
     await setPro(phone, true);
     expect(server.photos.size).toBe(23);
+  });
+
+  test('the limit returns when Pro expires offline', async () => {
+    const { phone, tripId } = await createRecordingPhone();
+    await setPro(phone, true, DAY_MS);
+    await phone.setOnline(false);
+    await importPhotos(phone, tripId, createPickedPhotos(21));
+    expect(countStatus(phone, tripId, 'needsPro')).toBe(0);
+
+    await phone.clock.advance(DAY_MS);
+    expect(countStatus(phone, tripId, 'needsPro')).toBe(1);
   });
 
   test('a camera photo uploads past the waiting imports', async () => {

@@ -9,6 +9,7 @@ import type { StoreApi } from 'zustand/vanilla';
 
 import type { ServiceContext } from '../context';
 import type { RecordingService } from '../recording/types';
+import type { TripModeService } from '../tripMode/types';
 import type { TripsService } from '../trips/types';
 import type { ImportFailure, PhotoImport, PhotosState } from './types';
 
@@ -19,6 +20,12 @@ const MAX_FINGERPRINT_LENGTH = 200;
 type PhotoDraft = Omit<PhotoEntry, 'id' | 'byteCount' | 'refusalCause'>;
 
 class UnreadableImageError extends Error {}
+
+export interface IntakeDependencies {
+  recording: RecordingService;
+  tripMode: TripModeService;
+  trips: TripsService;
+}
 
 /** Turns picked images into queued photos, and places them. */
 export interface PhotoIntake {
@@ -39,7 +46,7 @@ function createFingerprint({ localTime, sourceId }: PickedPhoto): string {
 
 export function createPhotoIntake(
   { adapters, getAccount }: ServiceContext,
-  { recording, trips }: { recording: RecordingService; trips: TripsService },
+  { recording, tripMode, trips }: IntakeDependencies,
   store: StoreApi<PhotosState>,
 ): PhotoIntake {
   const { clock } = adapters;
@@ -53,7 +60,10 @@ export function createPhotoIntake(
   async function lookUpPosition(draft: PhotoDraft, lookUp: TrackLookup): Promise<PhotoDraft> {
     if (!draft.isLookupPending) return draft;
     const days = getDays(draft.tripId);
-    const position = days && (await lookUp(days, draft.takenAtMs).catch(() => undefined));
+    await tripMode.loadPoints(draft.tripId);
+    const passivePoints = tripMode.store.getState().pointsByTripId[draft.tripId] ?? [];
+    const position =
+      days && (await lookUp(days, passivePoints, draft.takenAtMs).catch(() => undefined));
     if (!days || position === undefined) return draft;
     const dayId = draft.dayId ?? findPhotoDay(days, draft.takenAtMs)?.id ?? null;
     return { ...draft, dayId, position, isLookupPending: false };

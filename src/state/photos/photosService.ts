@@ -11,20 +11,18 @@ import { shallow } from 'zustand/vanilla/shallow';
 
 import type { ServiceContext } from '../context';
 import type { LoadStatus } from '../loadStatus';
-import type { RecordingService } from '../recording/types';
+import type { ProService } from '../pro/types';
 import type { SessionService } from '../session/types';
 import type { SyncService } from '../sync/types';
-import type { TripsService } from '../trips/types';
-import { createPhotoIntake } from './photoIntake';
+import { createPhotoIntake, type IntakeDependencies } from './photoIntake';
 import type { PhotosService, PhotosState } from './types';
 
 const EMPTY_STATE: PhotosState = { photosByTripId: {}, statusByTripId: {}, photoImport: null };
 
-interface PhotosDependencies {
-  recording: RecordingService;
+interface PhotosDependencies extends IntakeDependencies {
+  pro: ProService;
   session: SessionService;
   sync: SyncService;
-  trips: TripsService;
 }
 
 export function createPhotosService(
@@ -32,7 +30,7 @@ export function createPhotosService(
   dependencies: PhotosDependencies,
 ): PhotosService {
   const { adapters, events, getAccount } = context;
-  const { session, sync, trips } = dependencies;
+  const { pro, session, sync, trips } = dependencies;
   const store = createStore<PhotosState>(() => EMPTY_STATE);
   const intake = createPhotoIntake(context, dependencies, store);
   const runImport = createSerialExecutor();
@@ -100,7 +98,7 @@ export function createPhotosService(
     const loaded = await loadPhotoLibrary({
       account,
       adapters,
-      isPro: () => session.store.getState().user?.isPro ?? false,
+      isPro: () => pro.store.getState().status === 'active',
       onChange(tripId) {
         if (account === getAccount()) publishTrip(tripId);
       },
@@ -135,14 +133,9 @@ export function createPhotosService(
       if (status !== 'loaded' || tripId === activeTripId) void loadPhotos(tripId);
     }
   });
-  session.store.subscribe(({ user }, { user: previousUser }) => {
-    if (
-      user?.isPro === previousUser?.isPro &&
-      user?.proExpiresAtMs === previousUser?.proExpiresAtMs
-    ) {
-      return;
-    }
-    if (user?.isPro) library?.clearProRefusals();
+  pro.store.subscribe(({ status, proExpiresAtMs }, previous) => {
+    if (status === previous.status && proExpiresAtMs === previous.proExpiresAtMs) return;
+    if (status === 'active') library?.clearProRefusals();
     publishTrips();
   });
   sync.addPendingCounter(() => queuedCount);
