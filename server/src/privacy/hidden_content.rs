@@ -5,8 +5,8 @@ use sqlx::PgPool;
 use utoipa::ToSchema;
 
 use super::plane::measure_length_m;
-use super::zone::clip_lines;
-use super::{PrivacyRules, PrivacyZone, PublishedTrip};
+use super::zone::{clip_lines, enters_zone};
+use super::{PrivacyRules, PrivacyZone, PublishedTrip, ZoneKind};
 use crate::geometry::lines::encode_lines;
 use crate::media::photos;
 
@@ -42,8 +42,10 @@ pub async fn describe_hidden_content(
         .flat_map(|outline| outline.lines.clone())
         .collect();
     let visible_lines: Vec<_> = trip.days.iter().flat_map(|day| day.lines.clone()).collect();
+    let mut zones = rules.zones.clone();
+    zones.retain(|&zone| zone.kind != ZoneKind::OtherTrip || enters_zone(&[zone], &outlines));
     Ok(HiddenContent {
-        zones: rules.zones.clone(),
+        zones,
         visible_lines: encode_lines(&visible_lines)?,
         is_mostly_hidden: measure_length_m(&clip_lines(&rules.zones, &outlines))
             < measure_length_m(&outlines) / 2.0,

@@ -3,6 +3,7 @@
 
 mod figures;
 mod hidden_content;
+mod other_trips;
 mod passive_lines;
 mod placement;
 pub mod plane;

@@ -31,19 +31,27 @@ pub struct DayOutline {
 
 impl DayOutline {
     pub fn list_starts(&self) -> Vec<Coord> {
-        list_terminals(self.lines.iter(), <[Coord]>::first)
+        list_line_starts(&self.lines)
     }
 
     pub fn list_ends(&self) -> Vec<Coord> {
         match self.latest_fix {
             Some(fix) if !self.is_published => vec![fix],
-            _ => list_terminals(self.lines.iter().rev(), <[Coord]>::last),
+            _ => list_line_ends(&self.lines),
         }
     }
 
     fn is_published_with_track(&self) -> bool {
         self.is_published && measure_length_m(&self.lines) > 0.0
     }
+}
+
+pub fn list_line_starts(lines: &[LineString]) -> Vec<Coord> {
+    list_terminals(lines.iter(), <[Coord]>::first)
+}
+
+pub fn list_line_ends(lines: &[LineString]) -> Vec<Coord> {
+    list_terminals(lines.iter().rev(), <[Coord]>::last)
 }
 
 fn list_terminals<'a>(
@@ -61,7 +69,12 @@ fn list_terminals<'a>(
 }
 
 /// Returns no zones until a day is published. `days` are in order.
-pub fn place_zones(days: &[DayOutline], is_active: bool, seed: Uuid) -> Vec<PrivacyZone> {
+pub fn place_zones(
+    days: &[DayOutline],
+    other_trip_termini: &[Coord],
+    is_active: bool,
+    seed: Uuid,
+) -> Vec<PrivacyZone> {
     let (Some(first_index), Some(last_index)) = (
         days.iter().position(DayOutline::is_published_with_track),
         days.iter().rposition(DayOutline::is_published_with_track),
@@ -77,18 +90,26 @@ pub fn place_zones(days: &[DayOutline], is_active: bool, seed: Uuid) -> Vec<Priv
         day.list_starts().into_iter().chain(ends)
     });
     let stops = days[last_index].list_ends().into_iter().chain(later_stops);
+    let (starts, stops) = (merge_sites(starts), merge_sites(stops));
 
-    let start_zones = merge_sites(starts)
+    // A camp zone has another offset and moves on, so it does not stand in for a terminus's zone.
+    let own_termini = starts.iter().chain(stops.iter().filter(|_| !is_active));
+    let other_sites = (other_trip_termini.iter().copied())
+        .filter(|&other| !own_termini.clone().any(|&own| is_same_site(own, other)));
+    let other_zones = merge_sites(other_sites)
+        .into_iter()
+        .map(|site| create_zone(ZoneKind::OtherTrip, site, TERMINUS_RADIUS_M, seed));
+    let start_zones = starts
         .into_iter()
         .map(|site| create_zone(ZoneKind::Start, site, TERMINUS_RADIUS_M, seed));
-    let stop_zones = merge_sites(stops).into_iter().map(|site| {
+    let stop_zones = stops.into_iter().map(|site| {
         if is_active {
             create_zone(ZoneKind::Camp, site, get_camp_radius_m(days, site), seed)
         } else {
             create_zone(ZoneKind::End, site, TERMINUS_RADIUS_M, seed)
         }
     });
-    start_zones.chain(stop_zones).collect()
+    start_zones.chain(stop_zones).chain(other_zones).collect()
 }
 
 fn merge_sites(positions: impl Iterator<Item = Coord>) -> Vec<Coord> {

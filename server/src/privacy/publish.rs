@@ -1,11 +1,11 @@
 use chrono_tz::Tz;
-use geo::LineString;
+use geo::{Coord, LineString};
 use sqlx::PgPool;
 use uuid::Uuid;
 
 use super::figures::{copy_totals, scale_totals};
 use super::passive_lines::filter_passive_lines;
-use super::plane::measure_length_m;
+use super::plane::{intersect_circle, measure_length_m};
 use super::proximity::TrackCorridor;
 use super::redaction::load_redacted_geometry;
 use super::wording::TextFilter;
@@ -20,6 +20,7 @@ use crate::trips::TripTotals;
 
 /// Shorter remains of a line, as position noise at a circle leaves, would only outline the zone.
 const MIN_CLIPPED_LINE_M: f64 = 10.0;
+const MAX_ON_TRACK_DISTANCE_M: f64 = 50.0;
 
 /// Applies `rules` to the whole trip or, with `day_id`, to that day alone.
 pub async fn publish_trip(
@@ -31,12 +32,16 @@ pub async fn publish_trip(
     let corridor = TrackCorridor::new(&days);
 
     for photo in photos::queries::list_photos(pool, rules.trip_id).await? {
+        let position = Coord::from((photo.lon, photo.lat));
+        // Before the first day and after the last, a position beside the track may be a home.
+        let has_position = corridor.contains(position)
+            && (rules.is_taken_during_trip(&photo) || is_on_track(&days, position));
         let publishing_day_id = rules.find_publishing_day(&photo).map(|day| day.id);
         if let Some(day) = (days.iter_mut()).find(|day| Some(day.id) == publishing_day_id) {
             day.photos.push(PublishedPhoto {
                 id: photo.id,
                 is_landscape: photo.width_px > photo.height_px,
-                position: Some((photo.lon, photo.lat).into()).filter(|&at| corridor.contains(at)),
+                position: has_position.then_some(position),
                 directory: photo.directory,
             });
         }
@@ -53,6 +58,12 @@ pub async fn publish_trip(
         days,
         passive_lines,
     })
+}
+
+fn is_on_track(days: &[PublishedDay], position: Coord) -> bool {
+    (days.iter().flat_map(|day| &day.lines))
+        .flat_map(LineString::lines)
+        .any(|segment| intersect_circle(segment, position, MAX_ON_TRACK_DISTANCE_M).is_some())
 }
 
 async fn publish_days(

@@ -40,6 +40,39 @@ pub async fn find_latest_fixes(pool: &PgPool, trip_id: Uuid) -> sqlx::Result<Has
     Ok(entries.into_iter().collect())
 }
 
+pub struct TerminalDay {
+    pub id: Uuid,
+    pub is_first: bool,
+    pub is_last: bool,
+    /// The day has points that its stored geometry lacks.
+    pub is_stale: bool,
+}
+
+/// Returns the first and last day with a line of each other finished trip of the owner that has zones.
+pub async fn list_other_terminal_days(
+    pool: &PgPool,
+    trip_id: Uuid,
+) -> sqlx::Result<Vec<TerminalDay>> {
+    sqlx::query_as!(
+        TerminalDay,
+        r#"SELECT id, is_first AS "is_first!", is_last AS "is_last!", is_stale AS "is_stale!"
+           FROM (
+               SELECT days.id, lag(days.id) OVER trip_days IS NULL AS is_first,
+                      lead(days.id) OVER trip_days IS NULL AS is_last,
+                      geometry_point_count < stored_point_count AS is_stale
+               FROM trips JOIN days ON days.trip_id = trips.id
+               LEFT JOIN public_pages ON public_pages.trip_id = trips.id
+               WHERE trips.owner_id = (SELECT owner_id FROM trips WHERE id = $1) AND trips.id <> $1
+                 AND trips.state = 'finished' AND has_zones IS NOT false AND stored_point_count > 1
+               WINDOW trip_days AS (PARTITION BY trips.id ORDER BY days.started_at, days.id)
+           ) AS other_days
+           WHERE is_first OR is_last ORDER BY id"#,
+        trip_id,
+    )
+    .fetch_all(pool)
+    .await
+}
+
 pub async fn find_redacted_geometry(
     pool: &PgPool,
     day_id: Uuid,

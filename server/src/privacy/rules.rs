@@ -1,6 +1,7 @@
 use sqlx::PgPool;
 use uuid::Uuid;
 
+use super::other_trips::load_other_trip_termini;
 use super::placement::{DayOutline, place_zones};
 use super::zone::is_hidden;
 use super::{PrivacyZone, queries};
@@ -43,7 +44,8 @@ impl PrivacyRules {
             days.push(day);
         }
         let zones = if privacy.has_zones {
-            place_zones(&outlines, privacy.is_active, privacy.privacy_seed)
+            let termini = load_other_trip_termini(pool, trip_id).await?;
+            place_zones(&outlines, &termini, privacy.is_active, privacy.privacy_seed)
         } else {
             Vec::new()
         };
@@ -54,6 +56,13 @@ impl PrivacyRules {
             days,
             outlines,
         })
+    }
+
+    /// Whether `photo` was taken between the first day's start and the last day's end.
+    pub(super) fn is_taken_during_trip(&self, photo: &Photo) -> bool {
+        let mut published_days = self.days.iter().filter(|day| day.is_fully_uploaded);
+        (published_days.clone()).any(|day| day.started_at <= photo.taken_at)
+            && published_days.any(|day| day.ended_at >= Some(photo.taken_at))
     }
 
     /// Returns the day under which `photo` is published, or `None` if it is hidden.

@@ -37,7 +37,7 @@ pub struct PublishedPhoto {
     pub id: Uuid,
     pub directory: String,
     pub is_landscape: bool,
-    /// `None` if the photo was taken over 2 km from every visible track.
+    /// `None` if the photo was taken too far from every visible track.
     pub position: Option<Coord>,
 }
 

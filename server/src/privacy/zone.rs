@@ -10,12 +10,14 @@ use super::plane::{apply_step, get_step, intersect_circle, measure_distance_m};
 const RADIUS_MARGIN_RATIO: f64 = 1.015;
 
 #[derive(Clone, Copy, Debug, PartialEq, Eq, Serialize, ToSchema)]
-#[serde(rename_all = "lowercase")]
+#[serde(rename_all = "camelCase")]
 pub enum ZoneKind {
     Start,
     End,
     /// Where the traveller last stopped for the night, while the trip is active.
     Camp,
+    /// The start or end of another of the account's finished trips.
+    OtherTrip,
 }
 
 /// A circle in which nothing is published. Only the trip's owner may receive it.

@@ -38,12 +38,11 @@ async fn select_page(
 ) -> sqlx::Result<Option<PageRecord>> {
     sqlx::query_as!(
         PageRecord,
-        r#"SELECT pages.trip_id, slug, is_enabled, has_zones, is_anonymous AS "anonymous!",
-                  CASE WHEN NOT is_anonymous THEN display_name END AS display_name,
-                  CASE WHEN NOT is_anonymous THEN name END AS trip_name, units AS "units: Units"
+        r#"SELECT pages.trip_id, slug, is_enabled, has_zones, anonymous,
+                  CASE WHEN NOT anonymous THEN display_name END AS display_name,
+                  CASE WHEN NOT anonymous THEN name END AS trip_name, units AS "units: Units"
            FROM public_pages AS pages
-           JOIN trips ON trips.id = pages.trip_id JOIN users ON users.id = owner_id,
-           coalesce(pages.anonymous, anonymous_default) AS is_anonymous
+           JOIN trips ON trips.id = pages.trip_id JOIN users ON users.id = owner_id
            WHERE pages.trip_id = $1 OR slug = $2"#,
         trip_id,
         slug,
@@ -56,7 +55,9 @@ async fn select_page(
 pub async fn insert_page(executor: impl PgExecutor<'_>, trip_id: Uuid) -> sqlx::Result<()> {
     sqlx::query!(
         "INSERT INTO public_pages (trip_id, slug, anonymous)
-         VALUES ($1, $2, (SELECT true FROM shares WHERE trip_id = $1 AND anonymous))
+         SELECT trips.id, $2,
+                anonymous_default OR EXISTS (SELECT FROM shares WHERE trip_id = $1 AND anonymous)
+         FROM trips JOIN users ON users.id = owner_id WHERE trips.id = $1
          ON CONFLICT (trip_id) DO NOTHING",
         trip_id,
         generate_url_token(),

@@ -16,7 +16,7 @@ pub struct PublicPage {
     pub is_enabled: bool,
     /// Whether privacy zones apply to the page and to the trip's reels.
     pub has_zones: bool,
-    /// Until the owner sets it, it follows the account's default or an anonymous live share.
+    /// Hiding the name on the trip's live share, or as the account's default, also sets it.
     pub anonymous: bool,
     pub hidden: HiddenContent,
 }

@@ -48,7 +48,13 @@ async fn produce_video(
 ) -> anyhow::Result<()> {
     let settings = &state.settings.reels;
     let description = reel.description.0;
-    let tiles = fetch_tiles(settings.reel_tile_url.as_deref(), &description).await?;
+    let tile_timeout = Duration::from_secs(settings.reel_tile_timeout_s);
+    let tiles = fetch_tiles(
+        settings.reel_tile_url.as_deref(),
+        &description,
+        tile_timeout,
+    )
+    .await?;
     let directory = reserve_directory(state, reel.owner_id, &reel.trip_id.to_string()).await?;
     let output_path = get_video_path(state, &directory);
     let encoder = Encoder {

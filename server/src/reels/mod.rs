@@ -33,6 +33,10 @@ pub struct ReelSettings {
     #[arg(long, env, default_value_t = 300, value_parser = clap::value_parser!(u64).range(1..=1800))]
     reel_timeout_s: u64,
 
+    /// Seconds after which a render goes on without the missing tiles
+    #[arg(long, env, default_value_t = 40, value_parser = clap::value_parser!(u64).range(1..=600))]
+    reel_tile_timeout_s: u64,
+
     /// Renders that one account may start in 24 hours
     #[arg(long, env, default_value_t = 30)]
     reel_renders_per_account: u32,

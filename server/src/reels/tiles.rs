@@ -9,7 +9,6 @@ use tokio::time::timeout;
 
 const CONCURRENT_REQUEST_COUNT: usize = 6;
 const REQUEST_TIMEOUT: Duration = Duration::from_secs(15);
-const TOTAL_TIMEOUT: Duration = Duration::from_secs(40);
 
 pub struct FetchedTiles {
     pub images: TileImages,
@@ -17,10 +16,11 @@ pub struct FetchedTiles {
     pub is_complete: bool,
 }
 
-/// Returns the tiles that arrive in time. Without `url_template`, there are none.
+/// Returns the tiles that arrive within `total_timeout`. Without `url_template`, there are none.
 pub async fn fetch_tiles(
     url_template: Option<&str>,
     description: &ReelDescription,
+    total_timeout: Duration,
 ) -> anyhow::Result<FetchedTiles> {
     let mut tiles = FetchedTiles {
         images: TileImages::new(),
@@ -38,7 +38,7 @@ pub async fn fetch_tiles(
     for id in list_tiles(description)? {
         let (client, permits) = (client.clone(), permits.clone());
         let url = format_tile_url(url_template, id);
-        requests.spawn(timeout(TOTAL_TIMEOUT, async move {
+        requests.spawn(timeout(total_timeout, async move {
             let _permit = permits.acquire().await;
             fetch_tile(&client, &url).await.map(|image| (id, image))
         }));

@@ -13,6 +13,7 @@ const ZONE_WORDING = [
   { kind: 'start', icon: 'home-outline', title: 'Where you started' },
   { kind: 'camp', icon: 'tent', title: 'Where you last stopped' },
   { kind: 'end', icon: 'flag-checkered', title: 'Where you finished' },
+  { kind: 'otherTrip', icon: 'home-outline', title: 'Where another trip started or finished' },
 ] as const;
 
 function listZoneItems({ zones }: HiddenContent, units: Units): HiddenItem[] {

@@ -20,7 +20,8 @@ use uuid::Uuid;
 use super::SOS_SUBJECT;
 use super::cluster::TestCluster;
 use crate::guardians::support::Journey;
-use crate::support::{Client, TestApp};
+use crate::reels::write_encoder_script;
+use crate::support::{Client, TestApp, TestDirectory};
 
 const WAIT_TIMEOUT: Duration = Duration::from_mins(1);
 
@@ -222,4 +223,29 @@ async fn alerts_are_delivered_after_postgresql_restarts_under_idle_workers() {
     workers.stop().await;
 
     assert_eq!(journey.list_subjects(), ["Urgent: Maya isn’t answering"]);
+}
+
+#[tokio::test]
+async fn an_sos_is_sent_while_a_render_blocks_the_reel_queue() {
+    let directory = TestDirectory::create();
+    // The encoder runs until the test deletes its script.
+    let script = r#"touch "$0.started"; while [ -e "$0" ]; do sleep 0.1; done; exit 1"#;
+    let ffmpeg_option = write_encoder_script(&directory, script);
+    let journey = Journey::start_in(TestApp::start_with_options(&[&ffmpeg_option]).await).await;
+    journey.save_guardian(0, json!({})).await;
+    journey.run_jobs().await;
+    journey.owner.end_day(&journey.day, 0).await;
+    let reels_path = format!("{}/reels", journey.trip.path);
+    let request_reel = async || journey.owner.post(&reels_path, json!({})).await.expect_ok();
+    request_reel().await;
+    let workers = Workers::start(&journey.app.state);
+    wait_until(async || directory.path.join("ffmpeg.started").exists()).await;
+
+    journey.upload_alert(json!({})).await;
+    wait_for_subject_count(&journey, 1).await;
+
+    assert_eq!(journey.list_subjects(), [SOS_SUBJECT]);
+    assert_eq!(request_reel().await["state"], "rendering");
+    drop(directory);
+    workers.stop().await;
 }

@@ -1,4 +1,6 @@
+mod anonymity;
 mod content;
+mod homes;
 pub mod journey;
 mod settings;
 mod zones;

@@ -1,4 +1,3 @@
-use std::os::unix::fs::PermissionsExt;
 use std::sync::Arc;
 use std::sync::atomic::{AtomicUsize, Ordering};
 
@@ -6,7 +5,7 @@ use chrono::TimeDelta;
 use daymark_dev::run_due_work;
 use serde_json::json;
 
-use super::{get_reel_path, record_journey, store_video};
+use super::{get_reel_path, record_journey, store_video, write_encoder_script};
 use crate::support::images::build_jpeg;
 use crate::support::{TestApp, TestDirectory};
 
@@ -48,12 +47,29 @@ async fn a_job_fetches_tiles_and_renders_a_video_that_is_then_reused() {
 }
 
 #[tokio::test]
+async fn a_reel_whose_tiles_time_out_is_rendered_without_them_and_not_reused() {
+    // Connections wait in the listener's backlog, and get no response.
+    let listener = tokio::net::TcpListener::bind("127.0.0.1:0").await.unwrap();
+    let address = listener.local_addr().unwrap();
+    let app = TestApp::start_with_options(&[
+        &format!("--reel-tile-url=http://{address}/{{z}}/{{x}}/{{y}}"),
+        "--reel-tile-attribution=Tiles",
+        "--reel-tile-timeout-s=1",
+    ])
+    .await;
+    let journey = record_journey(&app).await;
+    let path = get_reel_path(&journey.request_reel(json!({})).await);
+
+    run_due_work(&app.state).await.unwrap();
+
+    assert_eq!(journey.owner.get(&path).await.expect_ok()["state"], "ready");
+    assert_eq!(journey.request_reel(json!({})).await["state"], "queued");
+}
+
+#[tokio::test]
 async fn a_hung_encoder_fails_the_reel_and_a_new_request_retries_it() {
     let directory = TestDirectory::create();
-    let script_path = directory.path.join("ffmpeg");
-    std::fs::write(&script_path, "#!/bin/sh\nexec sleep 600\n").unwrap();
-    std::fs::set_permissions(&script_path, PermissionsExt::from_mode(0o700)).unwrap();
-    let ffmpeg_option = format!("--ffmpeg-path={}", script_path.display());
+    let ffmpeg_option = write_encoder_script(&directory, "exec sleep 600");
     let app = TestApp::start_with_options(&[&ffmpeg_option, "--reel-timeout-s=1"]).await;
     let journey = record_journey(&app).await;
     let path = get_reel_path(&journey.request_reel(json!({})).await);

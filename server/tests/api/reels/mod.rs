@@ -1,10 +1,12 @@
 mod jobs;
 mod requests;
 
+use std::os::unix::fs::PermissionsExt;
+
 use serde_json::{Value, json};
 
 use crate::public_trips::journey::Journey;
-use crate::support::{Access, AccessRule, Client, TestApp};
+use crate::support::{Access, AccessRule, Client, TestApp, TestDirectory};
 
 async fn record_journey(app: &TestApp) -> Journey<'_> {
     let mut journey = Journey::start(app).await;
@@ -14,6 +16,14 @@ async fn record_journey(app: &TestApp) -> Journey<'_> {
 
 fn get_reel_path(reel: &Value) -> String {
     format!("/reels/{}", reel["id"].as_str().unwrap())
+}
+
+/// Writes a shell script named `ffmpeg`, and returns the option that makes it the encoder.
+pub fn write_encoder_script(directory: &TestDirectory, script: &str) -> String {
+    let path = directory.path.join("ffmpeg");
+    std::fs::write(&path, format!("#!/bin/sh\n{script}\n")).unwrap();
+    std::fs::set_permissions(&path, PermissionsExt::from_mode(0o700)).unwrap();
+    format!("--ffmpeg-path={}", path.display())
 }
 
 /// Marks every reel as ready with `contents` as its video, and returns the file's path.
