@@ -25,7 +25,6 @@ fn merge_resources() -> OpenApiRouter<AppState> {
         .merge(crate::pals::router())
         .merge(crate::passive_points::router())
         .merge(crate::points::router())
-        .merge(crate::presence::router())
         .merge(crate::public_trips::router())
         .merge(crate::reels::router())
         .merge(crate::routes::router())

@@ -55,8 +55,5 @@ pub fn deserialize_null_as_empty<'de, D: Deserializer<'de>>(
 
 /// Unlike JSON, a text part can hold NaN, which passes a range check.
 pub fn validate_number<C>(value: &f64, _context: &C) -> garde::Result {
-    if value.is_nan() {
-        return Err(garde::Error::new("must be a number"));
-    }
-    Ok(())
+    require(!value.is_nan(), "must be a number")
 }

@@ -3,16 +3,10 @@
 
 pub mod queries;
 
-use utoipa_axum::router::OpenApiRouter;
-
 use crate::state::AppState;
 
 /// Replaces the name of a traveller who is anonymous.
 pub const ANONYMOUS_NAME: &str = "Traveller";
-
-pub fn router() -> OpenApiRouter<AppState> {
-    OpenApiRouter::new()
-}
 
 /// Keeps nearest-neighbour scans from visiting rows that `current_presences` would discard.
 pub async fn delete_expired_presences(state: AppState) -> anyhow::Result<()> {

@@ -17,12 +17,11 @@ pub async fn collect_rules(app: &TestApp, owner: &Client) -> Vec<AccessRule> {
     rules.extend(crate::entitlements::list_access_rules(app, owner).await);
     rules.extend(crate::guardians::list_access_rules(app, owner).await);
     rules.extend(crate::health::list_access_rules());
-    rules.extend(crate::inbox::list_access_rules(app, owner).await);
+    rules.extend(crate::inbox::list_access_rules());
     rules.extend(crate::media::list_access_rules(app, owner).await);
     rules.extend(crate::pals::list_access_rules(app, owner).await);
     rules.extend(crate::passive_points::list_access_rules(app, owner).await);
     rules.extend(crate::points::list_access_rules(owner).await);
-    rules.extend(crate::presence::list_access_rules(app, owner).await);
     rules.extend(crate::public_trips::list_access_rules(app, owner).await);
     rules.extend(crate::reels::list_access_rules(app, owner).await);
     rules.extend(crate::routes::list_access_rules(app, owner).await);

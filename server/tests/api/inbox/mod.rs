@@ -7,13 +7,12 @@ use uuid::Uuid;
 use crate::support::fixtures::build_batch;
 use crate::support::{Access, AccessRule, Client, TestApp};
 
-pub async fn list_access_rules(_app: &TestApp, _owner: &Client) -> Vec<AccessRule> {
-    std::future::ready(vec![
+pub fn list_access_rules() -> Vec<AccessRule> {
+    vec![
         AccessRule::new(Access::Account, "GET /inbox"),
         AccessRule::new(Access::Account, "POST /inbox/acknowledge")
             .with_json(&json!({ "messageIds": [1] })),
-    ])
-    .await
+    ]
 }
 
 /// Returns the payloads of the unacknowledged messages, oldest first.

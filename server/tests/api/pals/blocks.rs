@@ -36,7 +36,7 @@ async fn a_block_from_a_cheer_unlists_its_sender_at_once() {
     let (_app, maya, jonas) = start_with_pair().await;
     let cheer = jonas.cheer_nearest().await;
 
-    maya.block(build_subject("cheer", &cheer)).await;
+    maya.block_subject(build_subject("cheer", &cheer)).await;
 
     assert_eq!(maya.list_pals().await, json!([]));
 }
@@ -77,7 +77,8 @@ async fn a_block_empties_the_inbox_without_telling_the_asker() {
     jonas.cheer_nearest().await;
     let request = jonas.ask_nearest().await;
 
-    maya.block(build_subject("meetRequest", &request)).await;
+    maya.block_subject(build_subject("meetRequest", &request))
+        .await;
 
     assert_eq!(
         maya.get_json("/pals/inbox").await,
@@ -111,7 +112,8 @@ async fn a_block_hides_closures_both_ways() {
     let maya_closure = maya.report_closure(&maya_route).await;
     let jonas_closure = jonas.report_closure(&jonas_route).await;
 
-    maya.block(build_subject("closure", &jonas_closure)).await;
+    maya.block_subject(build_subject("closure", &jonas_closure))
+        .await;
 
     assert_eq!(
         maya.list_closure_ids(&maya_route).await,
@@ -138,7 +140,7 @@ async fn blocking_a_closure_does_not_show_who_reported_it() {
     let (app, maya, mut jonas) = start_with_pair().await;
     let closure = jonas.report_closure(&jonas.create_route().await).await;
 
-    let block = maya.block(build_subject("closure", &closure)).await;
+    let block = maya.block_subject(build_subject("closure", &closure)).await;
 
     assert_eq!(block["name"], Value::Null);
     assert_eq!(maya.list_pal_names().await, json!(["Jonas"]));
@@ -158,7 +160,7 @@ async fn the_blocked_list_does_not_merge_a_named_and_an_anonymous_traveller() {
         .await;
 
     let anonymous_block = maya.block_nearest().await;
-    let named_block = maya.block(build_subject("cheer", &cheer)).await;
+    let named_block = maya.block_subject(build_subject("cheer", &cheer)).await;
 
     assert_eq!(
         (&anonymous_block["name"], &named_block["name"]),

@@ -22,7 +22,7 @@ pub async fn list_access_rules(app: &TestApp, owner: &Client) -> Vec<AccessRule>
     let subject = build_subject("meetRequest", &request);
     Traveller::create(app, "Kofi", -LAT - 0.1).await;
     let block = recipient
-        .block(build_subject("pal", &recipient.list_pals().await[1]))
+        .block_subject(build_subject("pal", &recipient.list_pals().await[1]))
         .await;
     vec![
         AccessRule::new(Access::Account, "GET /presence"),

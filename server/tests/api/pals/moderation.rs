@@ -51,7 +51,7 @@ async fn a_report_is_listed_once_with_its_content_until_it_is_dismissed() {
     let (app, maya, jonas) = start_with_pair().await;
     let subject = build_subject("meetRequest", &jonas.ask_nearest().await);
     let report = build_report(&subject);
-    maya.block(subject).await;
+    maya.block_subject(subject).await;
     for _ in 0..2 {
         maya.client
             .post("/reports", report.clone())

@@ -20,10 +20,10 @@ async fn collect_responses(stranger: &Traveller, target: &Traveller) -> String {
         stranger.get_json("/inbox").await,
         stranger.block_nearest().await,
         stranger
-            .block(build_subject("cheer", &inbox["cheers"][0]))
+            .block_subject(build_subject("cheer", &inbox["cheers"][0]))
             .await,
         stranger
-            .block(build_subject("meetRequest", &received))
+            .block_subject(build_subject("meetRequest", &received))
             .await,
         stranger.get_json("/blocks").await,
         inbox,
@@ -114,7 +114,7 @@ async fn blocking_an_earlier_trips_id_does_not_show_who_is_behind_an_anonymous_o
     let mut maya = Traveller::start_day(&app, maya.client, LAT).await;
     let expected = jonas.list_pals().await;
 
-    jonas.block(named_subject).await;
+    jonas.block_subject(named_subject).await;
 
     assert_eq!(jonas.list_pals().await, expected);
     assert_eq!(maya.list_pals().await, json!([]));

@@ -170,13 +170,13 @@ impl Traveller {
             .await
     }
 
-    pub async fn block(&self, subject: Value) -> Value {
+    pub async fn block_subject(&self, subject: Value) -> Value {
         let block = json!({ "id": Uuid::new_v4(), "subject": subject });
         self.client.post("/blocks", block).await.expect_ok()
     }
 
     pub async fn block_nearest(&self) -> Value {
-        self.block(build_subject("pal", &self.list_pals().await[0]))
+        self.block_subject(build_subject("pal", &self.list_pals().await[0]))
             .await
     }
 

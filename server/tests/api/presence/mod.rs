@@ -3,11 +3,7 @@ use daymark_dev::run_due_work;
 use serde_json::json;
 
 use crate::support::fixtures::{Entity, build_batch};
-use crate::support::{AccessRule, Client, TestApp};
-
-pub async fn list_access_rules(_app: &TestApp, _owner: &Client) -> Vec<AccessRule> {
-    std::future::ready(Vec::new()).await
-}
+use crate::support::{Client, TestApp};
 
 /// Uploads a fix taken at the clock's time.
 pub async fn upload_fix(app: &TestApp, client: &Client, day: &Entity, lat: f64, lon: f64) {
