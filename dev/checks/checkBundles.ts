@@ -3,7 +3,8 @@ import { mkdtempSync, readdirSync, readFileSync, rmSync, statSync } from 'node:f
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
-import { RELEASE_VARIABLES, ROOT_DIRECTORY, runExpo } from './runExpo';
+import { ROOT_DIRECTORY } from '../launcher/paths';
+import { RELEASE_VARIABLES, runExpo } from './runExpo';
 
 const PLATFORMS = ['ios', 'android'];
 

@@ -1,7 +1,8 @@
 import { cpSync, symlinkSync } from 'node:fs';
 import path from 'node:path';
 
-import { ROOT_DIRECTORY, runExpo } from './runExpo';
+import { ROOT_DIRECTORY } from '../launcher/paths';
+import { runExpo } from './runExpo';
 
 const PREBUILD_INPUTS = ['app.config.ts', 'assets', 'package.json', 'plugins', 'src'];
 

@@ -3,8 +3,6 @@ import { mkdirSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
-export const ROOT_DIRECTORY = path.resolve(__dirname, '../..');
-
 /** Valid settings for a release build that is inspected and never run. */
 export const RELEASE_VARIABLES = {
   EXPO_PUBLIC_API_URL: 'https://api.daymark.example',

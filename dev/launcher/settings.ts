@@ -24,7 +24,7 @@ export function readLauncherSettings(): LauncherSettings {
   };
 }
 
-export function getDatabaseUrl(): string {
+function getDatabaseUrl(): string {
   return process.env.DATABASE_URL ?? DEFAULT_DATABASE_URL;
 }
 

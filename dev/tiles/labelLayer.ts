@@ -1,7 +1,7 @@
 import { GlobalFonts, type SKRSContext2D } from '@napi-rs/canvas';
 
+import { getPackageFile } from '../launcher/paths';
 import type { PositionedLabel } from './labelLayout';
-import { resolvePackageFile } from './packageFiles';
 import type { TileStyle } from './styles';
 
 const FONT_FAMILY = 'Tile Label';
@@ -10,7 +10,7 @@ const FONT_PATH =
 const TEXT_OFFSET_PX = 9;
 
 export function registerLabelFont(): void {
-  GlobalFonts.registerFromPath(resolvePackageFile(FONT_PATH), FONT_FAMILY);
+  GlobalFonts.registerFromPath(getPackageFile(FONT_PATH), FONT_FAMILY);
 }
 
 function drawPeakSymbol(context: SKRSContext2D, x: number, y: number, style: TileStyle): void {

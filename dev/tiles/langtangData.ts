@@ -6,11 +6,11 @@ import { blur2 } from 'd3-array';
 import type { Feature } from 'geojson';
 import { PbfReader } from 'pbf';
 
+import { getPackageFile } from '../launcher/paths';
 import { projectPosition } from './coordinates';
 import { LANGTANG_EXTENT } from './elevation';
 import type { Grid } from './grid';
 import type { Label } from './labelLayout';
-import { resolvePackageFile } from './packageFiles';
 import { tracePath } from './vectorLayers';
 
 const CELLS_PER_TILE = 256;
@@ -41,7 +41,7 @@ function readFixtureTiles(): FixtureTile[] {
   return Array.from({ length: columnCount * rowCount }, (_, index) => {
     const x = firstX + (index % columnCount);
     const y = firstY + Math.floor(index / columnCount);
-    const filePath = resolvePackageFile(`@mapbox/mvt-fixtures/real-world/nepal/${z}-${x}-${y}.mvt`);
+    const filePath = getPackageFile(`@mapbox/mvt-fixtures/real-world/nepal/${z}-${x}-${y}.mvt`);
     return { x, y, content: new VectorTile(new PbfReader(readFileSync(filePath))) };
   });
 }

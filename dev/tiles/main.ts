@@ -3,9 +3,9 @@ import { once } from 'node:events';
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
+import { getPackageFile } from '../launcher/paths';
 import { createTileApp } from './app';
 import { DiskCache } from './diskCache';
-import { resolvePackageFile } from './packageFiles';
 import { createRenderer } from './renderer';
 
 /** Names the cache subdirectory, so that a change to the drawing code invalidates old tiles. */
@@ -21,8 +21,7 @@ function computeSourceHash(): string {
 async function startTileServer(): Promise<void> {
   const port = Number(process.env.TILE_PORT ?? 4100);
   const host = process.env.TILE_HOST ?? '127.0.0.1';
-  const cacheDirectory =
-    process.env.TILE_CACHE_DIRECTORY ?? resolvePackageFile('.cache/daymark-tiles');
+  const cacheDirectory = process.env.TILE_CACHE_DIRECTORY ?? getPackageFile('.cache/daymark-tiles');
 
   const cache = new DiskCache(path.join(cacheDirectory, computeSourceHash()));
   const app = createTileApp(await createRenderer(cache), cache);
