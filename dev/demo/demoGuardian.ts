@@ -1,4 +1,5 @@
-import { createDefaultSettings, HOUR_MS } from '@core/safety/guardian';
+import { HOUR_MS } from '@core/durations';
+import { createDefaultSettings } from '@core/safety/guardian';
 import { formatGuardian } from '@data/safety/guardianRepository';
 
 import type { ApiSession } from './apiSession';

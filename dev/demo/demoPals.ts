@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@core/durations';
 import { isRefusal } from '@data/api/apiError';
 import type { Schemas } from '@data/api/apiTypes';
 
@@ -8,7 +9,6 @@ import { createDemoId } from './demoId';
 import { acceptRequests, appearOnTrail, listPals, uploadPosition } from './palActions';
 
 const UPDATE_INTERVAL_MS = 5000;
-const MINUTE_MS = 60_000;
 
 /** `leadMin` is how far down the simulator's track each one starts. */
 const DEMO_PALS = [
@@ -38,16 +38,16 @@ export async function loadDemoPals(apiUrl: string): Promise<() => Promise<void>>
       const sampleIndex = findSampleIndex(track, durationMs - Math.abs(durationMs - lapMs));
       await uploadPosition(session, dayId, getOffsetSample(track, sampleIndex, 0));
       await acceptRequests(session);
-      if (index === 0) await greetNewcomers(session);
+      if (index === 0) await contactNonDemoPals(session);
     }
   };
 }
 
 /** The ids repeat, so each traveller on each trip is cheered and asked once. */
-async function greetNewcomers(session: ApiSession): Promise<void> {
-  const isNewcomer = ({ name, isAnonymous }: Schemas['Pal']): boolean =>
+async function contactNonDemoPals(session: ApiSession): Promise<void> {
+  const isNonDemoPal = ({ name, isAnonymous }: Schemas['Pal']): boolean =>
     !isAnonymous && !DEMO_PALS.some((pal) => pal.name === name);
-  for (const { id: palId, canAskToMeet } of (await listPals(session)).filter(isNewcomer)) {
+  for (const { id: palId, canAskToMeet } of (await listPals(session)).filter(isNonDemoPal)) {
     const body = { id: createDemoId(session, `cheer/${palId}`), palId };
     const acknowledgement = { field: 'id' } as const;
     const message = 'Tea at Langtang village around one?';
@@ -60,7 +60,7 @@ async function greetNewcomers(session: ApiSession): Promise<void> {
         acknowledgement,
       });
     } catch (error) {
-      // The newcomer has left, or has asked first.
+      // The pal has left, or has asked first.
       if (!isRefusal(error)) throw error;
     }
   }

@@ -1,3 +1,4 @@
+import { DAY_MS } from '@core/durations';
 import type { Schemas } from '@data/api/apiTypes';
 import { formatTimestamp } from '@data/api/timestamps';
 
@@ -6,7 +7,6 @@ import type { ApiSession } from './apiSession';
 import { createDemoId } from './demoId';
 import { fetchLangtangRoute } from './followedRoute';
 
-const DAY_MS = 86_400_000;
 const NO_TOTALS = { pointCount: 0, distanceM: 0, movingTimeS: 0, climbM: 0, maxAltM: null };
 
 export interface TrailOptions {

@@ -1,3 +1,4 @@
+import { DAY_MS } from '@core/durations';
 import { computeDayStats, getDayTotals } from '@core/track/dayStats';
 import { filterFixes, INITIAL_FIX_FILTER_STATE } from '@core/track/fixFilter';
 import { formatTimestamp } from '@data/api/timestamps';
@@ -14,7 +15,6 @@ dayjs.extend(utc);
 dayjs.extend(timezone);
 
 const BATCH_POINT_COUNT = 500;
-const DAY_MS = 86_400_000;
 const LOCAL_START_TIME = '07:30';
 
 export interface DemoDay {

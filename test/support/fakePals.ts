@@ -1,9 +1,8 @@
+import { DAY_MS } from '@core/durations';
 import type { Schemas } from '@data/api/apiTypes';
 
 import type { RouteHandler } from './fakeServer';
 import { createRecordingPhone } from './testPhone';
-
-export const DAY_MS = 86_400_000;
 
 export const PAL: Schemas['Pal'] = {
   id: 'pal-1',

@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
+import { HOUR_MS } from '@core/durations';
 import type { Schemas } from '@data/api/apiTypes';
 
 import type { FakeServer } from './fakeServer';
 
-const HOUR_MS = 3_600_000;
 const STATE_ORDER = ['pending', 'sent', 'cancelled', 'resolved'];
 
 type AlertRow = Schemas['AlertUpload'] & {

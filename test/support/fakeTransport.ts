@@ -14,7 +14,7 @@ export interface FakeConnection {
   delayResponse: ((request: FakeRequest) => Promise<void> | void) | null;
 }
 
-function exchange(server: FakeServer, request: FakeRequest, fault: NetworkFault | null) {
+function exchangeRequest(server: FakeServer, request: FakeRequest, fault: NetworkFault | null) {
   if (fault === 'timeout') return null;
   if (fault === 'captivePortal') return { status: 200, body: '<html>Log in to Wi-Fi</html>' };
   if (fault === 'serverError') return { status: 503, body: { code: 'internal', message: 'down' } };
@@ -38,7 +38,7 @@ export function createFakeTransport(
       body: typeof config.data === 'string' ? JSON.parse(config.data) : config.data,
     };
     const { fault } = connection;
-    const response = exchange(
+    const response = exchangeRequest(
       server,
       request,
       typeof fault === 'function' ? fault(request) : fault,

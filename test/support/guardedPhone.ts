@@ -1,5 +1,6 @@
 import type { NotificationAction } from '@adapters/notifications';
-import { type GuardianSettings, HOUR_MS } from '@core/safety/guardian';
+import { HOUR_MS } from '@core/durations';
+import type { GuardianSettings } from '@core/safety/guardian';
 
 import { flushPromises, START_TIME_MS } from './fakeClock';
 import { addSafetyRoutes } from './fakeSafety';

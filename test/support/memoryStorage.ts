@@ -28,11 +28,11 @@ export function waitForever(): Promise<never> {
 }
 
 export function createMemoryStorage(disk: Disk, process: ProcessState) {
-  async function read<Value>(getValue: () => Value): Promise<Value> {
+  async function runRead<Value>(getValue: () => Value): Promise<Value> {
     return process.isKilled ? waitForever() : getValue();
   }
 
-  async function change(apply: () => unknown, applyPartially?: () => void): Promise<void> {
+  async function runMutation(apply: () => unknown, applyPartially?: () => void): Promise<void> {
     if (process.isKilled) return waitForever();
     if (disk.writeCountUntilKill !== null && disk.writeCountUntilKill-- === 0) {
       disk.writeCountUntilKill = null;
@@ -43,58 +43,59 @@ export function createMemoryStorage(disk: Disk, process: ProcessState) {
     apply();
   }
 
-  async function write(apply: () => unknown, applyPartially?: () => void): Promise<void> {
-    if (!disk.isFull || process.isKilled) return change(apply, applyPartially);
+  async function runWrite(apply: () => unknown, applyPartially?: () => void): Promise<void> {
+    if (!disk.isFull || process.isKilled) return runMutation(apply, applyPartially);
     applyPartially?.();
     throw new Error('No space left on device');
   }
 
-  const append = (path: string, text: string) =>
+  const appendToFile = (path: string, text: string) =>
     disk.files.set(path, (disk.files.get(path) ?? '') + text);
   const listPaths = (path: string) =>
     [...disk.files.keys()].filter((name) => name === path || name.startsWith(`${path}/`));
 
   const files: FileStorage = {
     readText: (path) =>
-      read(() => {
+      runRead(() => {
         disk.readPaths.push(path);
         return disk.files.get(path) ?? null;
       }),
-    writeText: (path, text) => write(() => disk.files.set(path, text)),
+    writeText: (path, text) => runWrite(() => disk.files.set(path, text)),
     appendText: (path, text) =>
-      write(
-        () => append(path, text),
-        () => append(path, text.slice(0, -3)),
+      runWrite(
+        () => appendToFile(path, text),
+        () => appendToFile(path, text.slice(0, -3)),
       ),
     listDirectory: (path) =>
-      read(() => [
+      runRead(() => [
         ...new Set(listPaths(path).map((name) => name.slice(path.length + 1).split('/')[0])),
       ]),
-    deletePath: (path) => change(() => listPaths(path).forEach((name) => disk.files.delete(name))),
+    deletePath: (path) =>
+      runMutation(() => listPaths(path).forEach((name) => disk.files.delete(name))),
   };
 
   const keyValues: KeyValueStorage = {
-    getItem: (key) => read(() => disk.values.get(key) ?? null),
+    getItem: (key) => runRead(() => disk.values.get(key) ?? null),
     setItem: (key, value) =>
-      write(() => {
+      runWrite(() => {
         const totalLength = [...disk.values.values()].reduce((sum, text) => sum + text.length, 0);
         if (value.length > MAX_VALUE_LENGTH || totalLength + value.length > MAX_TOTAL_LENGTH) {
           throw new Error(`The value of ${key} exceeds the storage limit`);
         }
         disk.values.set(key, value);
       }),
-    removeItem: (key) => change(() => disk.values.delete(key)),
-    getAllKeys: () => read(() => [...disk.values.keys()]),
+    removeItem: (key) => runMutation(() => disk.values.delete(key)),
+    getAllKeys: () => runRead(() => [...disk.values.keys()]),
   };
 
   const tokens: TokenStorage = {
     readToken: () =>
-      read(() => {
+      runRead(() => {
         if (disk.isKeychainLocked) throw new Error('The keychain is locked');
         return disk.token;
       }),
-    writeToken: (token) => write(() => (disk.token = token)),
-    deleteToken: () => change(() => (disk.token = null)),
+    writeToken: (token) => runWrite(() => (disk.token = token)),
+    deleteToken: () => runMutation(() => (disk.token = null)),
   };
 
   return { files, keyValues, tokens };

@@ -3,7 +3,6 @@ import {
   formatDateTime,
   formatDayDate,
   formatIsoDate,
-  formatShortDate,
   formatTime,
   formatTimeAgo,
   parseLocalDateTime,
@@ -34,7 +33,7 @@ describe("in a day's own time zone", () => {
   });
 
   it('abbreviates September to three letters', () => {
-    expect(formatShortDate(Date.parse('2026-09-03T12:00Z'), 'UTC')).toBe('3 Sep');
+    expect(formatDayDate(Date.parse('2026-09-03T12:00Z'), 'UTC')).toBe('Thu 3 Sep');
   });
 });
 

@@ -1,6 +1,7 @@
 import dayjs, { type Dayjs } from 'dayjs';
 import utc from 'dayjs/plugin/utc';
 
+import { MINUTE_MS } from '../durations';
 import { formatCountWithNoun } from './quantity';
 
 dayjs.extend(utc);
@@ -54,11 +55,6 @@ export function formatDayDate(timeMs: number, timeZone: string): string {
   return getWallClock(timeMs, timeZone).format('ddd D MMM');
 }
 
-/** "12 Oct" */
-export function formatShortDate(timeMs: number, timeZone: string): string {
-  return getWallClock(timeMs, timeZone).format('D MMM');
-}
-
 /** "12 Oct 2026" */
 export function formatDate(timeMs: number, timeZone: string): string {
   return getWallClock(timeMs, timeZone).format('D MMM YYYY');
@@ -91,7 +87,7 @@ export function formatDateRange(
 
 /** "just now", "4 min ago", "3 h ago" or "2 days ago". */
 export function formatTimeAgo(timeMs: number, nowMs: number): string {
-  const minutes = Math.floor((nowMs - timeMs) / 60_000);
+  const minutes = Math.floor((nowMs - timeMs) / MINUTE_MS);
   const hours = Math.floor(minutes / 60);
   if (minutes < 1) return 'just now';
   if (hours < 1) return `${minutes} min ago`;

@@ -36,7 +36,7 @@ export function getDistanceParts(distanceM: number, units: Units): Quantity {
 }
 
 /** "150 m" or "490 ft", to the nearest 10; from 1,000 of those, as `getDistanceParts`. */
-export function getShortDistanceParts(distanceM: number, units: Units): Quantity {
+function getShortDistanceParts(distanceM: number, units: Units): Quantity {
   const unit = SHORT_UNITS[units];
   const distance = Math.round(distanceM / METRES_PER_UNIT[unit] / 10) * 10;
   return distance < 1000
@@ -52,7 +52,7 @@ export function getAltitudeParts(altM: number | null, units: Units): Quantity {
 }
 
 /** "+8%", "−3%", "0%", or a dash for null. */
-export function getGradeParts(gradePercent: number | null): Quantity {
+function getGradeParts(gradePercent: number | null): Quantity {
   if (gradePercent === null) return MISSING_QUANTITY;
   const sign = Math.round(gradePercent) > 0 ? '+' : '';
   return { value: sign + formatCount(gradePercent), unit: '%' };

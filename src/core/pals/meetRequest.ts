@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '../durations';
 import { computeBearingDeg, computeDistanceM } from '../geometry/geodesic';
 import { formatCompassDirection } from '../format/compass';
 import { formatQuantity, formatShortDistance } from '../format/quantity';
@@ -42,7 +43,7 @@ export function needsAnswer({ state, isIncoming }: MeetRequest): boolean {
 
 /** "23 h left" or "12 min left". */
 export function formatTimeLeft({ expiresAtMs }: MeetRequest, nowMs: number): string {
-  const minutes = Math.max(1, Math.ceil((expiresAtMs - nowMs) / 60_000));
+  const minutes = Math.max(1, Math.ceil((expiresAtMs - nowMs) / MINUTE_MS));
   return minutes < 60 ? `${minutes} min left` : `${Math.round(minutes / 60)} h left`;
 }
 

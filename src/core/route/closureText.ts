@@ -3,10 +3,9 @@ import { formatCountWithNoun, formatDistance } from '@core/format/quantity';
 import type { Line } from '@core/geometry/line';
 import type { Units } from '@core/units';
 
+import { DAY_MS } from '../durations';
 import type { Closure, Route } from './route';
 import { locateOnRoute } from './routeGeometry';
-
-const DAY_MS = 86_400_000;
 
 /** "Closed at 18.1 km", or "Closed" where the lines do not measure the whole route. */
 export function formatClosureTitle(

@@ -9,7 +9,7 @@ const outward = createWalk({ lengthM: 5000 });
 const straightRoute = buildRouteIndex([outward.map(toCoordinate)]);
 
 /** Passes the state through JSON between fixes, as a restart does. */
-function follow(fixes, index = straightRoute, initialState = INITIAL_FOLLOW_STATE) {
+function followFixes(fixes, index = straightRoute, initialState = INITIAL_FOLLOW_STATE) {
   let state = initialState;
   return fixes.flatMap((fix) => {
     const result = followRoute(index, JSON.parse(JSON.stringify(state)), fix);
@@ -36,19 +36,19 @@ describe('the off-route nudge', () => {
     ],
     ['counts fixes too fast to record', [0, 1000, 2000, 3000], [3]],
   ])('%s', (_, eastOffsetsM, expectedIndices) => {
-    expect(getNudgeIndices(follow(createOffsetFixes(eastOffsetsM)))).toEqual(expectedIndices);
+    expect(getNudgeIndices(followFixes(createOffsetFixes(eastOffsetsM)))).toEqual(expectedIndices);
   });
 
   it('repeats after 10 minutes', () => {
-    expect(getNudgeIndices(follow(createOffsetFixes([0, ...Array(14).fill(150)], 60)))).toEqual([
-      3, 13,
-    ]);
+    expect(
+      getNudgeIndices(followFixes(createOffsetFixes([0, ...Array(14).fill(150)], 60))),
+    ).toEqual([3, 13]);
   });
 
   it('ignores inaccurate fixes', () => {
     const [near, ...distant] = createOffsetFixes([0, 150, 150, 150]);
     expect(
-      getNudgeIndices(follow([near, ...distant.map((fix) => ({ ...fix, accuracyM: 80 }))])),
+      getNudgeIndices(followFixes([near, ...distant.map((fix) => ({ ...fix, accuracyM: 80 }))])),
     ).toEqual([]);
   });
 
@@ -58,12 +58,12 @@ describe('the off-route nudge', () => {
       offRoute: muteOffRoute(INITIAL_FOLLOW_STATE.offRoute),
     };
     expect(
-      getNudgeIndices(follow(createOffsetFixes([0, 150, 150, 150]), straightRoute, muted)),
+      getNudgeIndices(followFixes(createOffsetFixes([0, 150, 150, 150]), straightRoute, muted)),
     ).toEqual([]);
   });
 
   it('is off route until the first fix back near the line', () => {
-    const results = follow(createOffsetFixes([0, 150, 150, 150, 150, 20]));
+    const results = followFixes(createOffsetFixes([0, 150, 150, 150, 150, 20]));
     expect(results.map(({ state }) => isOffRoute(state.offRoute))).toEqual([
       false,
       false,
@@ -76,7 +76,7 @@ describe('the off-route nudge', () => {
 });
 
 describe('distance left', () => {
-  const getDistanceLeftM = (fixes, index?) => follow(fixes, index).at(-1).distanceLeftM;
+  const getDistanceLeftM = (fixes, index?) => followFixes(fixes, index).at(-1).distanceLeftM;
 
   it('runs to the end of the route', () => {
     expect(getDistanceLeftM(outward.slice(0, 51))).toBeCloseTo(4000, 0);
@@ -114,7 +114,7 @@ describe('distance left', () => {
     ['an out-and-back route', outAndBack, outAndBack],
   ])('counts down along %s', (_, route, fixes) => {
     const index = buildRouteIndex([route.map(toCoordinate)]);
-    const errorsM = follow(fixes, index).map(({ distanceLeftM }, step) =>
+    const errorsM = followFixes(fixes, index).map(({ distanceLeftM }, step) =>
       Math.abs(distanceLeftM - (index.lengthM - step * 20)),
     );
     expect(Math.max(...errorsM)).toBeLessThan(50);

@@ -1,4 +1,4 @@
-export const OFF_ROUTE_DISTANCE_M = 100;
+const OFF_ROUTE_DISTANCE_M = 100;
 const OFF_ROUTE_FIX_COUNT = 3;
 const NUDGE_INTERVAL_MS = 10 * 60_000;
 

@@ -14,14 +14,16 @@ export const EMPTY_ROUTE_FILTER: RouteFilter = {
   isMineOnly: false,
 };
 
-function foldText(text: string): string {
+function normalizeText(text: string): string {
   return text.normalize('NFD').replace(/\p{M}/gu, '').toLowerCase();
 }
 
 /** The server's search, for routes stored on the phone: every word, ignoring case and accents. */
 export function matchesRouteFilter(route: Route, filter: RouteFilter): boolean {
-  const text = foldText([route.name, route.network, route.startPlace, route.endPlace].join(' '));
-  const words = foldText(filter.search).split(/\s+/);
+  const text = normalizeText(
+    [route.name, route.network, route.startPlace, route.endPlace].join(' '),
+  );
+  const words = normalizeText(filter.search).split(/\s+/);
   return (
     words.every((word) => text.includes(word)) &&
     (filter.network === null || route.network === filter.network) &&

@@ -23,26 +23,28 @@ export function advanceRouteProgress(
   alongM: number,
   routeLengthM: number,
 ): RouteProgress {
-  const restart = (isReversed: boolean): RouteProgress => ({
+  const createProgress = (isReversed: boolean): RouteProgress => ({
     alongM,
     isReversed,
     originAlongM: alongM,
     extremeAlongM: alongM,
   });
-  if (!progress) return restart(alongM > Math.max(routeLengthM / 2, routeLengthM - MAX_STEP_M));
+  if (!progress) {
+    return createProgress(alongM > Math.max(routeLengthM / 2, routeLengthM - MAX_STEP_M));
+  }
 
   const { isReversed, originAlongM, extremeAlongM } = progress;
   const stepM = Math.abs(alongM - progress.alongM);
   // From one end straight to the other: the traveller has crossed the start of a loop.
   const isWrapped = stepM > Math.max(routeLengthM / 2, routeLengthM - MIN_REVERSAL_M);
-  if (isWrapped) return restart(alongM > progress.alongM);
-  if (stepM > MAX_STEP_M) return restart(isReversed);
+  if (isWrapped) return createProgress(alongM > progress.alongM);
+  if (stepM > MAX_STEP_M) return createProgress(isReversed);
 
   const backtrackM = isReversed ? alongM - extremeAlongM : extremeAlongM - alongM;
   if (backtrackM <= 0) return { ...progress, alongM, extremeAlongM: alongM };
   const travelledM = Math.abs(extremeAlongM - originAlongM);
   const reversalM = Math.max(MIN_REVERSAL_M, Math.min(MAX_REVERSAL_M, travelledM));
-  return backtrackM >= reversalM ? restart(!isReversed) : { ...progress, alongM };
+  return backtrackM >= reversalM ? createProgress(!isReversed) : { ...progress, alongM };
 }
 
 /** Slightly ahead, so that at the turn of an out-and-back route the return leg is preferred. */

@@ -1,11 +1,10 @@
 import { z } from 'zod';
 
 import { emailFormSchema } from '../account/inputSchemas';
+import { HOUR_MS, MINUTE_MS } from '../durations';
 import { formatIsoDate, parseLocalDateTime } from '../format/dateTime';
 import { createLineSchema } from '../trip/textSchemas';
 
-export const MINUTE_MS = 60_000;
-export const HOUR_MS = 60 * MINUTE_MS;
 /** The server raises the overdue alert this long after the return time. */
 export const OVERDUE_DELAY_MS = 30 * MINUTE_MS;
 

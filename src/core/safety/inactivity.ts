@@ -1,7 +1,7 @@
+import { MINUTE_MS } from '../durations';
 import { computeDistanceM } from '../geometry/geodesic';
 import type { Fix } from '../position';
 import { type AccurateFix, isAccurateFix } from '../track/fixFilter';
-import { MINUTE_MS } from './guardian';
 
 const MOVEMENT_RADIUS_M = 50;
 /** With fewer, the scatter of a motionless phone's fixes would pass for movement. */

@@ -1,5 +1,6 @@
+import { HOUR_MS } from '../durations';
 import { formatDateTime, formatTime } from '../format/dateTime';
-import { getActiveGuardian, HOUR_MS, OVERDUE_DELAY_MS, type TripGuardian } from './guardian';
+import { getActiveGuardian, OVERDUE_DELAY_MS, type TripGuardian } from './guardian';
 
 export const REMINDER_IDS = ['return-soon', 'return-due', 'no-contact'] as const;
 

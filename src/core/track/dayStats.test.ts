@@ -6,7 +6,7 @@ import { EMPTY_TOTALS, sumTotals } from './totals';
 import { buildTrackLines } from './trackLines';
 
 /** Records each list of fixes, with a pause between lists. */
-function record(...fixLists) {
+function recordFixes(...fixLists) {
   let state = INITIAL_FIX_FILTER_STATE;
   return fixLists.flatMap((fixes) => {
     const result = filterFixes(endSegment(state), fixes);
@@ -15,11 +15,11 @@ function record(...fixLists) {
   });
 }
 
-const recordStats = (...fixLists) => computeDayStats(record(...fixLists));
+const recordStats = (...fixLists) => computeDayStats(recordFixes(...fixLists));
 const recordTotals = (...fixLists) => getDayTotals(recordStats(...fixLists));
 const createAltitudeWalk = (altitudes) =>
   altitudes.map((altM, index) => createFix(index * 20, index * 20, { altM }));
-const repeat = (altM, count) => Array(count).fill(altM);
+const repeatAltitude = (altM, count) => Array(count).fill(altM);
 
 it('has empty totals, no altitude and no grade before the first point', () => {
   const stats = computeDayStats([]);
@@ -48,7 +48,7 @@ describe('distance and moving time', () => {
       createWalk({ lengthM: 1000, startM: 21_000, startS: 9000 }),
     ];
     expect(recordTotals(...legs).distanceM).toBeCloseTo(2000, 2);
-    expect(buildTrackLines(record(...legs))).toHaveLength(2);
+    expect(buildTrackLines(recordFixes(...legs))).toHaveLength(2);
   });
 
   it('adds under 50 m for an hour of drift within 4 m', () => {
@@ -99,7 +99,7 @@ describe('distance and moving time', () => {
       createFix(0, 2000, { lat: 0, lon: -179.99 }),
     ];
     expect(recordTotals(fixes).distanceM).toBeCloseTo(2226, 0);
-    expect(buildTrackLines(record(fixes))).toEqual([
+    expect(buildTrackLines(recordFixes(fixes))).toEqual([
       [
         [179.99, 0],
         [expect.closeTo(180.01, 9), 0],
@@ -115,15 +115,23 @@ describe('distance and moving time', () => {
 
 describe('climb', () => {
   it.each([
-    ['a rise of 3 m', [...repeat(0, 5), ...repeat(3, 5)], 0],
-    ['a rise of 4 m in full', [...repeat(0, 5), ...repeat(4, 5)], 4],
-    ['one rise through a 3 m dip', [0, 10, 7, 20].flatMap((altM) => repeat(altM, 5)), 20],
-    ['two rises around a 4 m dip', [0, 10, 6, 20].flatMap((altM) => repeat(altM, 5)), 24],
-    ['a 10 m spike, smoothed', [...repeat(0, 5), 10, ...repeat(0, 5)], 0],
+    ['a rise of 3 m', [...repeatAltitude(0, 5), ...repeatAltitude(3, 5)], 0],
+    ['a rise of 4 m in full', [...repeatAltitude(0, 5), ...repeatAltitude(4, 5)], 4],
+    ['one rise through a 3 m dip', [0, 10, 7, 20].flatMap((altM) => repeatAltitude(altM, 5)), 20],
+    ['two rises around a 4 m dip', [0, 10, 6, 20].flatMap((altM) => repeatAltitude(altM, 5)), 24],
+    ['a 10 m spike, smoothed', [...repeatAltitude(0, 5), 10, ...repeatAltitude(0, 5)], 0],
     ['a two-point segment', [0, 8], 8],
-    ['an altitude 2,000 m too high', [...repeat(500, 5), 2500, ...repeat(500, 5)], 0],
-    ['a first altitude 2,000 m too low', [0, ...repeat(2000, 9)], 0],
-    ['missing altitudes', [...repeat(500, 5), ...repeat(null, 20), ...repeat(500, 5)], 0],
+    [
+      'an altitude 2,000 m too high',
+      [...repeatAltitude(500, 5), 2500, ...repeatAltitude(500, 5)],
+      0,
+    ],
+    ['a first altitude 2,000 m too low', [0, ...repeatAltitude(2000, 9)], 0],
+    [
+      'missing altitudes',
+      [...repeatAltitude(500, 5), ...repeatAltitude(null, 20), ...repeatAltitude(500, 5)],
+      0,
+    ],
   ])('for %s', (_, altitudes, expectedM) => {
     expect(recordTotals(createAltitudeWalk(altitudes)).climbM).toBeCloseTo(expectedM, 6);
   });
@@ -134,20 +142,22 @@ describe('climb', () => {
   });
 
   it('accepts a change of over 300 m after 60 s', () => {
-    expect(recordTotals(createAltitudeWalk([500, 500, ...repeat(900, 4)])).maxAltM).toBe(900);
+    expect(recordTotals(createAltitudeWalk([500, 500, ...repeatAltitude(900, 4)])).maxAltM).toBe(
+      900,
+    );
   });
 
   it.each([0, 1, 2, 5])(
     'keeps an outlier at index %d out of the maximum and the profile',
     (index) => {
-      const fixes = createAltitudeWalk(repeat(500, 6).with(index, 2500));
+      const fixes = createAltitudeWalk(repeatAltitude(500, 6).with(index, 2500));
       expect(recordTotals(fixes).maxAltM).toBe(500);
-      expect(buildProfile(record(fixes)).map(([, altM]) => altM)).toEqual([500, 500]);
+      expect(buildProfile(recordFixes(fixes)).map(([, altM]) => altM)).toEqual([500, 500]);
     },
   );
 
   it('has no maximum without altitudes', () => {
-    expect(recordTotals(createAltitudeWalk(repeat(null, 5))).maxAltM).toBeNull();
+    expect(recordTotals(createAltitudeWalk(repeatAltitude(null, 5))).maxAltM).toBeNull();
   });
 });
 
@@ -172,14 +182,16 @@ describe('grade and current altitude', () => {
   });
 
   it('has neither after a minute without an altitude', () => {
-    const stats = recordStats(createAltitudeWalk([...repeat(500, 9), ...repeat(null, 4)]));
+    const stats = recordStats(
+      createAltitudeWalk([...repeatAltitude(500, 9), ...repeatAltitude(null, 4)]),
+    );
     expect([getCurrentAltM(stats), getGradePercent(stats)]).toEqual([null, null]);
   });
 });
 
 it('builds a profile whose distances continue across a pause', () => {
   const second = createWalk({ lengthM: 200, startM: 9000, startS: 9000, getAltM: () => 1500 });
-  const profile = buildProfile(record(createWalk({ lengthM: 300 }), second));
+  const profile = buildProfile(recordFixes(createWalk({ lengthM: 300 }), second));
   expect(profile.map((sample) => sample.map(Math.round))).toEqual([
     [0, 1000],
     [300, 1000],
@@ -201,7 +213,7 @@ it("sums days into a trip's totals, with the highest altitude", () => {
 });
 
 it('holds no more state at point 20,000 than at point 100', () => {
-  const points = record(createWalk({ lengthM: 400_000 }));
+  const points = recordFixes(createWalk({ lengthM: 400_000 }));
   const countValues = (pointCount) =>
     JSON.stringify(computeDayStats(points.slice(0, pointCount))).split(',').length;
   // The grade window holds 6 or 7 samples of 2 values.

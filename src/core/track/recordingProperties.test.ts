@@ -25,20 +25,20 @@ const fixesArbitrary = fc.array(stepArbitrary, { maxLength: 80, size: 'max' }).m
   );
 });
 
-const record = (fixes) => filterFixes(INITIAL_FIX_FILTER_STATE, fixes);
+const recordFixes = (fixes) => filterFixes(INITIAL_FIX_FILTER_STATE, fixes);
 
 it('stores the same points however the fixes are batched', () => {
   const property = fc.property(fixesArbitrary, fc.nat(80), (fixes, splitIndex) => {
-    const first = record(fixes.slice(0, splitIndex));
+    const first = recordFixes(fixes.slice(0, splitIndex));
     const second = filterFixes(first.state, fixes.slice(splitIndex));
-    expect([...first.points, ...second.points]).toEqual(record(fixes).points);
+    expect([...first.points, ...second.points]).toEqual(recordFixes(fixes).points);
   });
   fc.assert(property, OPTIONS);
 });
 
 it('numbers points from 1, with time advancing in each segment', () => {
   const property = fc.property(fixesArbitrary, (fixes) => {
-    const { points } = record(fixes);
+    const { points } = recordFixes(fixes);
     expect(points.map(({ sequence }) => sequence)).toEqual(points.map((_, index) => index + 1));
     for (const segment of splitSegments(points)) {
       expect(segment.slice(1).every(({ timeMs }, index) => timeMs > segment[index].timeMs)).toBe(
@@ -51,7 +51,7 @@ it('numbers points from 1, with time advancing in each segment', () => {
 
 it("never counts more than the segments' length and duration", () => {
   const property = fc.property(fixesArbitrary, (fixes) => {
-    const { points } = record(fixes);
+    const { points } = recordFixes(fixes);
     const sumSegments = (measure) =>
       splitSegments(points).reduce((sum, segment) => sum + measure(segment), 0);
     const totals = getDayTotals(computeDayStats(points));

@@ -3,8 +3,8 @@ import { z } from 'zod';
 import { createLineSchema, createParagraphSchema } from './textSchemas';
 
 export const MAX_TRIP_NAME_LENGTH = 60;
-export const MAX_PLACE_LENGTH = 200;
-export const MAX_NOTE_LENGTH = 5000;
+const MAX_PLACE_LENGTH = 200;
+const MAX_NOTE_LENGTH = 5000;
 
 export const tripNameFormSchema = z.object({
   name: createLineSchema(MAX_TRIP_NAME_LENGTH).min(1, 'Give your trip a name'),

@@ -13,7 +13,7 @@ export interface PalsSnapshot {
 
 export const EMPTY_SNAPSHOT: PalsSnapshot = { requests: [], cheers: [], blocks: [] };
 
-export function parseMeetRequest(request: Schemas['MeetRequest']): MeetRequest {
+function parseMeetRequest(request: Schemas['MeetRequest']): MeetRequest {
   const { id, palId, name, isAnonymous, isIncoming, message, state } = request;
   const createdAtMs = Date.parse(request.createdAt);
   const expiresAtMs = Date.parse(request.expiresAt);

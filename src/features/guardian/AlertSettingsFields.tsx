@@ -1,5 +1,6 @@
 import { useAdapters } from '@adapters/AdaptersContext';
-import { type GuardianSettings, HOUR_MS, INACTIVITY_STEPS_MIN } from '@core/safety/guardian';
+import { HOUR_MS } from '@core/durations';
+import { type GuardianSettings, INACTIVITY_STEPS_MIN } from '@core/safety/guardian';
 import { Banner } from '@ui/Banner';
 import { ListGroup } from '@ui/ListGroup';
 import { Section } from '@ui/Section';

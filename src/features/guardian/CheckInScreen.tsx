@@ -1,11 +1,7 @@
 import { useAdapters } from '@adapters/AdaptersContext';
+import { HOUR_MS } from '@core/durations';
 import { formatDateTime } from '@core/format/dateTime';
-import {
-  type Guardian,
-  type GuardianSettings,
-  HOUR_MS,
-  type TripGuardian,
-} from '@core/safety/guardian';
+import type { Guardian, GuardianSettings, TripGuardian } from '@core/safety/guardian';
 import type { Trip } from '@core/trip/trip';
 import { navigateBack } from '@features/shell/navigateBack';
 import { useServices } from '@features/shell/ServicesContext';

@@ -1,4 +1,4 @@
-import { HOUR_MS } from '@core/safety/guardian';
+import { HOUR_MS } from '@core/durations';
 import { screen } from 'expo-router/testing-library';
 
 import { pressButton, renderApp, runInApp, typeText } from '../../../test/renderApp';
@@ -53,7 +53,9 @@ test('warns when background location is denied', async () => {
 });
 
 test('suggests the no-contact alert when the return time is over a day away', async () => {
-  const { phone, safety, tripId } = await createGuardedPhone({ returnAtMs: GUARDIAN.returnAtMs + 48 * HOUR_MS });
+  const { phone, safety, tripId } = await createGuardedPhone({
+    returnAtMs: GUARDIAN.returnAtMs + 48 * HOUR_MS,
+  });
   await renderApp(phone, `/trips/${tripId}/guardian`);
   await pressButton('Turn on');
   await pressButton('Save Guardian');

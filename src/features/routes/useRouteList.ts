@@ -1,8 +1,8 @@
 import { useAdapters } from '@adapters/AdaptersContext';
 import { filterUnexpiredClosures } from '@core/route/closures';
 import { matchesRouteFilter, type RouteFilter } from '@core/route/routeFilter';
-import { ConnectionError } from '@data/api/apiError';
 import { useServices } from '@features/shell/ServicesContext';
+import { getFailureStatus } from '@state/loadStatus';
 import type { ListedRoute, RouteFacet } from '@state/routes/types';
 import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
 import { useCallback, useEffect, useState } from 'react';
@@ -30,7 +30,7 @@ function useDebouncedText(text: string): string {
 }
 
 function getListStatus(error: Error | null, isLoading: boolean): RouteList['status'] {
-  if (error) return error instanceof ConnectionError ? 'offline' : 'failed';
+  if (error) return getFailureStatus(error);
   return isLoading ? 'loading' : 'loaded';
 }
 

@@ -1,11 +1,11 @@
 import { useAdapters } from '@adapters/AdaptersContext';
+import { MINUTE_MS } from '@core/durations';
 import { formatDuration } from '@core/format/quantity';
 import type { DayState } from '@core/trip/trip';
 import { Badge } from '@ui/Badge';
 import { type ReactElement, useEffect, useState } from 'react';
 
 const TICK_INTERVAL_MS = 1000;
-const MINUTE_MS = 60_000;
 
 interface DayStateBadgeProps {
   state: DayState;

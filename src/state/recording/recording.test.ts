@@ -1,7 +1,7 @@
+import { HOUR_MS } from '@core/durations';
+
 import { flushPromises } from '../../../test/support/fakeClock';
 import { createRecordingPhone, createSignedInPhone } from '../../../test/support/testPhone';
-
-const HOUR_MS = 3_600_000;
 
 test('late batches give the totals of fixes delivered one by one', async () => {
   const { phone: livePhone } = await createRecordingPhone();

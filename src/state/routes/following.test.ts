@@ -1,3 +1,5 @@
+import { MINUTE_MS } from '@core/durations';
+
 import { createPosition } from '../../../test/fixtures/fixes';
 import { flushPromises } from '../../../test/support/fakeClock';
 import { addRouteEndpoints } from '../../../test/support/fakeRouteEndpoints';
@@ -6,8 +8,6 @@ import {
   FIX_INTERVAL_MS,
   type TestPhone,
 } from '../../../test/support/testPhone';
-
-const MINUTE_MS = 60_000;
 
 /** A recording phone at the start of a 10 km route, with a closure at 3 km. */
 async function startFollowing(routeOverrides = {}) {

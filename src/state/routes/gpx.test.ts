@@ -1,3 +1,4 @@
+import { DAY_MS } from '@core/durations';
 import { MAX_GPX_BYTES } from '@core/gpx/gpxError';
 import { parseGpx } from '@core/gpx/parseGpx';
 
@@ -15,7 +16,6 @@ import {
 } from '../../../test/support/testPhone';
 
 const DOCUMENT = { uri: 'content://downloads/7', name: 'Ridge Way.GPX' };
-const DAY_MS = 86_400_000;
 const UNTIMED_GPX = createGpxText(createTrackElement(createPointElements('trkpt', 11)));
 
 /** 1.1 km in 11 points. */

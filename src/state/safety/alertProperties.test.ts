@@ -1,4 +1,4 @@
-import { MINUTE_MS } from '@core/safety/guardian';
+import { MINUTE_MS } from '@core/durations';
 import fc from 'fast-check';
 
 import {

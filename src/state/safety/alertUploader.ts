@@ -6,7 +6,7 @@ import type { ApiClient } from '@data/api/apiClient';
 import { hasElapsed, waitWithTimeout } from '@data/async/deadline';
 import { fetchAlert, type ServerAlert, uploadAlert } from '@data/safety/alertApi';
 
-export const ALERT_RETRY_INTERVAL_MS = 30_000;
+const ALERT_RETRY_INTERVAL_MS = 30_000;
 /** While the server is delivering, so that the screen shows the result soon. */
 const DELIVERY_POLL_INTERVAL_MS = 2_000;
 const MAX_DELIVERY_POLL_COUNT = 15;

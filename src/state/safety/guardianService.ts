@@ -1,4 +1,5 @@
-import { getInvitationState, MINUTE_MS, NO_GUARDIAN } from '@core/safety/guardian';
+import { MINUTE_MS } from '@core/durations';
+import { getInvitationState, NO_GUARDIAN } from '@core/safety/guardian';
 import type { Account } from '@data/accountData';
 import { hasElapsed } from '@data/async/deadline';
 import { type GuardianRepository, loadGuardianRepository } from '@data/safety/guardianRepository';

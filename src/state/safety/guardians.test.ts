@@ -1,4 +1,4 @@
-import { HOUR_MS } from '@core/safety/guardian';
+import { HOUR_MS } from '@core/durations';
 
 import { flushPromises, START_TIME_MS } from '../../../test/support/fakeClock';
 import {

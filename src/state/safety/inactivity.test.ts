@@ -1,5 +1,5 @@
+import { HOUR_MS, MINUTE_MS } from '@core/durations';
 import { computeDestination } from '@core/geometry/geodesic';
-import { HOUR_MS, MINUTE_MS } from '@core/safety/guardian';
 import fc from 'fast-check';
 
 import { flushPromises, START_TIME_MS } from '../../../test/support/fakeClock';

@@ -1,10 +1,9 @@
+import { MINUTE_MS } from '@core/durations';
 import { createUpdateCommand } from '@data/publicPage/publicPage';
 
 import { flushPromises } from '../../../test/support/fakeClock';
 import { createPalsPhone, PAL } from '../../../test/support/fakePals';
 import { createError } from '../../../test/support/fakeTripRoutes';
-
-const MINUTE_MS = 60_000;
 
 async function createSharingPhone() {
   const { phone, server, data } = await createPalsPhone();

@@ -1,11 +1,10 @@
 import { createSerialExecutor } from '@core/serialExecutor';
 import type { TripStats } from '@core/tripStats/tripStats';
-import { ConnectionError } from '@data/api/apiError';
 import { fetchTripStats, readCachedTripStats } from '@data/tripStats/tripStatsCache';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { ServiceContext } from '../context';
-import type { LoadStatus } from '../loadStatus';
+import { getFailureStatus, type LoadStatus } from '../loadStatus';
 
 export interface TripStatsEntry {
   stats: TripStats | null;
@@ -38,7 +37,7 @@ export function createTripStatsService({ events, getAccount }: ServiceContext): 
       publishEntry('loaded');
     } catch (error) {
       stats = store.getState()[tripId]?.stats ?? stats;
-      publishEntry(error instanceof ConnectionError ? 'offline' : 'failed');
+      publishEntry(getFailureStatus(error));
     }
   }
 

@@ -1,12 +1,12 @@
 import type { DayKey } from '@core/trip/trip';
 import type { AccountData } from '@data/accountData';
-import { ApiError, ConnectionError } from '@data/api/apiError';
+import { ApiError } from '@data/api/apiError';
 import { reportError } from '@data/async/reportFailure';
 import type { CommandOutcome } from '@data/commands/command';
 import type { StoreApi } from 'zustand/vanilla';
 
 import type { ServiceContext } from '../context';
-import type { LoadStatus } from '../loadStatus';
+import { getFailureStatus, type LoadStatus } from '../loadStatus';
 import { connectTripsView } from './tripsView';
 import type { TripsService, TripsState } from './types';
 
@@ -40,7 +40,7 @@ export function createTripLoading(
       redrawOpenDay();
       await load(account);
     } catch (error) {
-      status = error instanceof ConnectionError ? 'offline' : 'failed';
+      status = getFailureStatus(error);
       if (status === 'failed' && !(error instanceof ApiError)) {
         reportError(adapters.crashReporter, error);
       }

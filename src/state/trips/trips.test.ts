@@ -1,7 +1,7 @@
+import { DAY_MS } from '@core/durations';
+
 import { flushPromises } from '../../../test/support/fakeClock';
 import { createRecordingPhone, createSignedInPhone } from '../../../test/support/testPhone';
-
-const DAY_MS = 86_400_000;
 
 test('a trip is created, recorded, edited and finished with no network', async () => {
   const phone = await createSignedInPhone();
