@@ -19,6 +19,8 @@ export interface BrowserSimulator extends Simulator {
   tray: NotificationTray;
   output: StoreApi<SystemOutput>;
   incomingDocuments: IncomingDocuments;
+  /** The system's text size. A restart resets it to 1. */
+  display: StoreApi<{ fontScale: number }>;
 }
 
 export function createBrowserSimulator(apiUrl: string): BrowserSimulator {
@@ -32,5 +34,6 @@ export function createBrowserSimulator(apiUrl: string): BrowserSimulator {
       sharedText: null,
     })),
     incomingDocuments: createIncomingDocuments(),
+    display: createStore(() => ({ fontScale: 1 })),
   };
 }

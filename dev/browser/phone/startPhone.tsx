@@ -7,6 +7,7 @@ import { BUNDLED_ADDRESSES } from '../../simulator/developmentConfiguration';
 import { createBrowserAdapters } from '../adapters/createBrowserAdapters';
 import { createBrowserSimulator } from '../browserSimulator';
 import { SIMULATOR_READY_EVENT } from '../pageContract';
+import { createFontScaleSetter } from './fontScale';
 import { SystemOverlay } from './SystemOverlay';
 
 /** Runs the app on the stand-in adapters, under the phone's status bar and home indicator. */
@@ -14,6 +15,8 @@ export async function startPhone(): Promise<void> {
   const addresses = window.daymarkAddresses ?? BUNDLED_ADDRESSES;
   const simulator = createBrowserSimulator(addresses.apiUrl);
   await simulator.start();
+  const setFontScale = createFontScaleSetter();
+  simulator.display.subscribe(({ fontScale }) => setFontScale(fontScale));
   registerApp(createBrowserAdapters(simulator, addresses));
 
   const overlayElement = document.body.appendChild(document.createElement('div'));

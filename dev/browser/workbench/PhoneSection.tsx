@@ -1,12 +1,14 @@
 import { mdiCellphone } from '@mdi/js';
+import { MAX_FONT_SCALE } from '@ui/tokens';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
 import { Choice, FileButton, Section, Switch, type SectionProps } from './controls';
 
 export function PhoneSection(props: SectionProps & { onRestart: () => void }): ReactElement {
-  const { store } = props.simulator;
+  const { display, store } = props.simulator;
   const state = useStore(store);
+  const { fontScale } = useStore(display);
   return (
     <Section title="Phone" icon={mdiCellphone}>
       <Switch
@@ -28,6 +30,11 @@ export function PhoneSection(props: SectionProps & { onRestart: () => void }): R
         label="Battery saver"
         isOn={state.isBatteryRestricted}
         onChange={(isBatteryRestricted) => store.setState({ isBatteryRestricted })}
+      />
+      <Switch
+        label="Large text"
+        isOn={fontScale > 1}
+        onChange={(isLarge) => display.setState({ fontScale: isLarge ? MAX_FONT_SCALE : 1 })}
       />
       <label className="row">
         Battery {state.batteryPercent}%
