@@ -7,6 +7,7 @@ import { Text } from './Text';
 import { SOLID_TONE_COLORS, type Tone, TONE_COLORS, useColors } from './theme';
 import { radii, shadows, spacing, touchTarget } from './tokens';
 import { Touchable } from './Touchable';
+import { useIsLargeText } from './useFontScale';
 
 interface BannerProps {
   icon: IconName;
@@ -31,12 +32,13 @@ export function Banner({
   const colors = useColors();
   const { fill, content } = (isSolid ? SOLID_TONE_COLORS : TONE_COLORS)[tone];
   const textColor = isSolid || tone === 'primary' ? content : 'text';
+  const hasRoomForIcon = !useIsLargeText() || !action;
   const isUrgent = tone === 'warning' || tone === 'danger';
   return (
     <View
       style={[styles.banner, { backgroundColor: colors[fill] }, isSolid && styles.solid, style]}
     >
-      <Icon name={icon} color={content} />
+      {hasRoomForIcon && <Icon name={icon} color={content} />}
       <View accessible role={isUrgent ? 'alert' : undefined} style={styles.lines}>
         {title !== undefined && (
           <Text variant="bodyStrong" color={textColor}>

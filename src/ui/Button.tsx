@@ -7,6 +7,7 @@ import { Text } from './Text';
 import { useColors } from './theme';
 import { type ColorName, radii, spacing, touchTarget } from './tokens';
 import { Touchable } from './Touchable';
+import { useIsLargeText } from './useFontScale';
 
 interface VariantColors {
   content: ColorName;
@@ -65,6 +66,8 @@ export function Button({
   const colors = useColors();
   const { content, fill, border }: VariantColors = VARIANTS[variant];
   const { minHeight, text, iconSize, padding } = SIZES[size];
+  // Large text needs the icon's width, but Apple requires its logo.
+  const isIconShown = (!useIsLargeText() || variant === 'apple') && !isLoading;
   return (
     <Touchable
       aria-label={accessibilityLabel}
@@ -82,7 +85,7 @@ export function Button({
         ]}
       >
         {isLoading && <Spinner size={iconSize} color={content} />}
-        {!isLoading && icon && <Icon name={icon} size={iconSize} color={content} />}
+        {isIconShown && icon && <Icon name={icon} size={iconSize} color={content} />}
         <Text variant={text} color={content} align="center" style={styles.label}>
           {label}
         </Text>

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { spacing } from './tokens';
+import { useIsLargeText } from './useFontScale';
 
 export const HEADER_HEIGHT = 60;
 
@@ -19,6 +20,7 @@ export interface HeaderProps {
 
 export function Header({ title, onBack, onClose, actions }: HeaderProps): ReactElement {
   const isCompact = onBack !== undefined || onClose !== undefined;
+  const largeVariant = useIsLargeText() ? 'headline' : 'display';
   return (
     <View
       style={[styles.header, !isCompact && styles.large, { marginTop: useSafeAreaInsets().top }]}
@@ -27,7 +29,7 @@ export function Header({ title, onBack, onClose, actions }: HeaderProps): ReactE
       {onClose && <IconButton icon="close" label="Close" onPress={onClose} />}
       <View style={styles.title}>
         {title !== undefined && (
-          <Text role="heading" variant={isCompact ? 'title' : 'display'} numberOfLines={1}>
+          <Text role="heading" variant={isCompact ? 'title' : largeVariant} numberOfLines={1}>
             {title}
           </Text>
         )}

@@ -12,6 +12,7 @@ import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { useColors, useIsDark } from './theme';
 import { opacities, radii, spacing, touchTarget } from './tokens';
+import { useIsLargeText } from './useFontScale';
 
 export const HOLD_DURATION_MS = 1200;
 
@@ -32,6 +33,7 @@ export function HoldButton({
   style,
 }: HoldButtonProps): ReactElement {
   const colors = useColors();
+  const isLargeText = useIsLargeText();
   // The label is light in dark mode, so the fill behind it must stay dark.
   const fillColor = useIsDark() ? colors.warningContainer : colors.highlight;
   const [isHeld, setIsHeld] = useState(false);
@@ -74,7 +76,7 @@ export function HoldButton({
     >
       <Animated.View style={[styles.fill, { backgroundColor: fillColor }, fillStyle]} />
       <View style={styles.content}>
-        <Icon name={icon} size={22} />
+        {!isLargeText && <Icon name={icon} size={22} />}
         <View style={styles.lines}>
           <Text variant="bodyStrong" numberOfLines={1} adjustsFontSizeToFit>
             {label}

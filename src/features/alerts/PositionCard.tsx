@@ -10,6 +10,7 @@ import { Icon, type IconName } from '@ui/Icon';
 import { IconButton } from '@ui/IconButton';
 import { Text } from '@ui/Text';
 import { spacing } from '@ui/tokens';
+import { useIsLargeText } from '@ui/useFontScale';
 import { useSnackbar } from '@ui/useSnackbar';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -34,6 +35,7 @@ export function PositionCard({ position, batteryPercent = null }: PositionCardPr
   const nowMs = useNowMs(AGE_INTERVAL_MS);
   const runAction = useRunAction();
   const showSnackbar = useSnackbar();
+  const variant = useIsLargeText() ? 'headline' : 'display';
   const { lat, lon, altM, accuracyM, timeMs } = position;
   const age = timeMs === null ? 'Time unknown' : formatTimeAgo(timeMs, nowMs);
   const accuracy = accuracyM === null ? '' : `, ±${formatAltitude(accuracyM, units)}`;
@@ -48,7 +50,7 @@ export function PositionCard({ position, batteryPercent = null }: PositionCardPr
       <View style={styles.top}>
         <View accessible style={styles.coordinates}>
           {[formatDegrees(lat, 'N', 'S'), formatDegrees(lon, 'E', 'W')].map((line) => (
-            <Text key={line} variant="display" numberOfLines={1} adjustsFontSizeToFit>
+            <Text key={line} variant={variant} numberOfLines={1} adjustsFontSizeToFit>
               {line}
             </Text>
           ))}

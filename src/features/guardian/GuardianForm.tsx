@@ -8,6 +8,7 @@ import {
 import { SAFETY_LIMITS } from '@features/alerts/alertText';
 import { navigateBack } from '@features/shell/navigateBack';
 import { useServices } from '@features/shell/ServicesContext';
+import { useBackInterception } from '@features/shell/useBackInterception';
 import { useRunAction } from '@features/shell/useRunAction';
 import { useDiscardConfirmation } from '@features/trips/useDiscardConfirmation';
 import { zodResolver } from '@hookform/resolvers/zod';
@@ -16,7 +17,6 @@ import { FormTextField } from '@ui/FormTextField';
 import { Screen } from '@ui/Screen';
 import { Section } from '@ui/Section';
 import { Text } from '@ui/Text';
-import { useAndroidBack } from '@ui/useAndroidBack';
 import { useConfirm } from '@ui/useConfirm';
 import { useSnackbar } from '@ui/useSnackbar';
 import { type ReactElement, useState } from 'react';
@@ -48,7 +48,7 @@ export function GuardianForm({ tripId, guardian }: GuardianFormProps): ReactElem
   });
   const isEdited = Object.keys(formState.dirtyFields).length > 0;
   const closeScreen = useDiscardConfirmation(isEdited, navigateBack);
-  useAndroidBack(isEdited, closeScreen);
+  useBackInterception(isEdited, closeScreen);
 
   async function saveGuardian(settings: GuardianSettings): Promise<void> {
     await guardians.saveGuardian(tripId, settings);

@@ -4,8 +4,11 @@ import type { StatPart } from '@ui/Stat';
 import { Stepper } from '@ui/Stepper';
 import { Text } from '@ui/Text';
 import { spacing } from '@ui/tokens';
+import { useFontScale } from '@ui/useFontScale';
 import type { ComponentProps, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+
+const MIN_TEXT_WIDTH = 130;
 
 interface StepperRowProps extends ComponentProps<typeof Stepper> {
   title: string;
@@ -15,9 +18,10 @@ interface StepperRowProps extends ComponentProps<typeof Stepper> {
 
 /** The stepper moves under the text when the two do not fit side by side. */
 export function StepperRow({ title, subtitle, error, ...stepper }: StepperRowProps): ReactElement {
+  const flexBasis = MIN_TEXT_WIDTH * useFontScale();
   return (
     <View style={styles.row}>
-      <View style={styles.lines}>
+      <View style={[styles.lines, { flexBasis }]}>
         <Text variant="bodyStrong">{title}</Text>
         <Text variant="secondary" color="textMuted">
           {subtitle}
@@ -68,5 +72,5 @@ const styles = StyleSheet.create({
     paddingLeft: spacing.lg,
     padding: spacing.md,
   },
-  lines: { flexGrow: 1, flexShrink: 1, flexBasis: 130 },
+  lines: { flexGrow: 1, flexShrink: 1 },
 });

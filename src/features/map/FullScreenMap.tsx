@@ -1,6 +1,6 @@
+import { useBackInterception } from '@features/shell/useBackInterception';
 import { IconButton } from '@ui/IconButton';
 import { spacing } from '@ui/tokens';
-import { useAndroidBack } from '@ui/useAndroidBack';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -19,7 +19,7 @@ interface FullScreenMapProps {
 
 export function FullScreenMap({ content, onClose }: FullScreenMapProps): ReactElement {
   const insets = useSafeAreaInsets();
-  useAndroidBack(true, onClose);
+  useBackInterception(true, onClose);
   return (
     <View style={StyleSheet.absoluteFill}>
       <TrackMap {...content} mode="explore" topInset={insets.top} bottomInset={insets.bottom} />

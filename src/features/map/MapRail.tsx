@@ -13,6 +13,10 @@ import { useStore } from 'zustand';
 /** The width that the rail takes from the right edge of the map. */
 export const RAIL_WIDTH = touchTarget.minimum + spacing.lg + spacing.sm;
 
+export function getRailHeight(buttonCount: number): number {
+  return buttonCount * touchTarget.minimum + spacing.sm;
+}
+
 export interface RailAction extends ButtonAction {
   icon: IconName;
 }
@@ -21,9 +25,14 @@ interface MapRailProps {
   cameraAction: RailAction;
   /** Placed under the standard and topo switch. */
   actions: readonly RailAction[];
+  hasMapKindSwitch?: boolean;
 }
 
-export function MapRail({ cameraAction, actions }: MapRailProps): ReactElement {
+export function MapRail({
+  cameraAction,
+  actions,
+  hasMapKindSwitch = true,
+}: MapRailProps): ReactElement {
   const { preferences } = useServices();
   const isTopo = useStore(preferences.store, (state) => state.mapKind === 'topo');
   const runAction = useRunAction();
@@ -39,7 +48,7 @@ export function MapRail({ cameraAction, actions }: MapRailProps): ReactElement {
     <View style={[styles.rail, { top }]}>
       <IconButton {...cameraAction} variant="floating" />
       <View style={[styles.group, { backgroundColor: colors.primary }]}>
-        {[mapKindAction, ...actions].map((action, index) => (
+        {(hasMapKindSwitch ? [mapKindAction, ...actions] : actions).map((action, index) => (
           <Fragment key={index}>
             {index > 0 && <View style={[styles.divider, { backgroundColor: colors.onPrimary }]} />}
             <IconButton {...action} color="onPrimary" />

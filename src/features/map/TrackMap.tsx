@@ -42,6 +42,7 @@ export interface TrackMapProps {
   /** Drawn as clustered pins. */
   photos?: readonly Photo[];
   railActions?: readonly RailAction[];
+  hasMapKindSwitch?: boolean;
   onPress?: (position: Position) => void;
 }
 
@@ -58,6 +59,7 @@ export function TrackMap({
   markers = [],
   photos = [],
   railActions = [],
+  hasMapKindSwitch,
   onPress,
 }: TrackMapProps): ReactElement {
   const isFollowMode = mode === 'follow';
@@ -121,7 +123,13 @@ export function TrackMap({
           setViewport(viewport);
         }}
       />
-      {mode !== 'preview' && <MapRail cameraAction={cameraAction} actions={railActions} />}
+      {mode !== 'preview' && (
+        <MapRail
+          cameraAction={cameraAction}
+          actions={railActions}
+          hasMapKindSwitch={hasMapKindSwitch}
+        />
+      )}
     </>
   );
 }

@@ -4,6 +4,7 @@ import type { IconName } from '@ui/Icon';
 import type { Tone } from '@ui/theme';
 import type { ReactElement } from 'react';
 
+import { PanelBody } from './PanelBody';
 import { PanelHeading } from './PanelHeading';
 
 interface NoticePanelProps {
@@ -24,7 +25,13 @@ export function NoticePanel({
 }: NoticePanelProps): ReactElement {
   return (
     <>
-      <PanelHeading title={title} message={message} leading={<Avatar icon={icon} tone={tone} />} />
+      <PanelBody>
+        <PanelHeading
+          title={title}
+          message={message}
+          leading={<Avatar icon={icon} tone={tone} />}
+        />
+      </PanelBody>
       <Button {...action} />
     </>
   );

@@ -14,6 +14,7 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { GpsStatus } from './GpsStatus';
+import { PanelBody } from './PanelBody';
 import { PanelHeading } from './PanelHeading';
 import { ResumeDayButton } from './ResumeDayButton';
 import { useRecording } from './useRecording';
@@ -26,24 +27,33 @@ export function ReadyPanel({ trip }: { trip: Trip }): ReactElement {
   const startDay = useStartDay();
   const progress = formatTripProgress(trip, useUnits());
   const hasNotice = Boolean(useTripGuardian(trip.id).confirmed?.noContactDeadlineMs);
-  const hasRoomForTotals = !useIsShortScreen() || !hasNotice;
+  const isShortScreen = useIsShortScreen();
+  const hasRoomForTotals = !isShortScreen || !hasNotice;
   const gpsStatus = canRecord && <GpsStatus />;
   return (
     <>
-      {endedDay ? (
-        <>
-          <PanelHeading
-            title={`Day ${endedDay.dayNumber}`}
-            badge={<DayStateBadge state="ended" />}
-            trailing={gpsStatus}
-            message={progress}
-          />
-          {hasRoomForTotals && <TotalsRow totals={endedDay.totals} size="large" hasDividers />}
-        </>
-      ) : (
-        <PanelHeading title={trip.name} message={progress} trailing={gpsStatus} />
-      )}
-      <NoContactNotice tripId={trip.id} />
+      <PanelBody>
+        {endedDay ? (
+          <>
+            <PanelHeading
+              title={`Day ${endedDay.dayNumber}`}
+              badge={<DayStateBadge state="ended" />}
+              trailing={gpsStatus}
+              message={progress}
+            />
+            {hasRoomForTotals && (
+              <TotalsRow
+                totals={endedDay.totals}
+                size={isShortScreen ? 'medium' : 'large'}
+                hasDividers
+              />
+            )}
+          </>
+        ) : (
+          <PanelHeading title={trip.name} message={progress} trailing={gpsStatus} />
+        )}
+        <NoContactNotice tripId={trip.id} />
+      </PanelBody>
       <View style={styles.buttons}>
         {endedDay && <ResumeDayButton day={endedDay} style={styles.button} />}
         <Button

@@ -11,10 +11,11 @@ import { useStore } from 'zustand';
 interface RecordMapProps {
   topInset: number;
   bottomInset: number;
+  hasMapKindSwitch: boolean;
   fullScreenAction: RailAction;
 }
 
-export function RecordMap({ fullScreenAction, ...insets }: RecordMapProps): ReactElement {
+export function RecordMap({ fullScreenAction, ...mapProps }: RecordMapProps): ReactElement {
   const { permissions, recording, trips } = useServices();
   const tripId = useStore(trips.store, (state) => state.activeTrip?.id);
   const days = useTripDays(tripId);
@@ -26,7 +27,7 @@ export function RecordMap({ fullScreenAction, ...insets }: RecordMapProps): Reac
   );
   return (
     <TrackMap
-      {...insets}
+      {...mapProps}
       {...routeLayers}
       days={days ?? NO_DAYS}
       photos={photos}

@@ -3,6 +3,7 @@ import { useServices } from '@features/shell/ServicesContext';
 import { useRunAction } from '@features/shell/useRunAction';
 import { useColors } from '@ui/theme';
 import { radii, shadows, spacing } from '@ui/tokens';
+import { useIsShortScreen } from '@ui/useIsShortScreen';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -18,9 +19,10 @@ import { useRecording } from './useRecording';
 export function RecordPanel(): ReactElement {
   const { surface, highlight } = useColors();
   const isPaused = useRecording((state) => state.openDay?.state === 'paused');
+  const gap = useIsShortScreen() ? spacing.sm : spacing.md;
   return (
     <View style={[styles.edge, { backgroundColor: isPaused ? highlight : surface }]}>
-      <View style={[styles.panel, { backgroundColor: surface }]}>
+      <View style={[styles.panel, { backgroundColor: surface, gap, paddingVertical: gap }]}>
         <PanelContent />
         <SosSlider />
       </View>
@@ -72,11 +74,10 @@ function PanelContent(): ReactElement {
 const topCorners = { borderTopLeftRadius: radii.xl, borderTopRightRadius: radii.xl };
 
 const styles = StyleSheet.create({
-  edge: { ...topCorners, paddingTop: spacing.xs, boxShadow: shadows.floating },
+  edge: { ...topCorners, flexShrink: 1, paddingTop: spacing.xs, boxShadow: shadows.floating },
   panel: {
     ...topCorners,
-    gap: spacing.md,
+    flexShrink: 1,
     paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.md,
   },
 });

@@ -1,9 +1,9 @@
 import { SosSlider } from '@features/alerts/SosSlider';
-import { RAIL_WIDTH } from '@features/map/MapRail';
+import { getRailHeight, RAIL_WIDTH } from '@features/map/MapRail';
 import { OffRouteBanner } from '@features/routes/OffRouteBanner';
+import { useBackInterception } from '@features/shell/useBackInterception';
 import { useHiddenTabBar } from '@features/shell/useHiddenTabBar';
 import { spacing } from '@ui/tokens';
-import { useAndroidBack } from '@ui/useAndroidBack';
 import { useIsShortScreen } from '@ui/useIsShortScreen';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -15,6 +15,11 @@ import { RecordPanel } from './RecordPanel';
 import { RecordWarning } from './RecordWarning';
 import { StatsPill } from './StatsPill';
 
+/** Beyond this, the panel covers chips rather than lose its figures. */
+const MAX_TOP_HEIGHT = 160;
+/** Between the controls at the top and the panel. */
+const ATTRIBUTION_CLEARANCE = spacing.xxl;
+
 /** Lays out the parts and reads no recording state itself, so a fix does not re-render it. */
 export function RecordScreen(): ReactElement {
   const insets = useSafeAreaInsets();
@@ -23,13 +28,19 @@ export function RecordScreen(): ReactElement {
   const [topHeight, setTopHeight] = useState(0);
   const [bottomHeight, setBottomHeight] = useState(0);
   const toggleFullScreen = (): void => setIsFullScreen(!isFullScreen);
+  // When false, the panel shows the banners and the rail has no map kind switch.
+  const hasRoomOnMap = isFullScreen || !isShortScreen;
+  const railHeight = getRailHeight(hasRoomOnMap ? 3 : 2);
+  const panelTop =
+    insets.top + Math.min(Math.max(topHeight, railHeight), MAX_TOP_HEIGHT) + ATTRIBUTION_CLEARANCE;
   useHiddenTabBar(isFullScreen);
-  useAndroidBack(isFullScreen, toggleFullScreen);
+  useBackInterception(isFullScreen, toggleFullScreen);
   return (
     <View style={styles.screen}>
       <RecordMap
         topInset={insets.top + topHeight}
         bottomInset={bottomHeight}
+        hasMapKindSwitch={hasRoomOnMap}
         fullScreenAction={{
           icon: isFullScreen ? 'arrow-collapse' : 'arrow-expand',
           label: isFullScreen ? 'Leave full screen' : 'Full-screen map',
@@ -41,14 +52,16 @@ export function RecordScreen(): ReactElement {
         style={[styles.top, { top: insets.top + spacing.sm }]}
       >
         {isFullScreen ? <StatsPill onPress={toggleFullScreen} /> : <RecordChips />}
-        <RecordWarning />
-        {(isFullScreen || !isShortScreen) && <OffRouteBanner />}
+        {hasRoomOnMap && <RecordWarning />}
+        {hasRoomOnMap && <OffRouteBanner />}
       </View>
-      <View
-        onLayout={(event) => setBottomHeight(event.nativeEvent.layout.height)}
-        style={[styles.bottom, { paddingBottom: insets.bottom }]}
-      >
-        {isFullScreen ? <SosSlider isFloating /> : <RecordPanel />}
+      <View style={[styles.bottomBounds, { top: panelTop }]}>
+        <View
+          onLayout={(event) => setBottomHeight(event.nativeEvent.layout.height)}
+          style={[styles.bottom, { paddingBottom: insets.bottom }]}
+        >
+          {isFullScreen ? <SosSlider isFloating /> : <RecordPanel />}
+        </View>
       </View>
     </View>
   );
@@ -63,5 +76,13 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     pointerEvents: 'box-none',
   },
-  bottom: { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'box-none' },
+  bottomBounds: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    justifyContent: 'flex-end',
+    pointerEvents: 'box-none',
+  },
+  bottom: { flexShrink: 1, pointerEvents: 'box-none' },
 });

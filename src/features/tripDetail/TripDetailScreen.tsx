@@ -1,14 +1,16 @@
 import type { Day, Trip } from '@core/trip/trip';
 import { MapDetailLayout } from '@features/map/MapDetailLayout';
-import { GalleryRow } from '@features/photos/GalleryRow';
+import { GalleryLink } from '@features/photos/GalleryLink';
 import { useTripPhotos } from '@features/photos/useTripPhotos';
 import { TripLoader } from '@features/trips/TripLoader';
 import { NO_DAYS, useTripDays } from '@features/trips/useTripDays';
 import { TripStatsPanel } from '@features/tripStats/TripStatsPanel';
 import { TripStatsRow } from '@features/tripStats/TripStatsRow';
 import { Text } from '@ui/Text';
+import { spacing } from '@ui/tokens';
 import { useActionMenu } from '@ui/useActionMenu';
 import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { DayRow } from './DayRow';
 import { DaysPlaceholder } from './DaysPlaceholder';
@@ -45,13 +47,25 @@ function TripDetail({ trip }: { trip: Trip }): ReactElement {
         }}
       >
         <TripOverview trip={trip} days={days} />
-        <GalleryRow photos={photos} />
         <TripStatsRow trip={trip} />
-        <Text role="heading" variant="title">
-          Days
-        </Text>
+        <View style={styles.daysHeading}>
+          <Text role="heading" variant="title">
+            Days
+          </Text>
+          <GalleryLink photos={photos} />
+        </View>
       </MapDetailLayout>
       {isRenaming && <RenameTripSheet trip={trip} onClose={() => setIsRenaming(false)} />}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  daysHeading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+  },
+});

@@ -3,6 +3,7 @@ import { MAX_TRIP_NAME_LENGTH, type NewTripForm, newTripFormSchema } from '@core
 import { RouteField } from '@features/routes/RouteField';
 import { navigateBack } from '@features/shell/navigateBack';
 import { useServices } from '@features/shell/ServicesContext';
+import { useBackInterception } from '@features/shell/useBackInterception';
 import { useRunAction } from '@features/shell/useRunAction';
 import { TripModeField } from '@features/tripMode/TripModeField';
 import { zodResolver } from '@hookform/resolvers/zod';
@@ -11,7 +12,6 @@ import { Button } from '@ui/Button';
 import { FormTextField } from '@ui/FormTextField';
 import { Screen } from '@ui/Screen';
 import { Text } from '@ui/Text';
-import { useAndroidBack } from '@ui/useAndroidBack';
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useForm } from 'react-hook-form';
@@ -38,7 +38,7 @@ export function NewTripScreen({ routeId }: { routeId?: string }): ReactElement {
     defaultValues: { name: suggestTripName(route), tripMode: false },
   });
   const closeScreen = useDiscardConfirmation(formState.isDirty, navigateBack);
-  useAndroidBack(formState.isDirty, closeScreen);
+  useBackInterception(formState.isDirty, closeScreen);
 
   async function createTrip(form: NewTripForm): Promise<void> {
     const { activeTrip } = trips.store.getState();

@@ -2,16 +2,16 @@ import type { TripTotals } from '@core/trip/trip';
 import { useUnits } from '@features/shell/useSession';
 import { Divider } from '@ui/Divider';
 import { Stat } from '@ui/Stat';
-import { MAX_FONT_SCALE, spacing } from '@ui/tokens';
+import { spacing } from '@ui/tokens';
+import { useFontScale } from '@ui/useFontScale';
 import { Fragment, type ReactElement, useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { getFittingStatSize, type StatSize } from './statSize';
-import { getTotalField, MAIN_TOTALS, type TotalName } from './totalFields';
+import { getTotalField, MAIN_TOTALS } from './totalFields';
 
 interface TotalsRowProps {
   totals: TripTotals;
-  names?: readonly TotalName[];
   /** Reduced when the figures would not fit. */
   size?: StatSize;
   /** Centres each total between vertical lines. */
@@ -20,14 +20,13 @@ interface TotalsRowProps {
 
 export function TotalsRow({
   totals,
-  names = MAIN_TOTALS,
   size = 'medium',
   hasDividers = false,
 }: TotalsRowProps): ReactElement {
   const units = useUnits();
-  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const fontScale = useFontScale();
   const [widthPx, setWidthPx] = useState(Infinity);
-  const fields = names.map((name) => getTotalField(name, totals, units));
+  const fields = MAIN_TOTALS.map((name) => getTotalField(name, totals, units));
   const allParts = fields.flatMap(({ parts }) => parts);
   const fittingSize = getFittingStatSize(allParts, size, widthPx / fontScale);
   return (

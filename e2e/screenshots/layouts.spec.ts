@@ -1,0 +1,162 @@
+import path from 'node:path';
+
+import type { Page } from '@playwright/test';
+import { MAX_FONT_SCALE } from '@ui/tokens';
+
+import type { ApiSession } from '../../dev/demo/apiSession';
+import { loadDemoGuardian } from '../../dev/demo/demoGuardian';
+import { createDemoId } from '../../dev/demo/demoId';
+import { loadDemoPals } from '../../dev/demo/demoPals';
+import { fetchLangtangRoute } from '../../dev/demo/followedRoute';
+import { LANGTANG_TRIP_NAME } from '../../dev/demo/langtangTrip';
+import { loadDemoData } from '../../dev/demo/loadDemoData';
+import { BUILD_DIRECTORY } from '../../dev/launcher/paths';
+import { endDay, getDayRow, openTab, openTrip, pressButton, startDay } from '../harness/actions';
+import { test } from '../harness/fixtures';
+import { waitUntilDrawn } from '../harness/phone';
+import { grantPro } from '../harness/pro';
+import { slideSos } from '../harness/safety';
+
+const SMALL_VIEWPORT = { width: 360, height: 640 };
+const LARGE_VIEWPORT = { width: 430, height: 932 };
+const DISPLAYS = [
+  ['large', LARGE_VIEWPORT, 1, 'dark'],
+  ['large-140', LARGE_VIEWPORT, MAX_FONT_SCALE, 'light'],
+  ['small', SMALL_VIEWPORT, 1, 'light'],
+  ['small-140', SMALL_VIEWPORT, MAX_FONT_SCALE, 'dark'],
+] as const;
+const TIGHTEST_DISPLAYS = DISPLAYS.slice(-1);
+
+/** Writes layout-NAME-DISPLAY.png, scrolled by `scrollRatio` of the content's height. */
+async function captureLayout(page: Page, name: string, displays = DISPLAYS, scrollRatio = 0) {
+  for (const [suffix, viewport, fontScale, colorScheme] of displays) {
+    await page.setViewportSize(viewport);
+    await page.emulateMedia({ colorScheme });
+    await page.evaluate((state) => window.daymarkSimulator!.display.setState(state), { fontScale });
+    await waitUntilDrawn(page);
+    await page.locator('div').evaluateAll((elements, ratio) => {
+      for (const element of elements) {
+        if (getComputedStyle(element).overflowY !== 'auto') continue;
+        element.scrollTop = (element.scrollHeight - element.clientHeight) * ratio;
+      }
+    }, scrollRatio);
+    await waitUntilDrawn(page);
+    const file = path.join(BUILD_DIRECTORY, 'screenshots', `layout-${name}-${suffix}.png`);
+    await page.screenshot({ path: file, animations: 'disabled' });
+  }
+}
+
+/** Every feature at once, in miles. Resolves to the path of the active trip. */
+async function loadFullAccount(account: ApiSession) {
+  const id = createDemoId(account, LANGTANG_TRIP_NAME);
+  const acknowledgement = { field: 'id' } as const;
+  await loadDemoData(account);
+  await loadDemoGuardian(account);
+  const body = { units: 'mi', changedAtMs: await account.server.getNowMs() } as const;
+  account.user = await account.api.send({ endpoint: 'PATCH /me', body, acknowledgement });
+  return `/trips/${id}`;
+}
+
+test('layouts of Record', async ({ page, phone, account }) => {
+  const tripPath = await loadFullAccount(account);
+  await grantPro(account);
+  await phone.launchApp({ account, path: tripPath });
+  await page.getByRole('switch', { name: 'Trip mode' }).click();
+  await pressButton(page, 'Back');
+  await openTab(page, 'Record');
+  await pressButton(page, 'Share live');
+  await page.getByRole('button', { name: 'Copy link' }).waitFor();
+  await captureLayout(page, 'share', TIGHTEST_DISPLAYS);
+  await pressButton(page, 'Close');
+  await captureLayout(page, 'ready');
+  await startDay(page);
+  await phone.moveAlongTrack(3600);
+  await captureLayout(page, 'recording');
+  await phone.setState({ offRouteM: 150, isOnline: false });
+  await phone.moveAlongTrack(120);
+  await page.getByRole('button', { name: 'Mute' }).waitFor();
+  await captureLayout(page, 'off-route');
+  await page.setViewportSize(LARGE_VIEWPORT);
+  await pressButton(page, 'Full-screen map');
+  await captureLayout(page, 'full-screen');
+  await pressButton(page, 'Leave full screen');
+  await phone.setState({ offRouteM: 0, isOnline: true });
+  await phone.moveAlongTrack(120);
+  await phone.standStill(46 * 60, 600);
+  await page.getByRole('heading', { name: 'Are you OK?' }).waitFor();
+  await captureLayout(page, 'prompt', TIGHTEST_DISPLAYS);
+  await pressButton(page, 'I’m OK');
+  await pressButton(page, 'Pause');
+  await captureLayout(page, 'paused');
+  await slideSos(page);
+  await page.getByRole('heading', { name: 'SOS sent' }).waitFor();
+  await captureLayout(page, 'sos', TIGHTEST_DISPLAYS);
+  await pressButton(page, 'Hide this screen');
+  await captureLayout(page, 'open-alert');
+  await pressButton(page, 'SOS sent');
+  await pressButton(page, 'I’m OK');
+  await pressButton(page, 'End SOS');
+  await endDay(page);
+  await captureLayout(page, 'ended');
+});
+
+test('layouts of trips and settings', async ({ page, phone, account }) => {
+  await loadFullAccount(account);
+  await grantPro(account);
+  await phone.launchApp({ account });
+  await page.getByRole('button', { name: LANGTANG_TRIP_NAME }).waitFor();
+  await captureLayout(page, 'trips');
+  await openTrip(page, LANGTANG_TRIP_NAME);
+  await getDayRow(page, 1).waitFor();
+  for (const [index, scrollRatio] of [0, 0.2, 0.5, 1].entries()) {
+    await captureLayout(page, `trip-${index}`, DISPLAYS, scrollRatio);
+  }
+  await getDayRow(page, 2).click();
+  await captureLayout(page, 'day-0');
+  await captureLayout(page, 'day-1', DISPLAYS, 1);
+  await phone.restartApp('/trips/new');
+  await page.getByRole('textbox', { name: 'Trip name' }).waitFor();
+  await captureLayout(page, 'new-trip');
+  await pressButton(page, 'Close');
+  await pressButton(page, 'Settings');
+  for (const [index, scrollRatio] of [0, 0.5, 1].entries()) {
+    await captureLayout(page, `settings-${index}`, DISPLAYS, scrollRatio);
+  }
+});
+
+test('layouts of other screens', async ({ page, phone, account, backend, createPhone }) => {
+  const captureTightest = async (name: string, text: string | RegExp) => {
+    await page.getByText(text).filter({ visible: true }).first().waitFor();
+    await captureLayout(page, `${name}-0`, TIGHTEST_DISPLAYS);
+    await captureLayout(page, `${name}-1`, TIGHTEST_DISPLAYS, 0.6);
+  };
+  const tripPath = await loadFullAccount(account);
+  const updatePals = await loadDemoPals(backend.apiUrl);
+  await phone.launchApp({ account, path: `${tripPath}/guardian` });
+  await captureTightest('guardian', 'Save Guardian');
+  await phone.restartApp(`/routes/${(await fetchLangtangRoute(account)).id}`);
+  await captureTightest('route', 'Closures');
+  await pressButton(page, 'Back');
+  await openTab(page, 'Routes');
+  await captureTightest('routes', 'Langtang Valley Trek');
+  await openTab(page, 'Record');
+  await startDay(page);
+  await openTab(page, 'Pals');
+  await pressButton(page, 'Appear to pals');
+  await phone.moveAlongTrack(120);
+  await updatePals();
+  await captureTightest('pals', 'Jonas');
+  await openTrip(page, LANGTANG_TRIP_NAME);
+  await pressButton(page, 'Public page');
+  await captureTightest('public-page', 'Reset link');
+  await phone.restartApp('/pro');
+  await captureTightest('paywall', /^Subscribe for/);
+  await phone.setState({ isOnline: false });
+  await phone.restartApp(`${tripPath}/reel`);
+  await captureTightest('reel', 'Reels need signal');
+
+  const signedOutPhone = await createPhone();
+  await signedOutPhone.launchApp();
+  await signedOutPhone.page.getByText('Continue with e-mail').waitFor();
+  await captureLayout(signedOutPhone.page, 'sign-in', TIGHTEST_DISPLAYS);
+});

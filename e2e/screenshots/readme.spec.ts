@@ -1,0 +1,33 @@
+import { loadDemoGuardian } from '../../dev/demo/demoGuardian';
+import { LANGTANG_TRIP_NAME } from '../../dev/demo/langtangTrip';
+import { loadDemoData } from '../../dev/demo/loadDemoData';
+import { getDayRow, openTab, openTrip, pressButton, startDay } from '../harness/actions';
+import { test } from '../harness/fixtures';
+import { LANGTANG_ROUTE_NAME } from '../harness/routeActions';
+
+test('the screens of docs/images/screens.jpg', async ({ page, phone, account, captureScreen }) => {
+  await loadDemoData(account);
+  await loadDemoGuardian(account);
+  await phone.launchApp({ account });
+  await page.getByText('Day 4 done').waitFor();
+  await openTab(page, 'Routes');
+  await page.getByText(LANGTANG_ROUTE_NAME).waitFor();
+  await captureScreen('readme-5-routes');
+  await openTab(page, 'Trips');
+  await captureScreen('readme-1-trips');
+  await openTrip(page, LANGTANG_TRIP_NAME);
+  await getDayRow(page, 1).waitFor();
+  await captureScreen('readme-3-trip');
+  await pressButton(page, 'Share live map');
+  await page.getByRole('button', { name: 'Copy link' }).waitFor();
+  await pressButton(page, 'Close');
+  await pressButton(page, 'Back');
+  await openTab(page, 'Record');
+  await startDay(page);
+  await phone.moveAlongTrack(2.6 * 3600);
+  await captureScreen('readme-2-record');
+  await phone.standStill(45 * 60, 300);
+  await phone.standStill(120);
+  await page.getByRole('heading', { name: 'Are you OK?' }).waitFor();
+  await captureScreen('readme-4-prompt');
+});
