@@ -173,7 +173,7 @@ const BULK_LIMITS: Limit[] = [
   ],
   ...['jpeg', 'png', 'webp'].map((format): Limit => [
     `${format} rows of 8,000 pixels`,
-    6500,
+    format === 'webp' ? 3250 : 6500,
     async (size, values) => createPhoto(values, await createImage(format, 8000, size)),
     'image_too_large',
   ]),

@@ -7,13 +7,17 @@ use axum::body::Bytes;
 use axum::http::StatusCode;
 use fast_image_resize::Resizer;
 use image::codecs::jpeg::JpegEncoder;
-use image::{DynamicImage, ImageDecoder, ImageError, ImageReader, Pixel, RgbImage, Rgba};
+use image::{
+    DynamicImage, ImageDecoder, ImageError, ImageFormat, ImageReader, Pixel, RgbImage, Rgba,
+};
 use moxcms::{ColorProfile, Layout, TransformOptions};
 use tokio::sync::Semaphore;
 
 use crate::error::{ApiError, ApiResult};
 
 const MAX_PIXEL_COUNT: u64 = 52_000_000;
+/// The `WebP` decoder keeps further buffers of the image's size.
+const MAX_WEBP_PIXEL_COUNT: u64 = 26_000_000;
 /// Lowers the pixel limit for images with 16-bit channels.
 const MAX_DECODED_BYTES: u64 = 4 * MAX_PIXEL_COUNT;
 const DISPLAY_SIDE_PX: u32 = 2048;
@@ -50,16 +54,20 @@ pub async fn process_image(file: Bytes) -> ApiResult<ProcessedImage> {
 
 fn open_decoder(file: &[u8]) -> ApiResult<impl ImageDecoder> {
     let reader = ImageReader::new(Cursor::new(file)).with_guessed_format()?;
+    let max_pixel_count = match reader.format() {
+        Some(ImageFormat::WebP) => MAX_WEBP_PIXEL_COUNT,
+        _ => MAX_PIXEL_COUNT,
+    };
     let decoder = reader.into_decoder().map_err(describe_decoding_error)?;
     let (width_px, height_px) = decoder.dimensions();
-    if u64::from(width_px) * u64::from(height_px) > MAX_PIXEL_COUNT
+    if u64::from(width_px) * u64::from(height_px) > max_pixel_count
         || decoder.total_bytes() > MAX_DECODED_BYTES
     {
         return Err(ApiError::new(
             StatusCode::UNPROCESSABLE_ENTITY,
             "image_too_large",
             format!(
-                "file must have at most {MAX_PIXEL_COUNT} pixels and decode to at most \
+                "file must have at most {max_pixel_count} pixels and decode to at most \
                  {MAX_DECODED_BYTES} bytes, got {width_px} x {height_px} pixels"
             ),
         ));
