@@ -93,8 +93,14 @@ export function NativeMapView(props: MapViewProps): ReactElement {
         {overlays.map((overlay) => (
           <OverlaySource key={overlay.id} overlay={overlay} previousLayerIds={previousLayerIds} />
         ))}
-        {markers.map(({ id, position, anchor, element }) => (
-          <Marker key={id} id={id} lngLat={toLngLat(position)} anchor={anchor}>
+        {markers.map(({ id, position, anchor, element }, index) => (
+          <Marker
+            key={id}
+            id={id}
+            lngLat={toLngLat(position)}
+            anchor={anchor}
+            style={{ zIndex: index }}
+          >
             {element}
           </Marker>
         ))}
