@@ -7,6 +7,7 @@ use geo::{Coord, LineString};
 use serde::Deserialize;
 
 use super::properties::RouteProperties;
+use crate::validation::validate_text;
 
 #[derive(Deserialize)]
 struct FeatureCollection {
@@ -58,6 +59,8 @@ pub fn parse_routes(
         let Some(slug) = properties.slug.clone() else {
             bail!("features[{index}] has no slug: pass --slug or set the property");
         };
+        // The slug is used in a query before the other properties are validated.
+        validate_text(&slug, &()).with_context(|| format!("features[{index}].slug"))?;
         let route = routes.entry(slug).or_default();
         route.properties = std::mem::take(&mut route.properties).merge_fallback(properties);
         route.lines.extend(lines);
