@@ -17,14 +17,14 @@ test('the screens of docs/images/screens.jpg', async ({ page, phone, account, ca
   await captureScreen('readme-1-trips');
   await openTrip(page, LANGTANG_TRIP_NAME);
   await getDayRow(page, 1).waitFor();
-  await captureScreen('readme-3-trip');
   await pressButton(page, 'Share live map');
   await page.getByRole('button', { name: 'Copy link' }).waitFor();
   await pressButton(page, 'Close');
+  await captureScreen('readme-3-trip');
   await pressButton(page, 'Back');
   await openTab(page, 'Record');
   await startDay(page);
-  await phone.moveAlongTrack(2.6 * 3600);
+  await phone.moveAlongTrack(2.2 * 3600);
   await captureScreen('readme-2-record');
   await phone.standStill(45 * 60, 300);
   await phone.standStill(120);

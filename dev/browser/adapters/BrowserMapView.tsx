@@ -43,7 +43,10 @@ export function BrowserMapView(props: MapViewProps): ReactElement {
   return (
     <div style={{ position: 'absolute', inset: 0, isolation: 'isolate' }}>
       <div ref={containerRef} style={{ height: '100%' }} />
-      {map && props.markers.map((marker) => <MarkerPortal key={marker.id} map={map} {...marker} />)}
+      {map &&
+        props.markers.map((marker, index) => (
+          <MarkerPortal key={marker.id} map={map} zIndex={index} {...marker} />
+        ))}
     </div>
   );
 }
@@ -85,8 +88,8 @@ function useCamera(map: MapLibreMap | null, { camera }: MapViewProps): void {
   }, [map, camera]);
 }
 
-function MarkerPortal(props: MapMarker & { map: MapLibreMap }): ReactElement {
-  const { map, anchor, element } = props;
+function MarkerPortal(props: MapMarker & { map: MapLibreMap; zIndex: number }): ReactElement {
+  const { map, anchor, element, zIndex } = props;
   const { lat, lon } = props.position;
   const marker = useMemo(
     () => new Marker({ element: document.createElement('div'), anchor }).setLngLat([0, 0]),
@@ -98,6 +101,10 @@ function MarkerPortal(props: MapMarker & { map: MapLibreMap }): ReactElement {
     return () => void marker.remove();
   }, [map, marker]);
   useEffect(() => void marker.setLngLat([lon, lat]), [marker, lat, lon]);
+  useEffect(
+    () => marker.getElement().style.setProperty('z-index', String(zIndex)),
+    [marker, zIndex],
+  );
 
   return createPortal(element, marker.getElement());
 }

@@ -1,5 +1,5 @@
 import { useAdapters } from '@adapters/AdaptersContext';
-import { formatDayDate, formatTime } from '@core/format/dateTime';
+import { formatDateTime, formatDayDate, formatTime } from '@core/format/dateTime';
 import { OVERDUE_DELAY_MS } from '@core/safety/guardian';
 import { FieldMessage } from '@ui/FieldMessage';
 import { SelectField } from '@ui/SelectField';
@@ -19,7 +19,7 @@ export function ReturnTimeField({ valueMs, error, onChange }: ReturnTimeFieldPro
   const { clock, DateTimePicker } = useAdapters();
   const [picker, setPicker] = useState<{ mode: PickerMode; minimumMs: number } | null>(null);
   const timeZone = clock.getTimeZone();
-  const overdueTime = formatTime(valueMs + OVERDUE_DELAY_MS, timeZone);
+  const overdueTime = formatDateTime(valueMs + OVERDUE_DELAY_MS, timeZone);
 
   function togglePicker(mode: PickerMode): void {
     Keyboard.dismiss();
