@@ -8,6 +8,7 @@ import { RoutePlaceholderScreen } from '@features/routes/RoutePlaceholderScreen'
 import { useLoadedRouteContent } from '@features/routes/useRouteContent';
 import { navigateBack } from '@features/shell/navigateBack';
 import { useServices } from '@features/shell/ServicesContext';
+import { useBackInterception } from '@features/shell/useBackInterception';
 import { useRunAction } from '@features/shell/useRunAction';
 import { useDiscardConfirmation } from '@features/trips/useDiscardConfirmation';
 import { zodResolver } from '@hookform/resolvers/zod';
@@ -16,7 +17,6 @@ import { Button } from '@ui/Button';
 import { FormTextField } from '@ui/FormTextField';
 import { Screen } from '@ui/Screen';
 import { Text } from '@ui/Text';
-import { useAndroidBack } from '@ui/useAndroidBack';
 import { useSnackbar } from '@ui/useSnackbar';
 import { type ReactElement, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
@@ -44,7 +44,7 @@ function ReportForm({ content }: { content: RouteContent }): ReactElement {
   const noteLength = [...useWatch({ control, name: 'note' })].length;
   const isDirty = formState.isDirty || photo !== null;
   const closeScreen = useDiscardConfirmation(isDirty, navigateBack);
-  useAndroidBack(isDirty, closeScreen);
+  useBackInterception(isDirty, closeScreen);
 
   async function reportClosure({ note }: ClosureNoteForm): Promise<void> {
     if (!photo || report.status !== 'ready') return;

@@ -6,6 +6,7 @@ import { FigureCard } from '@features/routes/FigureCard';
 import { useRouteMap } from '@features/routes/useRouteMap';
 import { navigateBack } from '@features/shell/navigateBack';
 import { useServices } from '@features/shell/ServicesContext';
+import { useBackInterception } from '@features/shell/useBackInterception';
 import { useRunAction } from '@features/shell/useRunAction';
 import { useUnits } from '@features/shell/useSession';
 import { useDiscardConfirmation } from '@features/trips/useDiscardConfirmation';
@@ -13,7 +14,6 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { Button } from '@ui/Button';
 import { FormTextField } from '@ui/FormTextField';
 import { Screen } from '@ui/Screen';
-import { useAndroidBack } from '@ui/useAndroidBack';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
@@ -44,7 +44,7 @@ function RoutePreview({ draft }: { draft: RouteDraft }): ReactElement {
     defaultValues: { name: draft.name },
   });
   const closeScreen = useDiscardConfirmation(formState.isDirty, navigateBack);
-  useAndroidBack(formState.isDirty, closeScreen);
+  useBackInterception(formState.isDirty, closeScreen);
   const lineCount = draft.lines.length;
 
   async function saveRoute({ name }: RouteNameForm): Promise<void> {

@@ -13,7 +13,7 @@ export function VisibilitySwitch({ style }: { style?: StyleProp<ViewStyle> }): R
     <SwitchRow
       icon={isVisible ? 'eye-outline' : 'eye-off-outline'}
       title="Visible to pals"
-      subtitle={isVisible ? 'They see only a rough distance.' : 'You can’t see them either.'}
+      subtitle={isVisible ? 'They see only a rough distance.' : 'You’re hidden, and so are they.'}
       value={isVisible}
       onChange={(isVisibleToPals) => runAction(() => session.updateProfile({ isVisibleToPals }))}
       style={style}

@@ -7,8 +7,7 @@ import { useSnackbar } from '@ui/useSnackbar';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
-/** Shows `fallback` while the traveller is on the route. */
-export function OffRouteBanner({ fallback }: { fallback?: ReactElement }): ReactElement | null {
+export function OffRouteBanner(): ReactElement | null {
   const { following } = useServices();
   const units = useUnits();
   const runAction = useRunAction();
@@ -17,7 +16,7 @@ export function OffRouteBanner({ fallback }: { fallback?: ReactElement }): React
     following.store,
     ({ offRoute }) => offRoute && formatRouteOffset(offRoute, units),
   );
-  if (message === null) return fallback ?? null;
+  if (message === null) return null;
 
   async function muteNudges(): Promise<void> {
     await following.muteForDay();
