@@ -48,13 +48,12 @@ async function captureLayout(page: Page, name: string, displays = DISPLAYS, scro
 
 /** Every feature at once, in miles. Resolves to the path of the active trip. */
 async function loadFullAccount(account: ApiSession) {
-  const id = createDemoId(account, LANGTANG_TRIP_NAME);
   const acknowledgement = { field: 'id' } as const;
   await loadDemoData(account);
   await loadDemoGuardian(account);
   const body = { units: 'mi', changedAtMs: await account.server.getNowMs() } as const;
   account.user = await account.api.send({ endpoint: 'PATCH /me', body, acknowledgement });
-  return `/trips/${id}`;
+  return `/trips/${createDemoId(account, LANGTANG_TRIP_NAME)}`;
 }
 
 test('layouts of Record', async ({ page, phone, account }) => {
