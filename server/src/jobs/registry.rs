@@ -21,7 +21,8 @@ const MINUTE: Duration = Duration::from_mins(1);
 const HOUR: Duration = Duration::from_hours(1);
 
 pub static JOB_QUEUES: &[&JobQueue] = &[
-    &alerts::delivery::DELIVERY_QUEUE,
+    &alerts::delivery::GUARDIAN_QUEUE,
+    &alerts::delivery::PAL_QUEUE,
     &crate::reels::RENDER_QUEUE,
 ];
 

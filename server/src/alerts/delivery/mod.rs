@@ -24,8 +24,15 @@ const ATTEMPT_TIMEOUT: Duration = Duration::from_secs(40);
 /// A row whose job has not started by then is enqueued again, in case the job was lost.
 const REQUEUE_DELAY: TimeDelta = TimeDelta::seconds(15);
 
-pub static DELIVERY_QUEUE: JobQueue = JobQueue {
+pub static GUARDIAN_QUEUE: JobQueue = JobQueue {
     name: "alerts",
+    concurrency: 32,
+    run: |state, id| Box::pin(run_delivery(state, id)),
+};
+
+/// One alert can go to dozens of pals, whose messages must not delay the next Guardian's.
+pub static PAL_QUEUE: JobQueue = JobQueue {
+    name: "pal-alerts",
     concurrency: 32,
     run: |state, id| Box::pin(run_delivery(state, id)),
 };
@@ -41,8 +48,11 @@ pub(super) async fn enqueue_due_rows(
     connection: &mut PgConnection,
     now: DateTime<Utc>,
 ) -> anyhow::Result<()> {
-    let ids = queries::mark_due_rows(&mut *connection, now, now - REQUEUE_DELAY).await?;
-    DELIVERY_QUEUE.enqueue_jobs(connection, &ids).await
+    let due = queries::mark_due_rows(&mut *connection, now, now - REQUEUE_DELAY).await?;
+    GUARDIAN_QUEUE
+        .enqueue_jobs(connection, &due.for_guardians)
+        .await?;
+    PAL_QUEUE.enqueue_jobs(connection, &due.for_pals).await
 }
 
 async fn run_delivery(state: AppState, id: Uuid) -> anyhow::Result<()> {

@@ -16,22 +16,32 @@ pub struct Delivery {
     pub is_seen: bool,
 }
 
+pub struct DueDeliveryIds {
+    pub for_guardians: Vec<Uuid>,
+    pub for_pals: Vec<Uuid>,
+}
+
 /// Marks the rows that are due and have no job since `requeue_before`, and returns their ids.
 pub async fn mark_due_rows(
     executor: impl PgExecutor<'_>,
     now: DateTime<Utc>,
     requeue_before: DateTime<Utc>,
-) -> sqlx::Result<Vec<Uuid>> {
-    sqlx::query_scalar!(
-        "UPDATE deliveries SET enqueued_at = $1 WHERE id = ANY(ARRAY(
-             SELECT id FROM deliveries
-             WHERE coalesce(leased_until, due_at) <= $1 AND coalesce(enqueued_at <= $2, true)
-             FOR NO KEY UPDATE SKIP LOCKED
-         )) RETURNING id",
+) -> sqlx::Result<DueDeliveryIds> {
+    sqlx::query_as!(
+        DueDeliveryIds,
+        r#"WITH due AS (
+               UPDATE deliveries SET enqueued_at = $1 WHERE id = ANY(ARRAY(
+                   SELECT id FROM deliveries
+                   WHERE coalesce(leased_until, due_at) <= $1 AND coalesce(enqueued_at <= $2, true)
+                   FOR NO KEY UPDATE SKIP LOCKED
+               )) RETURNING id, pal_id
+           )
+           SELECT ARRAY(SELECT id FROM due WHERE pal_id IS NULL) AS "for_guardians!",
+                  ARRAY(SELECT id FROM due WHERE pal_id IS NOT NULL) AS "for_pals!""#,
         now,
         requeue_before,
     )
-    .fetch_all(executor)
+    .fetch_one(executor)
     .await
 }
 
