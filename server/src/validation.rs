@@ -26,8 +26,11 @@ pub fn validate_non_blank_text<C>(text: &str, context: &C) -> garde::Result {
 
 pub fn validate_email<C>(email: &str, _context: &C) -> garde::Result {
     let address = email.trim().parse::<lettre::Address>();
+    // A quoted local part is valid, but a relay may refuse it.
     require(
-        email.len() <= 254 && address.is_ok_and(|address| address.domain().contains('.')),
+        email.len() <= 254
+            && !email.contains('"')
+            && address.is_ok_and(|address| address.domain().contains('.')),
         "must be an e-mail address",
     )
 }
