@@ -27,7 +27,7 @@ test('a name changed offline is shown at once, and counted as waiting', async ()
   await pressButton(/Change your name/);
   await typeText('Your name', 'Walker');
   await pressButton('Save');
-  expect(screen.getByText('Walker')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Walker. Change your name' })).toBeOnTheScreen();
   expect(screen.getByText('1 change will upload when you have signal.')).toBeOnTheScreen();
 });
 
