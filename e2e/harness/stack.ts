@@ -2,26 +2,10 @@ import { randomBytes } from 'node:crypto';
 
 import { findFreePort } from '../../dev/launcher/ports';
 import { queryMaintenanceDatabase } from '../../dev/launcher/prerequisites';
-import {
-  defineServer,
-  defineTileServer,
-  startService,
-  type ServiceDefinition,
-} from '../../dev/launcher/services';
+import { startQuietService } from '../../dev/launcher/quietService';
+import { defineServer, defineTileServer } from '../../dev/launcher/services';
 import { getSiblingDatabaseUrl } from '../../dev/launcher/settings';
 import { TEST_PLACES_FILE } from './globalSetup';
-
-async function startQuietService(definition: ServiceDefinition) {
-  const outputLines: string[] = [];
-  const service = startService(definition, (line) => outputLines.push(line));
-  try {
-    await service.waitUntilReady();
-  } catch (error) {
-    await service.stop();
-    throw new Error(outputLines.join('\n'), { cause: error });
-  }
-  return { outputLines, stop: service.stop };
-}
 
 /** Starts the server's development binary on a free port and a new database. */
 export async function startTestServer(tileUrl: string, hasReelTiles: boolean) {

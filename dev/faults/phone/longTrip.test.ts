@@ -12,7 +12,7 @@ import {
 import { createTestPhone, type TestPhone } from '../../../test/support/testPhone';
 import { createScratchDatabase } from '../../bench/stack/database';
 import { createHttpClient } from '../../bench/stack/httpClient';
-import { startQuietService } from '../../bench/stack/releaseServer';
+import { startQuietService } from '../../launcher/quietService';
 import { findFreePort } from '../../launcher/ports';
 import { createServerControl } from '../../simulator/serverControl';
 import { fetchPoints } from '../fetchPoints';
