@@ -46,6 +46,9 @@ test('acceptance 2: a 2 km track with 60 m of gain shows on day and trip, and as
   await pressButton(page, 'Back');
   await openTrip(page, 'Camino 2025');
   await expect(getFigure(page, 'Distance 1.2 mi')).toHaveCount(2);
+
+  // An open day uploads once a minute.
+  await phone.advanceClock(60);
   await expect
     .poll(async () => (await fetchTrip(account))?.totals)
     .toMatchObject({ distanceM: expect.closeTo(2000, 0), climbM: expect.closeTo(60, 0) });

@@ -49,7 +49,7 @@ export function createPointUploader(options: PointUploaderOptions): PointUploade
   const { clock, system } = adapters;
   const sendPrivacyCommands = createPrivacyCommandSender(api, commands);
   const refusedDayIds = new Set<string>();
-  /** When the open day last had nothing left to upload; null makes its next upload due. */
+  /** When the open day's last successful upload started; null makes its next upload due. */
   let lastUploadAtMs: number | null = null;
   let isUploadScheduled = false;
 
@@ -155,13 +155,15 @@ export function createPointUploader(options: PointUploaderOptions): PointUploade
 
   async function uploadDuePoints(): Promise<void> {
     for (let recording = findDueRecording(); recording; recording = findDueRecording()) {
+      // Points recorded during a slow upload must not wait a further whole interval.
+      const startedAtMs = clock.getNowMs();
       try {
         await uploadDay(recording);
       } catch (error) {
         if (!isRefusal(error)) throw error;
         await handleRefusal(recording, error);
       }
-      if (recording.state === 'recording') lastUploadAtMs = clock.getNowMs();
+      if (recording.state === 'recording') lastUploadAtMs = startedAtMs;
     }
     scheduleIntervalUpload();
   }
