@@ -10,6 +10,7 @@ export default defineConfig<{ hasRenderedTiles: boolean }>({
   globalSetup: './e2e/harness/globalSetup.ts',
   forbidOnly: isCi,
   fullyParallel: true,
+  retries: isCi ? 1 : 0,
   workers: isCi ? 2 : 1,
   timeout: 180_000,
   expect: { timeout: 20_000 },
