@@ -4,6 +4,7 @@ import type { Account } from '../accountData';
 import { isDeletedError, isRefusal } from '../api/apiError';
 import { createRetryLoop, type RetryLoop } from '../async/retryLoop';
 import { createPrivacyCommandSender } from '../commands/privacyCommandSender';
+import { isTripCreationPending } from '../trips/tripCommands';
 import type { PassiveTracks } from './passiveTracks';
 
 /** Small enough for the default timeout on a slow connection. */
@@ -26,9 +27,7 @@ export function createPassiveUploader(
   const listTripIds = (): string[] => Object.keys(tracks.getPointsByTripId());
 
   function isUploadDue(id: string): boolean {
-    const isUncreated = commands
-      .getPending()
-      .some(({ endpoint, tripId }) => endpoint === 'PUT /trips/{id}' && tripId === id);
+    const isUncreated = isTripCreationPending(commands, id);
     return !isUncreated && !refusedTripIds.has(id) && tracks.getUnsentPoints(id).length > 0;
   }
 

@@ -3,6 +3,7 @@ import type { DayKey } from '@core/trip/trip';
 import type { Schemas } from '../api/apiTypes';
 import { formatTimestamp } from '../api/timestamps';
 import type { Command } from '../commands/command';
+import type { CommandQueue } from '../commands/commandQueue';
 import type { Recording } from '../recording/recording';
 
 function identifyEntity(id: string): {
@@ -68,4 +69,10 @@ export function createDayDeletionCommand({ id, tripId }: DayKey): Command {
 export function isDayCommand(command: Command, dayId: string): boolean {
   const isWrite = command.endpoint === 'PUT /days/{id}' || command.endpoint === 'PATCH /days/{id}';
   return isWrite && command.params.id === dayId;
+}
+
+export function isTripCreationPending(commands: CommandQueue, tripId: string): boolean {
+  return commands
+    .getPending()
+    .some((command) => command.endpoint === 'PUT /trips/{id}' && command.tripId === tripId);
 }

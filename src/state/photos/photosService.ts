@@ -1,16 +1,16 @@
 import { filterByStatus } from '@core/photo/photo';
 import { createSerialExecutor } from '@core/serialExecutor';
-import { ConnectionError } from '@data/api/apiError';
 import { createRetryLoop, type RetryLoop } from '@data/async/retryLoop';
 import type { Command } from '@data/commands/command';
 import { isPhotoCommand } from '@data/photos/photoCommands';
 import { loadPhotoLibrary, type PhotoLibrary } from '@data/photos/photoLibrary';
 import { toPhoto } from '@data/photos/photoQueue';
+import { isTripCreationPending } from '@data/trips/tripCommands';
 import { createStore } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
 
 import type { ServiceContext } from '../context';
-import type { LoadStatus } from '../loadStatus';
+import { getFailureStatus, type LoadStatus } from '../loadStatus';
 import type { ProService } from '../pro/types';
 import type { SessionService } from '../session/types';
 import type { SyncService } from '../sync/types';
@@ -75,15 +75,13 @@ export function createPhotosService(
         statusByTripId: { ...state.statusByTripId, [tripId]: status },
       }));
     }
-    const isUncreated = current.account.commands
-      .getPending()
-      .some((command) => command.endpoint === 'PUT /trips/{id}' && command.tripId === tripId);
+    const isUncreated = isTripCreationPending(current.account.commands, tripId);
     setStatus('loading');
     try {
       await (isUncreated ? current.cache.load(tripId) : current.cache.fetchPhotos(tripId));
       setStatus('loaded');
     } catch (error) {
-      setStatus(error instanceof ConnectionError ? 'offline' : 'failed');
+      setStatus(getFailureStatus(error));
     }
   }
 

@@ -1,11 +1,10 @@
-import { ConnectionError } from '@data/api/apiError';
 import type { Schemas } from '@data/api/apiTypes';
 import { createUpdateCommand, mergePage } from '@data/publicPage/publicPage';
 import { createPublicPageCache, type PublicPageCache } from '@data/publicPage/publicPageCache';
 import { createStore } from 'zustand/vanilla';
 
 import type { ServiceContext } from '../context';
-import type { LoadStatus } from '../loadStatus';
+import { getFailureStatus, type LoadStatus } from '../loadStatus';
 import type { PublicPageService, PublicPageState } from './types';
 
 export function createPublicPageService(context: ServiceContext): PublicPageService {
@@ -49,7 +48,7 @@ export function createPublicPageService(context: ServiceContext): PublicPageServ
         await cache?.loadPage(tripId);
         setStatus(tripId, 'loaded');
       } catch (error) {
-        setStatus(tripId, error instanceof ConnectionError ? 'offline' : 'failed');
+        setStatus(tripId, getFailureStatus(error));
       }
     },
     setSwitches: enqueueChange,
