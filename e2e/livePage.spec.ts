@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import { LANGTANG_VERTICES } from '../dev/simulator/demoTracks';
 import { expectAccessiblePage, triggerPoll } from './harness/browserPages';
 import { expect, test as base } from './harness/fixtures';
-import { waitUntilDrawn } from './harness/phone';
+import { waitUntilDrawn } from './harness/screenshots';
 import { SharedTrip } from './harness/sharedTrip';
 
 const WALK = LANGTANG_VERTICES.slice(0, 120);

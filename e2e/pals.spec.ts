@@ -138,7 +138,7 @@ test('the demo pals walk, and greet a traveller once', async ({
   const nearestDistance = page.getByRole('group', { name: /^away/ }).first();
   const initialLabel = await nearestDistance.getAttribute('aria-label');
 
-  await phone.standStill(1800);
+  await phone.holdPosition(1800);
   await updatePals();
 
   await expect(nearestDistance).not.toHaveAttribute('aria-label', initialLabel!, POLL_TIMEOUT);

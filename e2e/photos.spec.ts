@@ -13,7 +13,7 @@ import { loadLangtangPhotos } from '../dev/demo/langtangPhotos';
 import { LANGTANG_TRIP_NAME, loadLangtangTrip } from '../dev/demo/langtangTrip';
 import { openTrip, pressButton } from './harness/actions';
 import { expect, test } from './harness/fixtures';
-import { waitUntilDrawn } from './harness/phone';
+import { waitUntilDrawn } from './harness/screenshots';
 import { createPhotoFile, fetchPhotos, TEXT_FILE } from './harness/photos';
 
 const CORPUS_DIRECTORY = process.env.CORPUS_DIRECTORY;

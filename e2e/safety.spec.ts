@@ -33,16 +33,16 @@ test.describe('with a Guardian', () => {
     phone,
     server,
   }) => {
-    await phone.standStill(13 * MINUTE_S);
+    await phone.holdPosition(13 * MINUTE_S);
     await expect(getHeading(page, 'Are you OK?')).toBeHidden();
-    await phone.standStill(2 * MINUTE_S);
+    await phone.holdPosition(2 * MINUTE_S);
     await expect(getHeading(page, 'Are you OK?')).toBeVisible();
     expect((await phone.getNotifications()).shown).toContainEqual(
       expect.objectContaining({ title: 'Are you OK?', priority: 'urgent' }),
     );
-    await phone.standStill(3 * MINUTE_S);
+    await phone.holdPosition(3 * MINUTE_S);
     expect(await server.listMessages(contact)).toHaveLength(1);
-    await phone.standStill(2 * MINUTE_S);
+    await phone.holdPosition(2 * MINUTE_S);
 
     const message = await waitForMessage(server, contact, /Test Traveller isn’t answering/);
     expect(message.text).toContain(START_COORDINATES);
@@ -56,11 +56,11 @@ test.describe('with a Guardian', () => {
     server,
     querySql,
   }) => {
-    await phone.standStill(15 * MINUTE_S);
+    await phone.holdPosition(15 * MINUTE_S);
     await pressButton(page, 'I’m OK');
     const expected = [{ kind: 'inactivity', state: 'cancelled' }];
     await expect.poll(() => querySql(ALERTS_SQL, [account.user.id])).toEqual(expected);
-    await phone.standStill(10 * MINUTE_S);
+    await phone.holdPosition(10 * MINUTE_S);
 
     await expect(page.getByRole('button', { name: 'End day' })).toBeVisible();
     expect(await querySql(ALERTS_SQL, [account.user.id])).toEqual(expected);
@@ -101,7 +101,7 @@ test.describe('with a Guardian', () => {
     await guardianPage.goto(getGuardianPageUrl(await waitForMessage(server, contact, /SOS/)));
     await pressButton(guardianPage, 'I’ve seen this');
     await expect(guardianPage.getByRole('button', { name: 'I’ve seen this' })).toBeHidden();
-    await phone.standStill(MINUTE_S);
+    await phone.holdPosition(MINUTE_S);
     await expect(page.getByText(/^Seen \d\d:\d\d$/)).toBeVisible();
 
     await pressButton(page, 'I’m OK');
@@ -116,7 +116,7 @@ test.describe('with a Guardian', () => {
     server,
     querySql,
   }) => {
-    await phone.standStill(15 * MINUTE_S);
+    await phone.holdPosition(15 * MINUTE_S);
     await expect
       .poll(() => querySql(ALERTS_SQL, [account.user.id]))
       .toEqual([{ kind: 'inactivity', state: 'pending' }]);
@@ -179,7 +179,7 @@ test('a pal who chose to be visible receives a nearby SOS with its position', as
   await expect(page.getByText('1 within 10 km')).toBeVisible();
   await expect(getHeading(page, 'SOS sent')).toBeVisible();
 
-  await pal.standStill(2 * MINUTE_S);
+  await pal.holdPosition(2 * MINUTE_S);
   const findNotification = async () =>
     (await pal.getNotifications()).shown.find(({ title }) => title.includes('has sent an SOS'));
   await expect.poll(findNotification).toBeDefined();

@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import { createTrip, openTrip, pressButton, startDay } from './harness/actions';
 import { triggerPoll } from './harness/browserPages';
 import { expect, test as base } from './harness/fixtures';
-import { waitUntilDrawn } from './harness/phone';
+import { waitUntilDrawn } from './harness/screenshots';
 import { createPhotoFile } from './harness/photos';
 import { createSteadyAscent } from './harness/tracks';
 

@@ -1,7 +1,7 @@
 import { DAY_MS } from '@core/durations';
 import { formatIsoDate } from '@core/format/dateTime';
 
-import { acceptRequests, appearOnTrail, uploadPosition } from '../dev/demo/palActions';
+import { acceptRequests, startVisibleTrip, uploadPosition } from '../dev/demo/palActions';
 import { createLangtangDescent } from '../dev/simulator/demoTracks';
 import {
   endDay,
@@ -98,7 +98,7 @@ test('a traveller goes from sign-up to account deletion through one whole trip',
     await phone.advanceClock(NIGHT_DURATION_S);
     await startDay(page);
     await phone.moveAlongTrack(WALK_DURATION_S);
-    await phone.standStill(16 * 60, 240);
+    await phone.holdPosition(16 * 60, 240);
     await expect(page.getByRole('heading', { name: 'Are you OK?' })).toBeVisible();
     await pressButton(page, 'I’m OK');
     await phone.moveAlongTrack(120);
@@ -106,7 +106,11 @@ test('a traveller goes from sign-up to account deletion through one whole trip',
 
   await test.step('meet a pal', async () => {
     const pal = await createAccount('Jonas');
-    const dayId = await appearOnTrail(pal, { dayNumber: 1, isAnonymous: false, isOnRoute: true });
+    const dayId = await startVisibleTrip(pal, {
+      dayNumber: 1,
+      isAnonymous: false,
+      isOnRoute: true,
+    });
     await uploadPosition(pal, dayId, createLangtangDescent().samples[0]);
     await openTab(page, 'Pals');
     await pressButton(page, 'Ask to meet Jonas');

@@ -6,7 +6,7 @@ import { createLangtangDescent } from '../simulator/demoTracks';
 import { findSampleIndex, getOffsetSample, getTrackDurationMs } from '../simulator/playbackTrack';
 import { type ApiSession, signInThroughOutbox } from './apiSession';
 import { createDemoId } from './demoId';
-import { acceptRequests, appearOnTrail, listPals, uploadPosition } from './palActions';
+import { acceptRequests, startVisibleTrip, listPals, uploadPosition } from './palActions';
 
 const UPDATE_INTERVAL_MS = 5000;
 
@@ -24,7 +24,7 @@ export async function loadDemoPals(apiUrl: string): Promise<() => Promise<void>>
   const pals = await Promise.all(
     DEMO_PALS.map(async (pal, index) => {
       const session = await signInThroughOutbox(apiUrl, `pal-${index + 1}@daymark.test`, pal.name);
-      return { ...pal, session, dayId: await appearOnTrail(session, pal) };
+      return { ...pal, session, dayId: await startVisibleTrip(session, pal) };
     }),
   );
   let startMs: number | undefined;

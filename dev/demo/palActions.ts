@@ -28,7 +28,10 @@ export async function followLangtangRoute(session: ApiSession, tripId: string): 
 }
 
 /** Makes the account visible, on a trip whose last day is open. Resolves to that day's id. */
-export async function appearOnTrail(session: ApiSession, options: TrailOptions): Promise<string> {
+export async function startVisibleTrip(
+  session: ApiSession,
+  options: TrailOptions,
+): Promise<string> {
   const { api, server } = session;
   const nowMs = await server.getNowMs();
   const acknowledgement = { field: 'id' } as const;

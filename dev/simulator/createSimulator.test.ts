@@ -69,9 +69,9 @@ test('advancing the clock runs only the timers that are due', async () => {
 
 test('leaving the route moves the position by offRouteM', async () => {
   const { simulator, fixes } = await startSimulator();
-  await simulator.standStill(5);
+  await simulator.holdPosition(5);
   simulator.store.setState({ offRouteM: 150 });
-  await simulator.standStill(5);
+  await simulator.holdPosition(5);
 
   expect(computeDistanceM(fixes[0]!, fixes.at(-1)!)).toBeCloseTo(150);
 });

@@ -42,7 +42,7 @@ export interface Simulator {
   /** Travels along the track for `durationS`, or to its end, without waiting in real time. */
   moveAlongTrack(durationS: number, batchDurationS?: number): Promise<void>;
   /** Delivers `durationS` of fixes at the current position, without waiting in real time. */
-  standStill(durationS: number, batchDurationS?: number): Promise<void>;
+  holdPosition(durationS: number, batchDurationS?: number): Promise<void>;
   /** Advances the clocks of app and server with no fixes in between. */
   advanceClock(durationS: number): Promise<void>;
 }
@@ -166,7 +166,7 @@ export function createSimulator(storage: KeyValueStorage, server: ServerControl)
         const durationMs = Math.min(durationS * 1000, getRemainingTrackMs());
         return deliverInBatches(takeMovingFixes, durationMs, batchDurationS * 1000);
       }),
-    standStill: (durationS, batchDurationS = DEFAULT_BATCH_DURATION_S) =>
+    holdPosition: (durationS, batchDurationS = DEFAULT_BATCH_DURATION_S) =>
       enqueueOperation(() =>
         deliverInBatches(takeStationaryFixes, durationS * 1000, batchDurationS * 1000),
       ),

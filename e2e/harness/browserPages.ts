@@ -2,7 +2,7 @@ import AxeBuilder from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
 
 import { PHONE_SIZE } from '../../dev/browser/pageContract';
-import { capturePage } from './phone';
+import { capturePage } from './screenshots';
 
 export const PAGE_SIZES = { phone: PHONE_SIZE, desktop: { width: 1280, height: 860 } };
 

@@ -1,16 +1,15 @@
-import path from 'node:path';
-
 import type { NotificationAction } from '@adapters/notifications';
 import { createCanvas, loadImage } from '@napi-rs/canvas';
-import { expect, type Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 import { range } from 'd3-array';
 
 import type { ApiSession } from '../../dev/demo/apiSession';
-import { BUILD_DIRECTORY } from '../../dev/launcher/paths';
 import { SIMULATOR_STATE_KEY } from '../../dev/simulator/createSimulator';
 import type { StackAddresses } from '../../dev/simulator/developmentConfiguration';
 import type { PlaybackTrack } from '../../dev/simulator/playbackTrack';
 import type { SimulatedPermissions, SimulatorState } from '../../dev/simulator/simulatorState';
+import { captureMatrix } from './displayMatrix';
+import { capturePage } from './screenshots';
 import { createSessionItems } from './storedSession';
 
 /** Each batch of fixes redraws the map, which is slow without a GPU. */
@@ -93,9 +92,9 @@ export class Phone {
     );
   }
 
-  standStill(durationS: number, batchDurationS?: number) {
+  holdPosition(durationS: number, batchDurationS?: number) {
     return this.page.evaluate(
-      ([duration, batchDuration]) => window.daymarkSimulator!.standStill(duration, batchDuration),
+      ([duration, batchDuration]) => window.daymarkSimulator!.holdPosition(duration, batchDuration),
       [durationS, batchDurationS] as const,
     );
   }
@@ -143,29 +142,6 @@ export class Phone {
   }
 
   captureScreen(name: string) {
-    return capturePage(this.page, name);
+    return (process.env.SCREENSHOT_MATRIX ? captureMatrix : capturePage)(this.page, name);
   }
-}
-
-/** Waits until fonts have loaded and every visible map has been drawn. */
-export async function waitUntilDrawn(page: Page) {
-  const frame = page.frames().at(-1)!;
-  await frame.evaluate(async () => {
-    await document.fonts.ready;
-    // React commits after one frame, and the map starts loading in the effect that follows.
-    await new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve)));
-  });
-  const busyMaps = frame.locator('.maplibregl-map[aria-busy="true"]:visible');
-  await expect(busyMaps).toHaveCount(0, { timeout: 90_000 });
-}
-
-/** Writes build/screenshots/NAME-light.png and NAME-dark.png. */
-export async function capturePage(page: Page, name: string) {
-  for (const colorScheme of ['light', 'dark'] as const) {
-    await page.emulateMedia({ colorScheme });
-    await waitUntilDrawn(page);
-    const file = path.join(BUILD_DIRECTORY, 'screenshots', `${name}-${colorScheme}.png`);
-    await page.screenshot({ path: file, animations: 'disabled' });
-  }
-  await page.emulateMedia({ colorScheme: 'light' });
 }

@@ -1,7 +1,7 @@
 import { capturePageSizes, triggerPoll } from '../harness/browserPages';
 import { expect, test } from '../harness/fixtures';
 import { GuardedTrip } from '../harness/guardedTrip';
-import { capturePage } from '../harness/phone';
+import { capturePage } from '../harness/screenshots';
 
 const EMAIL_SIZE = { width: 390, height: 1000 };
 

@@ -1,7 +1,4 @@
-import path from 'node:path';
-
 import type { Page } from '@playwright/test';
-import { MAX_FONT_SCALE } from '@ui/tokens';
 
 import type { ApiSession } from '../../dev/demo/apiSession';
 import { loadDemoGuardian } from '../../dev/demo/demoGuardian';
@@ -10,40 +7,14 @@ import { loadDemoPals } from '../../dev/demo/demoPals';
 import { fetchLangtangRoute } from '../../dev/demo/followedRoute';
 import { LANGTANG_TRIP_NAME } from '../../dev/demo/langtangTrip';
 import { loadDemoData } from '../../dev/demo/loadDemoData';
-import { BUILD_DIRECTORY } from '../../dev/launcher/paths';
 import { endDay, getDayRow, openTab, openTrip, pressButton, startDay } from '../harness/actions';
+import { captureMatrix } from '../harness/displayMatrix';
 import { test } from '../harness/fixtures';
-import { waitUntilDrawn } from '../harness/phone';
 import { grantPro } from '../harness/pro';
 import { slideSos } from '../harness/safety';
 
-const SMALL_VIEWPORT = { width: 360, height: 640 };
-const LARGE_VIEWPORT = { width: 430, height: 932 };
-const DISPLAYS = [
-  ['large', LARGE_VIEWPORT, 1, 'dark'],
-  ['large-140', LARGE_VIEWPORT, MAX_FONT_SCALE, 'light'],
-  ['small', SMALL_VIEWPORT, 1, 'light'],
-  ['small-140', SMALL_VIEWPORT, MAX_FONT_SCALE, 'dark'],
-] as const;
-const TIGHTEST_DISPLAYS = DISPLAYS.slice(-1);
-
-/** Writes layout-NAME-DISPLAY.png, scrolled by `scrollRatio` of the content's height. */
-async function captureLayout(page: Page, name: string, displays = DISPLAYS, scrollRatio = 0) {
-  for (const [suffix, viewport, fontScale, colorScheme] of displays) {
-    await page.setViewportSize(viewport);
-    await page.emulateMedia({ colorScheme });
-    await page.evaluate((state) => window.daymarkSimulator!.display.setState(state), { fontScale });
-    await waitUntilDrawn(page);
-    await page.locator('div').evaluateAll((elements, ratio) => {
-      for (const element of elements) {
-        if (getComputedStyle(element).overflowY !== 'auto') continue;
-        element.scrollTop = (element.scrollHeight - element.clientHeight) * ratio;
-      }
-    }, scrollRatio);
-    await waitUntilDrawn(page);
-    const file = path.join(BUILD_DIRECTORY, 'screenshots', `layout-${name}-${suffix}.png`);
-    await page.screenshot({ path: file, animations: 'disabled' });
-  }
+function captureLayout(page: Page, name: string, scrollRatio = 0) {
+  return captureMatrix(page, `layout-${name}`, scrollRatio);
 }
 
 /** Every feature at once, in miles. Resolves to the path of the active trip. */
@@ -65,7 +36,7 @@ test('layouts of Record', async ({ page, phone, account }) => {
   await openTab(page, 'Record');
   await pressButton(page, 'Share live');
   await page.getByRole('button', { name: 'Copy link' }).waitFor();
-  await captureLayout(page, 'share', TIGHTEST_DISPLAYS);
+  await captureLayout(page, 'share');
   await pressButton(page, 'Close');
   await captureLayout(page, 'ready');
   await startDay(page);
@@ -75,21 +46,20 @@ test('layouts of Record', async ({ page, phone, account }) => {
   await phone.moveAlongTrack(120);
   await page.getByRole('button', { name: 'Mute' }).waitFor();
   await captureLayout(page, 'off-route');
-  await page.setViewportSize(LARGE_VIEWPORT);
   await pressButton(page, 'Full-screen map');
   await captureLayout(page, 'full-screen');
   await pressButton(page, 'Leave full screen');
   await phone.setState({ offRouteM: 0, isOnline: true });
   await phone.moveAlongTrack(120);
-  await phone.standStill(46 * 60, 600);
+  await phone.holdPosition(46 * 60, 600);
   await page.getByRole('heading', { name: 'Are you OK?' }).waitFor();
-  await captureLayout(page, 'prompt', TIGHTEST_DISPLAYS);
+  await captureLayout(page, 'prompt');
   await pressButton(page, 'I’m OK');
   await pressButton(page, 'Pause');
   await captureLayout(page, 'paused');
   await slideSos(page);
   await page.getByRole('heading', { name: 'SOS sent' }).waitFor();
-  await captureLayout(page, 'sos', TIGHTEST_DISPLAYS);
+  await captureLayout(page, 'sos');
   await pressButton(page, 'Hide this screen');
   await captureLayout(page, 'open-alert');
   await pressButton(page, 'SOS sent');
@@ -108,54 +78,54 @@ test('layouts of trips and settings', async ({ page, phone, account }) => {
   await openTrip(page, LANGTANG_TRIP_NAME);
   await getDayRow(page, 1).waitFor();
   for (const [index, scrollRatio] of [0, 0.2, 0.5, 1].entries()) {
-    await captureLayout(page, `trip-${index}`, DISPLAYS, scrollRatio);
+    await captureLayout(page, `trip-${index}`, scrollRatio);
   }
   await getDayRow(page, 2).click();
   await captureLayout(page, 'day-0');
-  await captureLayout(page, 'day-1', DISPLAYS, 1);
+  await captureLayout(page, 'day-1', 1);
   await phone.restartApp('/trips/new');
   await page.getByRole('textbox', { name: 'Trip name' }).waitFor();
   await captureLayout(page, 'new-trip');
   await pressButton(page, 'Close');
   await pressButton(page, 'Settings');
   for (const [index, scrollRatio] of [0, 0.5, 1].entries()) {
-    await captureLayout(page, `settings-${index}`, DISPLAYS, scrollRatio);
+    await captureLayout(page, `settings-${index}`, scrollRatio);
   }
 });
 
 test('layouts of other screens', async ({ page, phone, account, backend, createPhone }) => {
-  const captureTightest = async (name: string, text: string | RegExp) => {
+  const captureScrolled = async (name: string, text: string | RegExp) => {
     await page.getByText(text).filter({ visible: true }).first().waitFor();
-    await captureLayout(page, `${name}-0`, TIGHTEST_DISPLAYS);
-    await captureLayout(page, `${name}-1`, TIGHTEST_DISPLAYS, 0.6);
+    await captureLayout(page, `${name}-0`);
+    await captureLayout(page, `${name}-1`, 0.6);
   };
   const tripPath = await loadFullAccount(account);
   const updatePals = await loadDemoPals(backend.apiUrl);
   await phone.launchApp({ account, path: `${tripPath}/guardian` });
-  await captureTightest('guardian', 'Save Guardian');
+  await captureScrolled('guardian', 'Save Guardian');
   await phone.restartApp(`/routes/${(await fetchLangtangRoute(account)).id}`);
-  await captureTightest('route', 'Closures');
+  await captureScrolled('route', 'Closures');
   await pressButton(page, 'Back');
   await openTab(page, 'Routes');
-  await captureTightest('routes', 'Langtang Valley Trek');
+  await captureScrolled('routes', 'Langtang Valley Trek');
   await openTab(page, 'Record');
   await startDay(page);
   await openTab(page, 'Pals');
   await pressButton(page, 'Appear to pals');
   await phone.moveAlongTrack(120);
   await updatePals();
-  await captureTightest('pals', 'Jonas');
+  await captureScrolled('pals', 'Jonas');
   await openTrip(page, LANGTANG_TRIP_NAME);
   await pressButton(page, 'Public page');
-  await captureTightest('public-page', 'Reset link');
+  await captureScrolled('public-page', 'Reset link');
   await phone.restartApp('/pro');
-  await captureTightest('paywall', /^Subscribe for/);
+  await captureScrolled('paywall', /^Subscribe for/);
   await phone.setState({ isOnline: false });
   await phone.restartApp(`${tripPath}/reel`);
-  await captureTightest('reel', 'Reels need signal');
+  await captureScrolled('reel', 'Reels need signal');
 
   const signedOutPhone = await createPhone();
   await signedOutPhone.launchApp();
   await signedOutPhone.page.getByText('Continue with e-mail').waitFor();
-  await captureLayout(signedOutPhone.page, 'sign-in', TIGHTEST_DISPLAYS);
+  await captureLayout(signedOutPhone.page, 'sign-in');
 });

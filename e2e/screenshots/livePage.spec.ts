@@ -1,7 +1,7 @@
 import { LANGTANG_VERTICES } from '../../dev/simulator/demoTracks';
 import { capturePageSizes, triggerPoll } from '../harness/browserPages';
 import { expect, test } from '../harness/fixtures';
-import { capturePage } from '../harness/phone';
+import { capturePage } from '../harness/screenshots';
 import { SharedTrip } from '../harness/sharedTrip';
 
 const PHOTO_FRACTIONS = { aitzgorri: 0.2, seeding: 0.62, life: 0.85, sunset: 0.86 };

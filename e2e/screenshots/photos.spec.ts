@@ -4,7 +4,7 @@ import { LANGTANG_TRIP_NAME, loadLangtangTrip } from '../../dev/demo/langtangTri
 import { loadDemoData } from '../../dev/demo/loadDemoData';
 import { getDayRow, openTrip, pressButton } from '../harness/actions';
 import { test } from '../harness/fixtures';
-import { waitUntilDrawn } from '../harness/phone';
+import { waitUntilDrawn } from '../harness/screenshots';
 import { createPhotoFile, TEXT_FILE } from '../harness/photos';
 import { PHONE_SIZES } from '../harness/phoneSizes';
 import { fetchTrip } from '../harness/serverTrips';

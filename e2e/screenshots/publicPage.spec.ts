@@ -2,7 +2,7 @@ import { LANGTANG_VERTICES } from '../../dev/simulator/demoTracks';
 import { pressButton } from '../harness/actions';
 import { capturePageSizes } from '../harness/browserPages';
 import { test } from '../harness/fixtures';
-import { capturePage } from '../harness/phone';
+import { capturePage } from '../harness/screenshots';
 import { loadPublicPage, recordTrek } from '../harness/publicTrip';
 import { SharedTrip } from '../harness/sharedTrip';
 

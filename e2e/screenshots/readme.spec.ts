@@ -26,8 +26,8 @@ test('the screens of docs/images/screens.jpg', async ({ page, phone, account, ca
   await startDay(page);
   await phone.moveAlongTrack(2.2 * 3600);
   await captureScreen('readme-2-record');
-  await phone.standStill(45 * 60, 300);
-  await phone.standStill(120);
+  await phone.holdPosition(45 * 60, 300);
+  await phone.holdPosition(120);
   await page.getByRole('heading', { name: 'Are you OK?' }).waitFor();
   await captureScreen('readme-4-prompt');
 });

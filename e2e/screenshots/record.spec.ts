@@ -30,7 +30,7 @@ for (const [suffix, viewport] of [
     await getButton(page, /^Show (topo|standard) map$/).click();
 
     await phone.setState({ isOnline: false, hasGpsSignal: false });
-    await phone.standStill(300);
+    await phone.holdPosition(300);
     await expect(page.getByText('GPS has stopped')).toBeVisible();
     await captureScreen(`record-offline-no-gps${suffix}`);
     await phone.setState({ isOnline: true, hasGpsSignal: true });

@@ -50,8 +50,8 @@ for (const [suffix, viewport] of [
     await page.mouse.up();
     await pressButton(page, 'Leave full screen');
 
-    await phone.standStill(15 * 60);
-    await phone.standStill(78);
+    await phone.holdPosition(15 * 60);
+    await phone.holdPosition(78);
     await waitForText('Are you OK?');
     await capture('prompt');
     await phone.setState({ isOnline: false });
@@ -79,11 +79,11 @@ for (const [suffix, viewport] of [
     const fix = { lat, lon, altM: 3860, accuracyM: 8, timeMs: await phone.getNowMs() };
     const request = { endpoint: 'POST /alerts', acknowledgement: { field: 'id' } } as const;
     await account.api.send({ ...request, body: { ...alert, fix, state: 'sent' } });
-    await phone.standStill(60);
+    await phone.holdPosition(60);
     await page.getByRole('button', { name: /^Near you/ }).click({ timeout: 60_000 });
     await capture('nearby');
     await account.api.send({ ...request, body: { ...alert, state: 'resolved' } });
-    await phone.standStill(60);
+    await phone.holdPosition(60);
     await waitForText('This alert has ended');
     await pressButton(page, 'Done');
 

@@ -1,6 +1,6 @@
 import { loadDemoData } from '../../dev/demo/loadDemoData';
 import { expect, test } from '../harness/fixtures';
-import { capturePage } from '../harness/phone';
+import { capturePage } from '../harness/screenshots';
 
 test('the phone frame beside the simulator', async ({ page, phone, account }) => {
   await loadDemoData(account);

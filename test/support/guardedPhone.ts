@@ -33,7 +33,7 @@ export async function createGuardedPhone(settings: Partial<GuardianSettings> = {
   return { phone, tripId, ...others };
 }
 
-export async function standStill(phone: TestPhone, minutes: number) {
+export async function holdPosition(phone: TestPhone, minutes: number) {
   for (let elapsedMs = 0; elapsedMs < minutes * 60_000; elapsedMs += FIX_INTERVAL_MS) {
     await phone.clock.advance(FIX_INTERVAL_MS);
     await phone.deliverFixes([phone.createFix()]);

@@ -6,7 +6,7 @@ import {
   createGuardedPhone,
   getAlerts,
   sendSos,
-  standStill,
+  holdPosition,
 } from '../../../test/support/guardedPhone';
 
 const OPTIONS = { seed: 4, numRuns: 80 };
@@ -40,7 +40,7 @@ const stepArbitrary = fc.oneof(
 /** The three fixes at rest let the last of the movement be confirmed. */
 async function walkAndStop(phone) {
   await phone.walk(10);
-  await standStill(phone, 0.5);
+  await holdPosition(phone, 0.5);
 }
 
 test('no sequence loses a due alert or raises one after the server has "I’m OK"', async () => {

@@ -10,33 +10,33 @@ import {
   getPresented,
   getScheduled,
   pressPrompt,
-  standStill,
+  holdPosition,
 } from '../../../test/support/guardedPhone';
 import { createRecordingPhone } from '../../../test/support/testPhone';
 import { FALLBACK_DELAY_MS } from './promptNotifier';
 
 async function createPromptedPhone() {
   const fixture = await createGuardedPhone();
-  await standStill(fixture.phone, 15);
+  await holdPosition(fixture.phone, 15);
   expect(getAlerts(fixture.phone)).toMatchObject([{ state: 'pending' }]);
   return fixture;
 }
 
 test('prompts at the threshold and alerts with the position five minutes later', async () => {
   const { phone, safety } = await createGuardedPhone();
-  await standStill(phone, 14.5);
+  await holdPosition(phone, 14.5);
   expect(getAlerts(phone)).toEqual([]);
-  await standStill(phone, 0.5);
+  await holdPosition(phone, 0.5);
   expect(getPresented(phone)).toMatchObject([{ priority: 'urgent', hasCheckInActions: true }]);
-  await standStill(phone, 4.5);
+  await holdPosition(phone, 4.5);
   expect(safety.listRaisedAlerts()).toEqual([]);
-  await standStill(phone, 0.5);
+  await holdPosition(phone, 0.5);
   expect(safety.listRaisedAlerts()).toMatchObject([{ kind: 'inactivity', fix: phone.position }]);
 });
 
 test('never prompts without a Guardian', async () => {
   const { phone } = await createRecordingPhone();
-  await standStill(phone, 200);
+  await holdPosition(phone, 200);
   expect(getAlerts(phone)).toEqual([]);
 });
 
@@ -89,7 +89,7 @@ test('walking leads to no prompt when the fixes are an hour behind the clock', a
 test('prompts and escalates from the location task while timers are suspended', async () => {
   const { phone, safety } = await createGuardedPhone();
   phone.clock.areTimersSuspended = true;
-  await standStill(phone, 20);
+  await holdPosition(phone, 20);
   expect(getAlerts(phone)).toMatchObject([{ state: 'sent' }]);
   expect(safety.listRaisedAlerts()).toHaveLength(1);
 });
@@ -115,7 +115,7 @@ test('restarts postpone neither the prompt nor the alert', async () => {
   await phone.setOnline(false);
   for (let count = 0; count < 10; count += 1) {
     await phone.restart();
-    await standStill(phone, 2);
+    await holdPosition(phone, 2);
   }
   expect(getAlerts(phone)).toMatchObject([{ state: 'sent' }]);
 });
@@ -130,7 +130,7 @@ test('the alert still goes when the phone vanishes after the prompt', async () =
 test('a phone clock that is an hour wrong does not move the server’s deadline', async () => {
   const { phone, safety, serverClock } = await createGuardedPhone();
   serverClock.offsetMs = HOUR_MS;
-  await standStill(phone, 19.5);
+  await holdPosition(phone, 19.5);
   expect(safety.listAlerts()).toMatchObject([{ state: 'pending' }]);
 });
 
@@ -138,7 +138,7 @@ test('setting the clock back an hour does not postpone the alert by an hour', as
   const { phone } = await createPromptedPhone();
   await phone.setOnline(false);
   phone.clock.setNowMs(phone.clock.getNowMs() - HOUR_MS);
-  await standStill(phone, 5.5);
+  await holdPosition(phone, 5.5);
   expect(getAlerts(phone)).toMatchObject([{ state: 'sent' }]);
 });
 
@@ -153,7 +153,7 @@ test.each([
 ])('%s cancels the prompt', async (_, answerPrompt) => {
   const { phone, safety } = await createPromptedPhone();
   await answerPrompt(phone);
-  await standStill(phone, 10);
+  await holdPosition(phone, 10);
   expect(safety.listAlerts()).toMatchObject([{ state: 'cancelled' }]);
   expect(getAlerts(phone)).toEqual([]);
 });
@@ -163,19 +163,19 @@ test('"I’m OK" that overtakes the pending request raises no alert', async () =
   const delayedRequests = [];
   phone.device.connection.fault = (request) =>
     request.body?.state === 'pending' && delayedRequests.push(request) ? 'timeout' : null;
-  await standStill(phone, 15);
+  await holdPosition(phone, 15);
   await answerOk(phone);
   expect(phone.server.handleRequest(delayedRequests[0]).status).toBe(200);
-  await standStill(phone, 10);
+  await holdPosition(phone, 10);
   expect(safety.listRaisedAlerts()).toEqual([]);
 });
 
 test('a prompt that is cancelled offline raises nothing', async () => {
   const { phone, safety } = await createGuardedPhone();
   await phone.setOnline(false);
-  await standStill(phone, 15);
+  await holdPosition(phone, 15);
   await answerOk(phone);
-  await standStill(phone, 10);
+  await holdPosition(phone, 10);
   await phone.setOnline(true);
   expect(safety.listRaisedAlerts()).toEqual([]);
 });
@@ -185,7 +185,7 @@ test('an unsent cancellation stops the location task once the deadline has passe
   await phone.setOnline(false);
   await phone.endDay();
   expect(phone.device.trackingMode).toBe('continuous');
-  await standStill(phone, 6);
+  await holdPosition(phone, 6);
   expect(phone.device.trackingMode).toBe('off');
 });
 
@@ -193,7 +193,7 @@ test('a cancellation that arrives late tells the traveller that the Guardian was
   const { phone } = await createPromptedPhone();
   await phone.setOnline(false);
   await answerOk(phone);
-  await standStill(phone, 6);
+  await holdPosition(phone, 6);
   await phone.setOnline(true);
   expect(getPresented(phone).at(-1)?.body).toContain('already alerted Tom');
 });
@@ -201,11 +201,11 @@ test('a cancellation that arrives late tells the traveller that the Guardian was
 test('a break replaces the threshold once', async () => {
   const { phone } = await createPromptedPhone();
   await answerOk(phone, 60);
-  await standStill(phone, 59.5);
+  await holdPosition(phone, 59.5);
   expect(getAlerts(phone)).toEqual([]);
-  await standStill(phone, 0.5);
+  await holdPosition(phone, 0.5);
   await answerOk(phone);
-  await standStill(phone, 15);
+  await holdPosition(phone, 15);
   expect(getAlerts(phone)).toMatchObject([{ state: 'pending' }]);
 });
 
@@ -218,7 +218,7 @@ test('"Send help" on the notification raises an SOS under the prompt’s id', as
 
 test('movement does not end an alert that was raised', async () => {
   const { phone, safety } = await createPromptedPhone();
-  await standStill(phone, 5);
+  await holdPosition(phone, 5);
   await phone.walk(20);
   expect(safety.listAlerts()).toMatchObject([{ state: 'sent' }]);
 });
@@ -227,6 +227,6 @@ test('a paused day is not checked', async () => {
   const { phone } = await createGuardedPhone();
   await phone.services.recording.pauseDay();
   await flushPromises();
-  await standStill(phone, 30);
+  await holdPosition(phone, 30);
   expect(getAlerts(phone)).toEqual([]);
 });

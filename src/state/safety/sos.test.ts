@@ -8,7 +8,7 @@ import {
   GUARDIAN,
   pressPrompt,
   sendSos,
-  standStill,
+  holdPosition,
 } from '../../../test/support/guardedPhone';
 import type { TestPhone } from '../../../test/support/testPhone';
 
@@ -43,7 +43,7 @@ test('fixes drive the retries while timers are suspended', async () => {
   const timesMs = recordAttempts(phone);
   phone.clock.areTimersSuspended = true;
   await sendSos(phone);
-  await standStill(phone, 2);
+  await holdPosition(phone, 2);
   expect(timesMs).toHaveLength(5);
 });
 
@@ -133,7 +133,7 @@ test('an SOS is sent when the disk is full', async () => {
 test('an SOS does not wait for a request or a position that never returns', async () => {
   const { phone, safety } = await createGuardedPhone();
   phone.device.connection.delayResponse = () => new Promise(() => undefined);
-  await standStill(phone, 15);
+  await holdPosition(phone, 15);
   jest
     .mocked(phone.adapters.location.getLastKnownFix)
     .mockReturnValue(new Promise(() => undefined));
@@ -145,7 +145,7 @@ test('an SOS does not wait for a request or a position that never returns', asyn
 test('an open SOS reports newer positions', async () => {
   const { phone, safety } = await createSafetyPhone();
   await sendSos(phone);
-  await standStill(phone, 1);
+  await holdPosition(phone, 1);
   expect(safety.listAlerts()).toMatchObject([{ fix: phone.position }]);
 });
 
@@ -211,7 +211,7 @@ test('an unsent SOS is kept through sign-out, and never sent as another account'
 
 test('an SOS goes under a new id if another phone has ended the alert that it replaced', async () => {
   const { phone, safety } = await createGuardedPhone();
-  await standStill(phone, 20);
+  await holdPosition(phone, 20);
   await phone.setOnline(false);
   safety.listAlerts()[0].state = 'resolved';
   await sendSos(phone);

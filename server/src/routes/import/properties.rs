@@ -6,7 +6,7 @@ use geo::{Geodesic, Length, LineString};
 use serde::Deserialize;
 
 use crate::routes::types::{MAX_LENGTH_M, MAX_TEXT_LENGTH, RouteActivity, RouteMetadata};
-use crate::validation::{require, validate_non_blank_text, validate_number};
+use crate::validation::{validate_condition, validate_non_blank_text, validate_number};
 
 /// Each value is both a command-line option and a feature property.
 #[derive(Clone, Default, Deserialize, Validate, clap::Args)]
@@ -119,10 +119,10 @@ fn validate_slug<C>(slug: &str, _context: &C) -> garde::Result {
     let is_valid = slug
         .bytes()
         .all(|byte| matches!(byte, b'a'..=b'z' | b'0'..=b'9' | b'-'));
-    require(is_valid, "must have only a-z, 0-9 and hyphens")
+    validate_condition(is_valid, "must have only a-z, 0-9 and hyphens")
 }
 
 fn validate_country<C>(code: &str, _context: &C) -> garde::Result {
     let is_valid = code.len() == 2 && code.bytes().all(|byte| byte.is_ascii_uppercase());
-    require(is_valid, "must be two upper-case letters")
+    validate_condition(is_valid, "must be two upper-case letters")
 }

@@ -34,7 +34,7 @@ async fn a_photo_from_after_the_latest_day_waits_for_the_finish() {
     journey.add_photo((0.0, 4000.0), 12 * 3600).await;
     assert!(list_photo_paths(&journey.load_html().await).is_empty());
 
-    journey.finish().await;
+    journey.finish_trip().await;
 
     assert_eq!(list_photo_paths(&journey.load_html().await).len(), 1);
 }
@@ -57,7 +57,7 @@ async fn the_latest_day_of_an_active_trip_has_no_figures_or_profile() {
 async fn a_finished_trip_counts_every_day_in_the_chosen_units() {
     let app = TestApp::start().await;
     let journey = record_two_days(&app).await;
-    journey.finish().await;
+    journey.finish_trip().await;
 
     let path = format!("{}?units=mi&fbclid=1", journey.get_page_path().await);
 
@@ -131,7 +131,7 @@ async fn a_line_across_the_antimeridian_stays_short() {
     let mut journey = Journey::start(&app).await;
     journey.origin = Point::new(179.99, 0.0);
     journey.record_day(&[(0.0, 0.0), (2226.0, 0.0)]).await;
-    journey.finish().await;
+    journey.finish_trip().await;
 
     let html = journey.load_html().await;
 

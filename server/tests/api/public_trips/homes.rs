@@ -13,7 +13,7 @@ const NORTH: OffsetM = (0.0, 5000.0);
 async fn record_finished_trip<'a>(app: &'a TestApp, waypoints: &[OffsetM]) -> Journey<'a> {
     let mut journey = Journey::start(app).await;
     journey.record_day(waypoints).await;
-    journey.finish().await;
+    journey.finish_trip().await;
     journey
 }
 
@@ -26,7 +26,7 @@ async fn a_trip_hides_the_home_where_another_started_or_ended() {
         (journey.record_day_with(&[WEST, HOME], json!({ "endPlace": "Hometown" }))).await;
         journey.add_photo(HOME, 60).await;
         journey.record_day(&[HOME, EAST]).await;
-        journey.finish().await;
+        journey.finish_trip().await;
 
         assert!(journey.measure_clearance_m(HOME).await > 200.0);
         assert!(!journey.load_html().await.contains("Hometown"));
@@ -53,7 +53,7 @@ async fn an_active_trip_or_another_account_leaves_no_gap_in_a_page() {
     Journey::start(&app).await.record_day(&[HOME, NORTH]).await;
     let mut stranger = Journey::start_for(&app, "stranger@example.com").await;
     stranger.record_day(&[HOME, NORTH]).await;
-    stranger.finish().await;
+    stranger.finish_trip().await;
 
     assert!(journey.measure_clearance_m(HOME).await < 25.0);
 }

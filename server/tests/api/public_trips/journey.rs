@@ -46,7 +46,7 @@ impl<'a> Journey<'a> {
         }
     }
 
-    pub fn locate(&self, (east_m, north_m): OffsetM) -> Point {
+    pub fn get_point(&self, (east_m, north_m): OffsetM) -> Point {
         let bearing = east_m.atan2(north_m).to_degrees();
         Geodesic.destination(self.origin, bearing, east_m.hypot(north_m))
     }
@@ -71,7 +71,7 @@ impl<'a> Journey<'a> {
         }
         let points: Vec<Value> = (offsets.iter().zip(1..))
             .map(|(&offset, sequence)| {
-                let (lon, lat) = self.locate(offset).x_y();
+                let (lon, lat) = self.get_point(offset).x_y();
                 let fields = json!({ "lat": lat, "lon": lon, "altM": 1000.0 + offset.1 / 10.0 });
                 override_fields(build_point(sequence), &fields)
             })
@@ -106,7 +106,7 @@ impl<'a> Journey<'a> {
         let start_ms = START_TIME_MS + ((self.day_count - 1) * DAY_S + WALK_S) * 1000;
         let points: Vec<Value> = (offsets.iter().zip(1..))
             .map(|(&offset, index)| {
-                let (lon, lat) = self.locate(offset).x_y();
+                let (lon, lat) = self.get_point(offset).x_y();
                 let (sequence, time_ms) = (self.day_count * 100 + index, start_ms + index * 60_000);
                 json!({ "sequence": sequence, "segmentIndex": 0, "timeMs": time_ms, "lat": lat, "lon": lon, "accuracyM": 100 })
             })
@@ -118,13 +118,13 @@ impl<'a> Journey<'a> {
 
     /// Adds a photo taken `offset_s` after the start of the latest day.
     pub async fn add_photo(&self, offset: OffsetM, offset_s: i64) {
-        let (lon, lat) = self.locate(offset).x_y();
+        let (lon, lat) = self.get_point(offset).x_y();
         let taken_at = format_time((self.day_count - 1) * DAY_S + offset_s);
         let fields = json!({ "lat": lat, "lon": lon, "takenAt": taken_at });
         self.owner.create_photo(&self.trip, &fields).await;
     }
 
-    pub async fn finish(&self) {
+    pub async fn finish_trip(&self) {
         let ended_at = format_time(self.day_count * DAY_S);
         let fields = json!({ "state": "finished", "endedAt": ended_at });
         self.owner.change_fields(&self.trip.path, 1, fields).await;
@@ -188,7 +188,7 @@ impl<'a> Journey<'a> {
 
     pub async fn measure_clearance_m(&self, offset: OffsetM) -> f64 {
         let positions = self.list_published_positions().await;
-        let site = self.locate(offset);
+        let site = self.get_point(offset);
         (positions.iter().map(|&at| Geodesic.distance(site, at))).fold(f64::INFINITY, f64::min)
     }
 }

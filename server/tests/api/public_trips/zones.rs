@@ -52,11 +52,11 @@ async fn no_published_position_of_a_random_trip_lies_in_a_zone() {
             journey.add_photo(draw_offset(), 60).await;
         }
         if index % 3 > 0 {
-            journey.finish().await;
+            journey.finish_trip().await;
         }
 
         let circles = list_circles(&journey.load_settings().await);
-        let sites = [HOME, stop].map(|site| journey.locate(site));
+        let sites = [HOME, stop].map(|site| journey.get_point(site));
         assert_eq!(circles.len(), sites.len());
         let positions = journey.list_published_positions().await;
         for (&(centre, radius_m), site) in circles.iter().zip(sites) {
@@ -77,7 +77,7 @@ async fn a_line_from_home_is_cut_at_the_circle() {
     let app = TestApp::start().await;
     let mut journey = Journey::start(&app).await;
     journey.record_day(&[HOME, HUT]).await;
-    journey.finish().await;
+    journey.finish_trip().await;
 
     let (centre, radius_m) = list_circles(&journey.load_settings().await)[0];
     let start = list_page_lines(&journey.load_html().await, "data-lines")[0][0];
@@ -171,7 +171,7 @@ async fn a_weekend_at_home_in_trip_mode_publishes_no_position_there() {
         .await;
     journey.add_photo(house, 10 * 3600).await;
     journey.record_day(&[HUT, CAMP]).await;
-    journey.finish().await;
+    journey.finish_trip().await;
 
     let html = journey.load_html().await;
 
@@ -191,7 +191,7 @@ async fn passive_lines_wait_for_the_finish_and_never_follow_the_last_day() {
     journey.record_evening(&[(1000.0, 24_000.0), house]).await;
     assert!(journey.measure_clearance_m(inn).await > 990.0);
 
-    journey.finish().await;
+    journey.finish_trip().await;
 
     assert!(journey.measure_clearance_m(inn).await < 5.0);
     assert!(journey.measure_clearance_m(house).await > 1490.0);
