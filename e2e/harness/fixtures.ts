@@ -1,17 +1,13 @@
 import { randomUUID } from 'node:crypto';
 
-import { createCanvas } from '@napi-rs/canvas';
 import { test as base, expect, type BrowserContext, type Page } from '@playwright/test';
 import { Client } from 'pg';
 
 import { signInThroughOutbox, type ApiSession } from '../../dev/demo/apiSession';
 import { createServerControl, type ServerControl } from '../../dev/simulator/serverControl';
+import { BLANK_TILE_URL, routeBlankTiles } from './blankTiles';
 import { Phone } from './phone';
 import { startTestServer, startTileServer } from './stack';
-
-/** Never contacted: requests to it are answered inside the browser. */
-const BLANK_TILE_URL = 'http://127.0.0.1/blank-tiles';
-const BLANK_TILE = createCanvas(1, 1).toBuffer('image/png');
 
 interface WorkerFixtures {
   /** False replaces every tile with a transparent one, which costs no rendering. */
@@ -41,10 +37,7 @@ interface TestFixtures {
 
 async function prepareContext(context: BrowserContext, pageErrors: Error[], tileUrl: string) {
   context.on('weberror', (webError) => pageErrors.push(webError.error()));
-  if (tileUrl !== BLANK_TILE_URL) return;
-  await context.route(`${BLANK_TILE_URL}/**`, (route) =>
-    route.fulfill({ body: BLANK_TILE, contentType: 'image/png' }),
-  );
+  if (tileUrl === BLANK_TILE_URL) await routeBlankTiles(context);
 }
 
 export const test = base.extend<TestFixtures, WorkerFixtures>({

@@ -1,23 +1,13 @@
-import { execFileSync } from 'node:child_process';
-import { once } from 'node:events';
 import { existsSync } from 'node:fs';
 import { mkdir, readFile, writeFile } from 'node:fs/promises';
-import type { AddressInfo } from 'node:net';
 import path from 'node:path';
 
-import express from 'express';
-
-import { BUILD_DIRECTORY, PLACES_FILE, ROOT_DIRECTORY } from '../../dev/launcher/paths';
+import { BUILD_DIRECTORY, PLACES_FILE } from '../../dev/launcher/paths';
 import { checkServerPrerequisites } from '../../dev/launcher/prerequisites';
-import {
-  buildDevelopmentServer,
-  copyMapWorker,
-  EXPO_CLI,
-  EXPO_ENVIRONMENT,
-} from '../../dev/launcher/services';
+import { buildDevelopmentServer } from '../../dev/launcher/services';
 import { buildWebPages } from '../../web/build/buildWebPages';
+import { serveBrowserApp } from './browserApp';
 
-const EXPORT_DIRECTORY = path.join(BUILD_DIRECTORY, 'browser');
 /** Importing all of GeoNames for each worker is slow, and tests travel only in these countries. */
 const TEST_COUNTRY_CODES = ['ES', 'NP'];
 export const TEST_PLACES_FILE = path.join(
@@ -34,24 +24,9 @@ export default async function setUpTests() {
   await buildWebPages();
   if (process.env.E2E_APP_URL) return;
 
-  if (!process.env.E2E_REUSE_EXPORT || !existsSync(EXPORT_DIRECTORY)) exportBrowserApp();
-  const server = express()
-    .use(express.static(EXPORT_DIRECTORY))
-    .use((_request, response) => response.sendFile('index.html', { root: EXPORT_DIRECTORY }))
-    .listen(0, '127.0.0.1');
-  await once(server, 'listening');
-  process.env.E2E_APP_URL = `http://127.0.0.1:${(server.address() as AddressInfo).port}`;
-  return () => void server.close();
-}
-
-function exportBrowserApp() {
-  copyMapWorker();
-  const options = ['--platform', 'web', '--no-minify', '--output-dir', EXPORT_DIRECTORY];
-  execFileSync(process.execPath, [EXPO_CLI, 'export', ...options, 'dev/browser'], {
-    cwd: ROOT_DIRECTORY,
-    env: { ...process.env, ...EXPO_ENVIRONMENT },
-    stdio: ['ignore', 'ignore', 'inherit'],
-  });
+  const app = await serveBrowserApp();
+  process.env.E2E_APP_URL = app.url;
+  return app.stop;
 }
 
 async function writeTestPlaces() {
