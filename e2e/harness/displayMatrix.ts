@@ -1,11 +1,11 @@
 import { writeFile } from 'node:fs/promises';
 
 import { createCanvas, type Image, loadImage } from '@napi-rs/canvas';
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 import { MAX_FONT_SCALE } from '@ui/tokens';
 import { max, sum } from 'd3-array';
 
-import { getScreenshotPath, waitUntilDrawn } from './screenshots';
+import { getScreenshotPath, setColorScheme, waitForFrames, waitUntilDrawn } from './screenshots';
 
 const SMALL_VIEWPORT = { width: 360, height: 640 };
 const LARGE_VIEWPORT = { width: 430, height: 932 };
@@ -26,14 +26,16 @@ const DISPLAYS: Display[] = [
 
 /**
  * Writes NAME-matrix.png: the screen at both phone sizes and both text sizes, side by side.
- * `scrollRatio` scrolls every list by that fraction of its range.
+ * `scrollTarget` is an element to scroll to, or the fraction of its range to scroll every list by.
  */
-export async function captureMatrix(page: Page, name: string, scrollRatio?: number) {
+export async function captureMatrix(page: Page, name: string, scrollTarget?: Locator | number) {
   const viewport = page.viewportSize()!;
   const images = [];
   for (const display of DISPLAYS) {
     await setDisplay(page, display);
-    if (scrollRatio !== undefined) await scrollLists(page, scrollRatio);
+    if (typeof scrollTarget === 'number') await scrollLists(page, scrollTarget);
+    else await scrollTarget?.scrollIntoViewIfNeeded();
+    await waitUntilDrawn(page);
     images.push(await loadImage(await page.screenshot({ animations: 'disabled' })));
   }
   await setDisplay(page, { viewport, fontScale: 1, colorScheme: 'light' });
@@ -42,9 +44,9 @@ export async function captureMatrix(page: Page, name: string, scrollRatio?: numb
 
 async function setDisplay(page: Page, { viewport, fontScale, colorScheme }: Display) {
   await page.setViewportSize(viewport);
-  await page.emulateMedia({ colorScheme });
+  await setColorScheme(page, colorScheme);
   await page.evaluate((state) => window.daymarkSimulator!.display.setState(state), { fontScale });
-  await waitUntilDrawn(page);
+  await waitForFrames(page);
 }
 
 async function scrollLists(page: Page, scrollRatio: number) {
@@ -54,7 +56,6 @@ async function scrollLists(page: Page, scrollRatio: number) {
       element.scrollTop = (element.scrollHeight - element.clientHeight) * ratio;
     }
   }, scrollRatio);
-  await waitUntilDrawn(page);
 }
 
 function concatenateImages(images: Image[]) {

@@ -141,7 +141,9 @@ export class Phone {
     return range(0, bytes.length, 4).filter((offset) => bytes.readUIntBE(offset, 3) === rgb).length;
   }
 
-  captureScreen(name: string) {
-    return (process.env.SCREENSHOT_MATRIX ? captureMatrix : capturePage)(this.page, name);
+  /** With `text`, waits until it is shown and scrolls to it. */
+  captureScreen(name: string, text?: string | RegExp) {
+    const target = text ? this.page.getByText(text).filter({ visible: true }).first() : undefined;
+    return (process.env.SCREENSHOT_MATRIX ? captureMatrix : capturePage)(this.page, name, target);
   }
 }

@@ -1,7 +1,7 @@
 import { mkdirSync } from 'node:fs';
 import path from 'node:path';
 
-import { expect, type Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 
 import { BUILD_DIRECTORY } from '../../dev/launcher/paths';
 
@@ -13,25 +13,51 @@ export function getScreenshotPath(name: string) {
   return path.join(SCREENSHOT_DIRECTORY, `${name}.png`);
 }
 
+/** React commits after one frame, and a map starts loading in the effect that follows. */
+export function waitForFrames(page: Page) {
+  const frame = page.frames().at(-1)!;
+  return frame.evaluate(
+    () => new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve))),
+  );
+}
+
 /** Waits until fonts have loaded and every visible map has been drawn. */
 export async function waitUntilDrawn(page: Page) {
   const frame = page.frames().at(-1)!;
-  await frame.evaluate(async () => {
-    await document.fonts.ready;
-    // React commits after one frame, and the map starts loading in the effect that follows.
-    await new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve)));
-  });
+  await frame.evaluate(async () => void (await document.fonts.ready));
+  await waitForFrames(page);
   const busyMaps = frame.locator('.maplibregl-map[aria-busy="true"]:visible');
   await expect(busyMaps).toHaveCount(0, { timeout: 90_000 });
 }
 
-/** Writes build/screenshots/NAME-light.png and NAME-dark.png. */
-export async function capturePage(page: Page, name: string) {
-  for (const colorScheme of ['light', 'dark'] as const) {
+/**
+ * Switches the colour scheme and waits until the app has rendered it. Chromium omits the change
+ * event if a render reads the media query first, so a missed switch is reverted and repeated.
+ */
+export async function setColorScheme(page: Page, colorScheme: 'light' | 'dark') {
+  const previousScheme = colorScheme === 'dark' ? 'light' : 'dark';
+  const staleApp = page.frames().at(-1)!.locator(`[data-color-scheme="${previousScheme}"]`);
+  await expect(async () => {
     await page.emulateMedia({ colorScheme });
+    await waitForFrames(page);
+    try {
+      await expect(staleApp).toHaveCount(0, { timeout: 3000 });
+    } catch (error) {
+      await page.emulateMedia({ colorScheme: previousScheme });
+      await waitForFrames(page);
+      throw error;
+    }
+  }).toPass({ timeout: 60_000 });
+}
+
+/** Writes build/screenshots/NAME-light.png and NAME-dark.png, scrolled to `target`. */
+export async function capturePage(page: Page, name: string, target?: Locator) {
+  await target?.scrollIntoViewIfNeeded();
+  for (const colorScheme of ['light', 'dark'] as const) {
+    await setColorScheme(page, colorScheme);
     await waitUntilDrawn(page);
     const file = getScreenshotPath(`${name}-${colorScheme}`);
     await page.screenshot({ path: file, animations: 'disabled' });
   }
-  await page.emulateMedia({ colorScheme: 'light' });
+  await setColorScheme(page, 'light');
 }

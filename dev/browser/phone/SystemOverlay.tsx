@@ -1,6 +1,7 @@
 import { mdiAirplane, mdiNavigationVariant, mdiSignalCellular3 } from '@mdi/js';
 import dayjs from 'dayjs';
 import type { ReactElement } from 'react';
+import { useColorScheme } from 'react-native';
 import { useStore } from 'zustand';
 
 import type { BrowserSimulator } from '../browserSimulator';
@@ -17,7 +18,7 @@ export function SystemOverlay({ simulator }: { simulator: BrowserSimulator }): R
   const time = dayjs(useSimulatedTime(simulator));
 
   return (
-    <div className="system-overlay">
+    <div className="system-overlay" data-color-scheme={useColorScheme()}>
       {isLocked && <LockScreen simulator={simulator} />}
       <div className="status-bar" aria-hidden>
         <span data-text={time.format('HH:mm')}>

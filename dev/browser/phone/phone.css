@@ -124,8 +124,6 @@ body > div[style*='safe-area-inset-top'] {
     sans-serif;
 }
 
-@media (prefers-color-scheme: dark) {
-  .system-overlay {
-    color: #ece7db;
-  }
+.system-overlay[data-color-scheme='dark'] {
+  color: #ece7db;
 }
