@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import type { ButtonAction } from './Button';
+import { FadeInView } from './FadeInView';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { SOLID_TONE_COLORS, type Tone, TONE_COLORS, useColors } from './theme';
@@ -35,7 +36,8 @@ export function Banner({
   const hasRoomForIcon = !useIsLargeText() || !action;
   const isUrgent = tone === 'warning' || tone === 'danger';
   return (
-    <View
+    <FadeInView
+      offsetY={-spacing.sm}
       style={[styles.banner, { backgroundColor: colors[fill] }, isSolid && styles.solid, style]}
     >
       {hasRoomForIcon && <Icon name={icon} color={content} />}
@@ -59,7 +61,7 @@ export function Banner({
           </Text>
         </Touchable>
       )}
-    </View>
+    </FadeInView>
   );
 }
 

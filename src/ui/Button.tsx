@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
 import { Icon, type IconName } from './Icon';
+import { PressScaleView } from './PressScaleView';
 import { Spinner } from './Spinner';
 import { Text } from './Text';
 import { useColors } from './theme';
@@ -76,20 +77,23 @@ export function Button({
       onPress={onPress}
       style={[styles.target, isLoading && styles.loading, style]}
     >
-      <View
-        style={[
-          styles.shape,
-          { minHeight, paddingHorizontal: padding },
-          fill && { backgroundColor: colors[fill] },
-          border && { borderWidth: 1.5, borderColor: colors[border] },
-        ]}
-      >
-        {isLoading && <Spinner size={iconSize} color={content} />}
-        {isIconShown && icon && <Icon name={icon} size={iconSize} color={content} />}
-        <Text variant={text} color={content} align="center" style={styles.label}>
-          {label}
-        </Text>
-      </View>
+      {({ pressed }) => (
+        <PressScaleView
+          isPressed={pressed}
+          style={[
+            styles.shape,
+            { minHeight, paddingHorizontal: padding },
+            fill && { backgroundColor: colors[fill] },
+            border && { borderWidth: 1.5, borderColor: colors[border] },
+          ]}
+        >
+          {isLoading && <Spinner size={iconSize} color={content} />}
+          {isIconShown && icon && <Icon name={icon} size={iconSize} color={content} />}
+          <Text variant={text} color={content} align="center" style={styles.label}>
+            {label}
+          </Text>
+        </PressScaleView>
+      )}
     </Touchable>
   );
 }

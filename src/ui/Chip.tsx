@@ -6,6 +6,7 @@ import { Text } from './Text';
 import { useColors } from './theme';
 import { type ColorName, radii, shadows, spacing, touchTarget } from './tokens';
 import { Touchable } from './Touchable';
+import { useHaptics } from './useHaptics';
 
 interface ChipProps {
   label: string;
@@ -38,6 +39,7 @@ export function Chip({
   accessibilityLabel = label,
 }: ChipProps): ReactElement {
   const colors = useColors();
+  const playHaptic = useHaptics();
   const { iconColor, labelColor } = TONES[isSelected ? 'selected' : tone];
   const shape = (
     <View
@@ -62,7 +64,10 @@ export function Chip({
       role={isSelected === undefined ? 'button' : 'checkbox'}
       aria-checked={isSelected}
       aria-label={accessibilityLabel}
-      onPress={onPress}
+      onPress={() => {
+        if (isSelected !== undefined) playHaptic('selection');
+        onPress();
+      }}
       style={styles.target}
     >
       {shape}

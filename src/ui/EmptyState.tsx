@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Avatar } from './Avatar';
 import { Button, type ButtonAction } from './Button';
+import { FadeInView } from './FadeInView';
 import type { IconName } from './Icon';
 import { EmptyStateIllustration } from './illustrations/EmptyStateIllustration';
 import { Text } from './Text';
@@ -28,7 +29,7 @@ export function EmptyState({
   secondaryAction,
 }: EmptyStateProps): ReactElement {
   return (
-    <View style={styles.container}>
+    <FadeInView style={styles.container}>
       {icon ? <Avatar icon={icon} tone={tone} size={88} /> : <EmptyStateIllustration />}
       <View style={styles.group}>
         <Text role="heading" variant="headline" align="center">
@@ -44,7 +45,7 @@ export function EmptyState({
           {secondaryAction && <Button {...secondaryAction} variant="text" size="medium" />}
         </View>
       )}
-    </View>
+    </FadeInView>
   );
 }
 

@@ -13,6 +13,7 @@ import { Text } from './Text';
 import { useColors, useIsDark } from './theme';
 import { opacities, radii, spacing, touchTarget } from './tokens';
 import { useIsLargeText } from './useFontScale';
+import { useHaptics } from './useHaptics';
 
 export const HOLD_DURATION_MS = 1200;
 
@@ -33,6 +34,7 @@ export function HoldButton({
   style,
 }: HoldButtonProps): ReactElement {
   const colors = useColors();
+  const playHaptic = useHaptics();
   const isLargeText = useIsLargeText();
   // The label is light in dark mode, so the fill behind it must stay dark.
   const fillColor = useIsDark() ? colors.warningContainer : colors.highlight;
@@ -41,6 +43,7 @@ export function HoldButton({
   const fillStyle = useAnimatedStyle(() => ({ width: `${progress.get() * 100}%` }));
 
   function startHold(): void {
+    playHaptic('selection');
     setIsHeld(true);
     progress.set(
       withTiming(1, {

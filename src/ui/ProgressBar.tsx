@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
 import { useColors } from './theme';
-import { type ColorName, radii } from './tokens';
+import { type ColorName, motionDurations, radii } from './tokens';
 
 interface ProgressBarProps {
   /** Read by screen readers. */
@@ -15,6 +16,9 @@ interface ProgressBarProps {
 export function ProgressBar({ label, progress, color = 'accent' }: ProgressBarProps): ReactElement {
   const colors = useColors();
   const percent = Math.round(Math.min(Math.max(progress, 0), 1) * 100);
+  const fillStyle = useAnimatedStyle(() => ({
+    width: withTiming(`${percent}%` as const, { duration: motionDurations.enterMs }),
+  }));
   return (
     <View
       accessible
@@ -25,7 +29,7 @@ export function ProgressBar({ label, progress, color = 'accent' }: ProgressBarPr
       aria-valuenow={percent}
       style={[styles.bar, { backgroundColor: colors.divider }]}
     >
-      <View style={[styles.bar, { width: `${percent}%`, backgroundColor: colors[color] }]} />
+      <Animated.View style={[styles.bar, { backgroundColor: colors[color] }, fillStyle]} />
     </View>
   );
 }

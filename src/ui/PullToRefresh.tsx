@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { RefreshControl, type RefreshControlProps } from 'react-native';
 
 import { useColors } from './theme';
+import { useHaptics } from './useHaptics';
 
 /** On Android the scroll view passes itself as `children`, with its `style`. */
 interface PullToRefreshProps extends Pick<RefreshControlProps, 'children' | 'style'> {
@@ -12,9 +13,11 @@ interface PullToRefreshProps extends Pick<RefreshControlProps, 'children' | 'sty
 /** The `refreshControl` of a `Screen` or a list. */
 export function PullToRefresh({ onRefresh, ...props }: PullToRefreshProps): ReactElement {
   const colors = useColors();
+  const playHaptic = useHaptics();
   const [isRefreshing, setIsRefreshing] = useState(false);
 
   function startRefresh(): void {
+    playHaptic('selection');
     setIsRefreshing(true);
     void onRefresh().finally(() => setIsRefreshing(false));
   }

@@ -5,6 +5,7 @@ import { Text } from './Text';
 import { useColors } from './theme';
 import { radii, spacing, touchTarget } from './tokens';
 import { Touchable } from './Touchable';
+import { useHaptics } from './useHaptics';
 
 interface SegmentedControlProps<Value extends string> {
   /** Read by screen readers. */
@@ -21,6 +22,7 @@ export function SegmentedControl<Value extends string>({
   onChange,
 }: SegmentedControlProps<Value>): ReactElement {
   const colors = useColors();
+  const playHaptic = useHaptics();
   return (
     <View
       role="radiogroup"
@@ -34,7 +36,10 @@ export function SegmentedControl<Value extends string>({
             key={option.value}
             role="radio"
             aria-checked={isSelected}
-            onPress={() => onChange(option.value)}
+            onPress={() => {
+              if (!isSelected) playHaptic('selection');
+              onChange(option.value);
+            }}
             style={styles.target}
           >
             <View style={[styles.segment, isSelected && { backgroundColor: colors.primary }]}>

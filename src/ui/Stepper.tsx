@@ -5,6 +5,7 @@ import { IconButton } from './IconButton';
 import { Stat, type StatPart } from './Stat';
 import { useColors } from './theme';
 import { radii } from './tokens';
+import { useHaptics } from './useHaptics';
 
 interface StepperProps {
   /** Read by screen readers after "Increase" and "Decrease". */
@@ -25,13 +26,20 @@ export function Stepper({
 }: StepperProps): ReactElement {
   const previousValue = steps.filter((step) => step < value).pop();
   const nextValue = steps.find((step) => step > value);
+  const playHaptic = useHaptics();
+
+  function selectStep(step: number): void {
+    playHaptic('selection');
+    onChange(step);
+  }
+
   return (
     <View style={[styles.stepper, { backgroundColor: useColors().background }]}>
       <IconButton
         icon="minus"
         label={`Decrease ${label}`}
         isDisabled={previousValue === undefined}
-        onPress={() => onChange(previousValue ?? value)}
+        onPress={() => selectStep(previousValue ?? value)}
       />
       <View aria-live="polite" style={styles.value}>
         <Stat parts={formatValue(value)} size="small" align="center" />
@@ -40,7 +48,7 @@ export function Stepper({
         icon="plus"
         label={`Increase ${label}`}
         isDisabled={nextValue === undefined}
-        onPress={() => onChange(nextValue ?? value)}
+        onPress={() => selectStep(nextValue ?? value)}
       />
     </View>
   );

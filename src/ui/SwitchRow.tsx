@@ -6,6 +6,7 @@ import { ListRow, type ListRowProps } from './ListRow';
 import { useColors } from './theme';
 import { radii } from './tokens';
 import { Touchable } from './Touchable';
+import { useHaptics } from './useHaptics';
 
 interface SwitchRowProps extends Pick<
   ListRowProps,
@@ -23,6 +24,7 @@ export function SwitchRow({
   isDisabled = false,
   ...rowProps
 }: SwitchRowProps): ReactElement {
+  const playHaptic = useHaptics();
   return (
     <Touchable
       role="switch"
@@ -30,7 +32,10 @@ export function SwitchRow({
       aria-label={rowProps.title}
       accessibilityHint={rowProps.subtitle}
       disabled={isDisabled}
-      onPress={() => onChange(!value)}
+      onPress={() => {
+        playHaptic('selection');
+        onChange(!value);
+      }}
     >
       <ListRow {...rowProps} trailing={<SwitchTrack isOn={value} />} />
     </Touchable>

@@ -101,6 +101,8 @@ export const shadows = {
 
 export const opacities = { pressed: 0.7, disabled: 0.4 } as const;
 
+export const motionDurations = { pressMs: 90, exitMs: 140, enterMs: 220 } as const;
+
 export const MAX_FONT_SCALE = 1.4;
 
 export const typography = {

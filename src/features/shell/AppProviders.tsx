@@ -2,6 +2,7 @@ import type { Adapters } from '@adapters/adapters';
 import { AdaptersContext } from '@adapters/AdaptersContext';
 import type { Services } from '@state/services';
 import { type QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { HapticsContext } from '@ui/useHaptics';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
@@ -26,7 +27,9 @@ export function AppProviders({
       <ServicesContext value={services}>
         <QueryClientProvider client={queryClient}>
           <GestureHandlerRootView>
-            <KeyboardProvider>{children}</KeyboardProvider>
+            <HapticsContext value={adapters.system.playHaptic}>
+              <KeyboardProvider>{children}</KeyboardProvider>
+            </HapticsContext>
           </GestureHandlerRootView>
         </QueryClientProvider>
       </ServicesContext>

@@ -5,6 +5,7 @@ import { Button } from '../Button';
 import { Text } from '../Text';
 import { useColors } from '../theme';
 import { radii, spacing } from '../tokens';
+import { useHaptics } from '../useHaptics';
 import { ModalFrame } from './ModalFrame';
 
 export interface ConfirmOptions {
@@ -28,6 +29,7 @@ export function ConfirmDialog({
   onAnswer,
 }: ConfirmDialogProps): ReactElement {
   const colors = useColors();
+  const playHaptic = useHaptics();
   return (
     <ModalFrame
       label={title}
@@ -46,7 +48,10 @@ export function ConfirmDialog({
           label={confirmLabel}
           variant={isDestructive ? 'danger' : 'primary'}
           size="medium"
-          onPress={() => onAnswer(true)}
+          onPress={() => {
+            if (isDestructive) playHaptic('warning');
+            onAnswer(true);
+          }}
         />
         <Button label={cancelLabel} variant="tonal" size="medium" onPress={() => onAnswer(false)} />
       </View>

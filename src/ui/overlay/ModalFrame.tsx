@@ -1,18 +1,22 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { Pressable, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import Animated from 'react-native-reanimated';
+import Animated, { type SharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useColors } from '../theme';
 import { spacing } from '../tokens';
 import { useAndroidBack } from '../useAndroidBack';
-import { useEntranceStyle } from './useEntranceStyle';
+import { useEntranceStyle } from '../useEntranceStyle';
+
+const ENTRANCE_OFFSETS = { center: spacing.lg, 'flex-end': 160 };
 
 interface ModalFrameProps extends PropsWithChildren {
   label: string;
   placement: 'center' | 'flex-end';
   onClose: () => void;
+  /** How far a finger has dragged the panel down. */
+  dragY?: SharedValue<number>;
   style: StyleProp<ViewStyle>;
 }
 
@@ -21,13 +25,14 @@ export function ModalFrame({
   label,
   placement,
   onClose,
+  dragY,
   style,
   children,
 }: ModalFrameProps): ReactElement {
   const colors = useColors();
   const paddingTop = useSafeAreaInsets().top + spacing.lg;
   const scrimStyle = useEntranceStyle(0);
-  const panelStyle = useEntranceStyle(spacing.xxl);
+  const panelStyle = useEntranceStyle(ENTRANCE_OFFSETS[placement], dragY);
   useAndroidBack(true, onClose);
   return (
     <>

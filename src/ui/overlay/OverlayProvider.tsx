@@ -1,7 +1,9 @@
 import { type PropsWithChildren, type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import Animated from 'react-native-reanimated';
 import { useStore } from 'zustand';
 
+import { EXIT_ANIMATION } from '../transitions';
 import { createOverlayStore, OverlayContext } from './overlayStore';
 import { Snackbar } from './Snackbar';
 
@@ -19,9 +21,14 @@ export function OverlayProvider({ children }: PropsWithChildren): ReactElement {
           {children}
         </View>
         {[...layers].map(([id, node], index) => (
-          <View key={id} aria-hidden={index < layers.size - 1} style={StyleSheet.absoluteFill}>
+          <Animated.View
+            key={id}
+            exiting={EXIT_ANIMATION}
+            aria-hidden={index < layers.size - 1}
+            style={StyleSheet.absoluteFill}
+          >
             {node}
-          </View>
+          </Animated.View>
         ))}
         <Snackbar />
       </View>

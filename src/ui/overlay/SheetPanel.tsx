@@ -1,5 +1,6 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '../IconButton';
@@ -7,6 +8,7 @@ import { Text } from '../Text';
 import { useColors } from '../theme';
 import { radii, spacing } from '../tokens';
 import { ModalFrame } from './ModalFrame';
+import { useDismissGesture } from './useDismissGesture';
 
 export interface SheetPanelProps extends PropsWithChildren {
   title: string;
@@ -16,22 +18,29 @@ export interface SheetPanelProps extends PropsWithChildren {
 export function SheetPanel({ title, onClose, children }: SheetPanelProps): ReactElement {
   const colors = useColors();
   const paddingBottom = useSafeAreaInsets().bottom + spacing.lg;
+  const { gesture, dragY } = useDismissGesture(onClose);
   return (
     <ModalFrame
       label={title}
       placement="flex-end"
       onClose={onClose}
+      dragY={dragY}
       style={[
         styles.panel,
         { backgroundColor: colors.background, boxShadow: `0 0 0 1px ${colors.divider}` },
       ]}
     >
-      <View style={styles.header}>
-        <Text role="heading" variant="title" numberOfLines={2} style={styles.title}>
-          {title}
-        </Text>
-        <IconButton icon="close" label="Close" onPress={onClose} />
-      </View>
+      <GestureDetector gesture={gesture}>
+        <View collapsable={false} style={styles.header}>
+          <View style={styles.handleRow}>
+            <View style={[styles.handle, { backgroundColor: colors.divider }]} />
+          </View>
+          <Text role="heading" variant="title" numberOfLines={2} style={styles.title}>
+            {title}
+          </Text>
+          <IconButton icon="close" label="Close" onPress={onClose} />
+        </View>
+      </GestureDetector>
       <ScrollView
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.content, { paddingBottom }]}
@@ -51,6 +60,8 @@ const styles = StyleSheet.create({
     paddingTop: spacing.md,
     paddingLeft: spacing.lg + spacing.xs,
   },
+  handleRow: { position: 'absolute', top: 6, left: 0, right: 0, alignItems: 'center' },
+  handle: { width: 36, height: 4, borderRadius: radii.pill },
   title: { flex: 1 },
   content: { gap: spacing.lg, paddingHorizontal: spacing.lg },
 });

@@ -1,8 +1,9 @@
 import { type ReactElement, useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
+import { FadeInView } from '../FadeInView';
 import { HEADER_HEIGHT } from '../Header';
 import { Text } from '../Text';
 import { useColors } from '../theme';
@@ -32,7 +33,9 @@ export function Snackbar(): ReactElement | null {
   if (!snackbar) return null;
   const { message, action } = snackbar;
   return (
-    <View
+    <FadeInView
+      key={message}
+      offsetY={-spacing.lg}
       role="status"
       style={[
         styles.snackbar,
@@ -56,7 +59,7 @@ export function Snackbar(): ReactElement | null {
           </Text>
         </Touchable>
       )}
-    </View>
+    </FadeInView>
   );
 }
 
