@@ -133,7 +133,7 @@ test.describe('with a Guardian', () => {
     server,
   }) => {
     await pressButton(page, 'Pause');
-    await phone.advanceClock(31 * 60 * MINUTE_S);
+    await phone.advanceClock(43 * 60 * MINUTE_S);
     await waitForMessage(server, contact, /is overdue/);
     await phone.restartApp();
     await pressButton(page, 'Overdue alert sent');

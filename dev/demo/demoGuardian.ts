@@ -1,5 +1,5 @@
-import { HOUR_MS } from '@core/durations';
-import { createDefaultSettings } from '@core/safety/guardian';
+import { DEFAULT_GUARDIAN_DRAFT } from '@core/safety/guardian';
+import { getReturnTimeMs } from '@core/safety/returnTime';
 import { formatGuardian } from '@data/safety/guardianRepository';
 
 import type { ApiSession } from './apiSession';
@@ -16,12 +16,13 @@ export async function loadDemoGuardian(session: ApiSession): Promise<void> {
   const { trips } = await api.send({ endpoint: 'GET /trips', acknowledgement: { field: 'trips' } });
   if (!trips.some((trip) => trip.id === id && trip.state === 'active')) return;
 
-  const returnDayMs = (await server.getNowMs()) + DAYS_UNTIL_RETURN * 24 * HOUR_MS;
+  const returnAtMs = getReturnTimeMs(await server.getNowMs(), TIME_ZONE, DAYS_UNTIL_RETURN);
   await api.send({
     endpoint: 'PUT /trips/{id}/guardian',
     params: { id },
     body: formatGuardian({
-      ...createDefaultSettings(returnDayMs, TIME_ZONE),
+      ...DEFAULT_GUARDIAN_DRAFT,
+      returnAtMs,
       name: 'Tom',
       contact: 'guardian@daymark.test',
       timeZone: TIME_ZONE,

@@ -4,12 +4,13 @@ import type { ServerControl } from '../../dev/simulator/serverControl';
 import { createTrip, pressButton, startDay } from './actions';
 import { createEmailAddress } from './fixtures';
 
-/** From Record. Names Tom with a 15-minute threshold, and resolves to his address. */
+/** From Record. Names Tom with a 15-minute threshold and a return tomorrow. Resolves to his address. */
 export async function addGuardian(page: Page) {
   const contact = createEmailAddress();
   await pressButton(page, 'Add a Guardian');
   await page.getByRole('textbox', { name: 'Name' }).fill('Tom');
   await page.getByRole('textbox', { name: 'E-mail' }).fill(contact);
+  await page.getByRole('checkbox', { name: 'Tomorrow' }).click();
   for (let count = 0; count < 3; count += 1) {
     await pressButton(page, 'Decrease minutes without moving');
   }

@@ -121,7 +121,7 @@ for (const [suffix, viewport] of [
     await capture('guardian-end');
     await pressButton(page, 'Save Guardian');
     await expect(page.getByRole('button', { name: /^Guardian: Great/ })).toBeVisible();
-    await phone.advanceClock(31 * 3600);
+    await phone.advanceClock(43 * 3600);
     const message = await waitForMessage(server, contact, /is overdue/);
     await phone.restartApp('/record');
     await expect(page.getByRole('button', { name: 'Overdue alert sent' })).toBeVisible();

@@ -1,8 +1,9 @@
-import { createDefaultSettings, createGuardianFormSchema } from './guardian';
+import { createGuardianFormSchema, DEFAULT_GUARDIAN_DRAFT } from './guardian';
 
 const NOW_MS = Date.parse('2026-05-04T06:00:00Z');
 const SETTINGS = {
-  ...createDefaultSettings(NOW_MS, 'UTC'),
+  ...DEFAULT_GUARDIAN_DRAFT,
+  returnAtMs: NOW_MS + 1,
   name: 'Tom',
   contact: 'tom@example.com',
 };

@@ -1,8 +1,7 @@
 import { z } from 'zod';
 
 import { emailFormSchema } from '../account/inputSchemas';
-import { HOUR_MS, MINUTE_MS } from '../durations';
-import { formatIsoDate, parseLocalDateTime } from '../format/dateTime';
+import { MINUTE_MS } from '../durations';
 import { createLineSchema } from '../trip/textSchemas';
 
 /** The server raises the overdue alert this long after the return time. */
@@ -26,6 +25,9 @@ export interface GuardianSettings {
   alertPals: boolean;
   notifyDayEnd: boolean;
 }
+
+/** The form's values, whose return time is null until it is chosen. */
+export type GuardianDraft = Omit<GuardianSettings, 'returnAtMs'> & { returnAtMs: number | null };
 
 export interface Guardian extends GuardianSettings {
   changedAtMs: number;
@@ -110,7 +112,7 @@ function findContactError(contact: string, canSendSms: boolean): string | null {
 export function createGuardianFormSchema(
   getNowMs: () => number,
   canSendSms: boolean,
-): z.ZodType<GuardianSettings, GuardianSettings> {
+): z.ZodType<GuardianSettings, GuardianDraft> {
   return z.object({
     name: createLineSchema(MAX_NAME_LENGTH).min(1, 'Enter their name'),
     contact: z
@@ -120,7 +122,9 @@ export function createGuardianFormSchema(
         const message = findContactError(contact, canSendSms);
         if (message !== null) context.addIssue({ code: 'custom', message });
       }),
-    returnAtMs: z.number().refine((timeMs) => timeMs > getNowMs(), 'Choose a time in the future'),
+    returnAtMs: z
+      .number('Choose when your trip ends')
+      .refine((timeMs) => timeMs > getNowMs(), 'Choose a time in the future'),
     inactivityMin: z.int().min(15, INACTIVITY_MESSAGE).max(180, INACTIVITY_MESSAGE),
     noContactH: z.int().min(24).max(168).nullable(),
     alertPals: z.boolean(),
@@ -128,16 +132,13 @@ export function createGuardianFormSchema(
   });
 }
 
-/** The return time starts as the first 18:00 that is at least six hours away. */
-export function createDefaultSettings(nowMs: number, timeZone: string): GuardianSettings {
-  const returnDate = formatIsoDate(nowMs + 12 * HOUR_MS, timeZone);
-  return {
-    name: '',
-    contact: '',
-    returnAtMs: parseLocalDateTime(`${returnDate}T18:00`, timeZone),
-    inactivityMin: DEFAULT_INACTIVITY_MIN,
-    noContactH: null,
-    alertPals: false,
-    notifyDayEnd: false,
-  };
-}
+/** No return time is a safe default: too early raises a false alert, and too late delays help. */
+export const DEFAULT_GUARDIAN_DRAFT: GuardianDraft = {
+  name: '',
+  contact: '',
+  returnAtMs: null,
+  inactivityMin: DEFAULT_INACTIVITY_MIN,
+  noContactH: null,
+  alertPals: false,
+  notifyDayEnd: false,
+};

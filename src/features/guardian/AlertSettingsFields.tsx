@@ -1,6 +1,10 @@
 import { useAdapters } from '@adapters/AdaptersContext';
 import { HOUR_MS } from '@core/durations';
-import { type GuardianSettings, INACTIVITY_STEPS_MIN } from '@core/safety/guardian';
+import {
+  type GuardianDraft,
+  type GuardianSettings,
+  INACTIVITY_STEPS_MIN,
+} from '@core/safety/guardian';
 import { Banner } from '@ui/Banner';
 import { ListGroup } from '@ui/ListGroup';
 import { Section } from '@ui/Section';
@@ -15,11 +19,15 @@ const SUGGESTED_NO_CONTACT_H = 48;
 const LIMITS =
   'We check for movement while a day is recording. If your phone is off or stops Daymark, only the return time and silence can raise an alert.';
 
+interface AlertSettingsFieldsProps {
+  control: Control<GuardianDraft, unknown, GuardianSettings>;
+  isNewGuardian: boolean;
+}
+
 export function AlertSettingsFields({
   control,
-}: {
-  control: Control<GuardianSettings>;
-}): ReactElement {
+  isNewGuardian,
+}: AlertSettingsFieldsProps): ReactElement {
   const { clock } = useAdapters();
   const [openedAtMs] = useState(() => clock.getNowMs());
   const returnAt = useController({ control, name: 'returnAtMs' });
@@ -28,11 +36,12 @@ export function AlertSettingsFields({
   const alertPals = useController({ control, name: 'alertPals' }).field;
   const notifyDayEnd = useController({ control, name: 'notifyDayEnd' }).field;
   const isNoContactSuggested =
-    noContact.value === null && returnAt.field.value - openedAtMs > 24 * HOUR_MS;
+    noContact.value === null && (returnAt.field.value ?? openedAtMs) - openedAtMs > 24 * HOUR_MS;
   return (
     <Section label="When to tell them" footnote={LIMITS}>
       <ReturnTimeField
         valueMs={returnAt.field.value}
+        hasPresets={isNewGuardian}
         error={returnAt.fieldState.error?.message}
         onChange={returnAt.field.onChange}
       />

@@ -1,7 +1,8 @@
 import { useAdapters } from '@adapters/AdaptersContext';
 import {
-  createDefaultSettings,
   createGuardianFormSchema,
+  DEFAULT_GUARDIAN_DRAFT,
+  type GuardianDraft,
   type GuardianSettings,
   type TripGuardian,
 } from '@core/safety/guardian';
@@ -19,7 +20,7 @@ import { Section } from '@ui/Section';
 import { Text } from '@ui/Text';
 import { useConfirm } from '@ui/useConfirm';
 import { useSnackbar } from '@ui/useSnackbar';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useStore } from 'zustand';
 
@@ -39,11 +40,10 @@ export function GuardianForm({ tripId, guardian }: GuardianFormProps): ReactElem
   const runAction = useRunAction();
   const confirm = useConfirm();
   const showSnackbar = useSnackbar();
-  const [defaults] = useState(() => createDefaultSettings(clock.getNowMs(), clock.getTimeZone()));
-  const { control, handleSubmit, formState } = useForm<GuardianSettings>({
+  const { control, handleSubmit, formState } = useForm<GuardianDraft, unknown, GuardianSettings>({
     resolver: zodResolver(createGuardianFormSchema(() => clock.getNowMs(), canSendSms)),
     // A Guardian that arrives from the server fills the fields that have not been edited.
-    values: guardian.current ?? defaults,
+    values: guardian.current ?? DEFAULT_GUARDIAN_DRAFT,
     resetOptions: { keepDirtyValues: true, keepErrors: true },
   });
   const isEdited = Object.keys(formState.dirtyFields).length > 0;
@@ -60,7 +60,7 @@ export function GuardianForm({ tripId, guardian }: GuardianFormProps): ReactElem
     runAction(
       handleSubmit(saveGuardian, ({ name, contact, returnAtMs }) => {
         // Text fields scroll into view by taking the focus; the return time cannot.
-        if (returnAtMs && !name && !contact) showSnackbar('Check the return time');
+        if (returnAtMs && !name && !contact) showSnackbar('Check your return date');
       }),
     );
   }
@@ -106,7 +106,7 @@ export function GuardianForm({ tripId, guardian }: GuardianFormProps): ReactElem
           autoCorrect={false}
         />
       </Section>
-      <AlertSettingsFields control={control} />
+      <AlertSettingsFields control={control} isNewGuardian={guardian.current === null} />
       <Text variant="secondary" color="textMuted" align="center">
         {SAFETY_LIMITS}
       </Text>

@@ -1,6 +1,8 @@
 import { useAdapters } from '@adapters/AdaptersContext';
 import { formatDateTime, formatDayDate, formatTime } from '@core/format/dateTime';
 import { OVERDUE_DELAY_MS } from '@core/safety/guardian';
+import { getReturnTimeMs, listReturnTimePresets } from '@core/safety/returnTime';
+import { Chip } from '@ui/Chip';
 import { FieldMessage } from '@ui/FieldMessage';
 import { SelectField } from '@ui/SelectField';
 import { spacing } from '@ui/tokens';
@@ -10,20 +12,39 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 type PickerMode = 'date' | 'time';
 
 interface ReturnTimeFieldProps {
-  valueMs: number;
+  /** Null until the traveller chooses. The time can be changed only once there is a date. */
+  valueMs: number | null;
+  hasPresets: boolean;
   error?: string;
   onChange: (valueMs: number) => void;
 }
 
-export function ReturnTimeField({ valueMs, error, onChange }: ReturnTimeFieldProps): ReactElement {
-  const { clock, DateTimePicker } = useAdapters();
-  const [picker, setPicker] = useState<{ mode: PickerMode; minimumMs: number } | null>(null);
-  const timeZone = clock.getTimeZone();
+function formatHint(valueMs: number | null, timeZone: string): string {
+  if (valueMs === null) return 'The last day of your whole trip.';
   const overdueTime = formatDateTime(valueMs + OVERDUE_DELAY_MS, timeZone);
+  return `They’re told if you haven’t finished your trip by ${overdueTime}.`;
+}
+
+export function ReturnTimeField({
+  valueMs,
+  hasPresets,
+  error,
+  onChange,
+}: ReturnTimeFieldProps): ReactElement {
+  const { clock, DateTimePicker } = useAdapters();
+  const timeZone = clock.getTimeZone();
+  const [picker, setPicker] = useState<{ mode: PickerMode; minimumMs: number } | null>(null);
+  const [presets] = useState(() => listReturnTimePresets(clock.getNowMs(), timeZone));
 
   function togglePicker(mode: PickerMode): void {
     Keyboard.dismiss();
     setPicker(picker?.mode === mode ? null : { mode, minimumMs: clock.getNowMs() });
+  }
+
+  function choosePreset(returnAtMs: number): void {
+    Keyboard.dismiss();
+    setPicker(null);
+    onChange(returnAtMs);
   }
 
   return (
@@ -32,30 +53,41 @@ export function ReturnTimeField({ valueMs, error, onChange }: ReturnTimeFieldPro
         <View style={styles.date}>
           <SelectField
             label="Return date"
-            value={formatDayDate(valueMs, timeZone)}
+            value={valueMs === null ? 'Choose a date' : formatDayDate(valueMs, timeZone)}
             onPress={() => togglePicker('date')}
           />
         </View>
-        <View style={styles.time}>
-          <SelectField
-            label="Time"
-            value={formatTime(valueMs, timeZone)}
-            onPress={() => togglePicker('time')}
-          />
-        </View>
+        {valueMs !== null && (
+          <View style={styles.time}>
+            <SelectField
+              label="Time"
+              value={formatTime(valueMs, timeZone)}
+              onPress={() => togglePicker('time')}
+            />
+          </View>
+        )}
       </View>
-      <FieldMessage
-        error={error}
-        hint={`They’re told if your trip hasn’t ended by ${overdueTime}.`}
-      />
+      <FieldMessage error={error} hint={formatHint(valueMs, timeZone)} />
       {picker && (
         <DateTimePicker
           {...picker}
           key={picker.mode}
-          valueMs={valueMs}
+          valueMs={valueMs ?? getReturnTimeMs(picker.minimumMs, timeZone, 0)}
           onChange={onChange}
           onClose={() => setPicker(null)}
         />
+      )}
+      {hasPresets && (
+        <View style={styles.presets}>
+          {presets.map(({ label, returnAtMs }) => (
+            <Chip
+              key={label}
+              label={label}
+              isSelected={returnAtMs === valueMs}
+              onPress={() => choosePreset(returnAtMs)}
+            />
+          ))}
+        </View>
       )}
     </View>
   );
@@ -65,4 +97,5 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.sm },
   date: { flex: 3 },
   time: { flex: 2 },
+  presets: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xs, marginTop: spacing.xs },
 });

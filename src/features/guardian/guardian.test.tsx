@@ -1,5 +1,5 @@
 import { HOUR_MS } from '@core/durations';
-import { screen } from 'expo-router/testing-library';
+import { fireEvent, screen } from 'expo-router/testing-library';
 
 import { pressButton, renderApp, runInApp, typeText } from '../../../test/renderApp';
 import {
@@ -8,13 +8,16 @@ import {
   GUARDIAN,
 } from '../../../test/support/guardedPhone';
 
-async function openSetup() {
+async function openSetup({ hasReturnTime = true } = {}) {
   const { phone, safety } = await createSafetyPhone();
   const tripId = await phone.createTrip();
   await renderApp(phone, '/record');
   await pressButton('Add a Guardian');
   await typeText('Name', 'Tom');
   await typeText('E-mail', 'tom@example.com');
+  if (hasReturnTime) {
+    await runInApp(() => fireEvent.press(screen.getByRole('checkbox', { name: 'In 3 days' })));
+  }
   return { phone, safety, tripId };
 }
 
@@ -23,6 +26,19 @@ test('saves a Guardian with pals off and a 45-minute threshold', async () => {
   await pressButton('Save Guardian');
   expect(safety.guardians.get(tripId)).toMatchObject({ inactivityMin: 45, alertPals: false });
   expect(screen.getByRole('button', { name: 'Guardian: Tom' })).toBeTruthy();
+});
+
+test('does not save until a return time is chosen', async () => {
+  const { safety } = await openSetup({ hasReturnTime: false });
+  await pressButton('Save Guardian');
+  expect(screen.getByText('Choose when your trip ends')).toBeTruthy();
+  expect(safety.guardians.size).toBe(0);
+});
+
+test('a preset chooses the return time in one tap', async () => {
+  const { safety, tripId } = await openSetup();
+  await pressButton('Save Guardian');
+  expect(safety.guardians.get(tripId)?.returnAt).toBe('2026-05-07T16:00:00.000Z');
 });
 
 test('explains a phone number that cannot be reached and a return time in the past', async () => {
