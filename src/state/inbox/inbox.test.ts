@@ -46,7 +46,7 @@ test('does not show a message again after a failed acknowledgement and a restart
   setHandler(phone);
   phone.server.inbox.addMessage(MESSAGE);
   phone.device.connection.fault = ({ path }) => (path.endsWith('acknowledge') ? 'timeout' : null);
-  await phone.services.inbox.collectMessages();
+  await phone.clock.advance(INBOX_POLL_INTERVAL_MS);
   phone.device.connection.fault = null;
   phone.relaunch();
   setHandler(phone);
@@ -60,14 +60,14 @@ test('retries a message whose handler failed, without delaying later ones', asyn
   setHandler(phone).mockRejectedValueOnce(new Error('No response'));
   phone.server.inbox.addMessage(MESSAGE);
   phone.server.inbox.addMessage({ ...MESSAGE, alertId: 'second' });
-  await phone.services.inbox.collectMessages();
+  await phone.clock.advance(INBOX_POLL_INTERVAL_MS);
   expect(getShownIds(phone)).toEqual(['second', 'first']);
 });
 
 test('acknowledges a message of an unknown type', async () => {
   const phone = await createSignedInPhone();
   phone.server.inbox.addMessage({ type: 'unknown' } as never);
-  await phone.services.inbox.collectMessages();
+  await phone.clock.advance(INBOX_POLL_INTERVAL_MS);
   expect(phone.server.inbox.messages).toEqual([]);
 });
 

@@ -17,7 +17,10 @@ function acknowledgeMessages(api: ApiClient, messageIds: number[]): Promise<Sche
   return api.send({ endpoint: 'POST /inbox/acknowledge', body, acknowledgement: ACKNOWLEDGEMENT });
 }
 
-/** Collects the server's messages and shows each once, as a local notification. */
+/**
+ * Collects the server's messages on foreground, while the app is open and when an upload reports
+ * some. Shows each once, as a local notification.
+ */
 export function createInboxService({ adapters, events, getAccount }: ServiceContext): InboxService {
   const { clock, crashReporter, notifications, system } = adapters;
   const handlers = new Map<InboxMessageType, InboxHandler>();
@@ -87,6 +90,5 @@ export function createInboxService({ adapters, events, getAccount }: ServiceCont
 
   return {
     setHandler: (type, handler) => void handlers.set(type, handler as unknown as InboxHandler),
-    collectMessages: loop.runNow,
   };
 }

@@ -20,8 +20,6 @@ export type InboxHandler<Type extends InboxMessageType = InboxMessageType> = (
 export interface InboxService {
   /** Call it while creating a service. A message whose type has no handler is discarded. */
   setHandler<Type extends InboxMessageType>(type: Type, handler: InboxHandler<Type>): void;
-  /** Never rejects. It also runs on foreground, while the app is open and when an upload asks. */
-  collectMessages(): Promise<void>;
 }
 
 export interface NotificationLinkService {
