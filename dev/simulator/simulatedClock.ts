@@ -43,6 +43,8 @@ export function createSimulatedClock(store: SimulatorStore): SimulatedClock {
 
   return {
     getNowMs,
+    // Advancing the simulator is the passage of time, not a change of the wall clock.
+    getMonotonicMs: getNowMs,
     runDueTimers,
     getTimeZone: () => Intl.DateTimeFormat().resolvedOptions().timeZone,
     scheduleTimeout(callback, delayMs) {

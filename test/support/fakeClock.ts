@@ -11,6 +11,7 @@ export function flushPromises(): Promise<void> {
 
 export function createFakeClock() {
   let nowMs = START_TIME_MS;
+  let monotonicMs = 0;
   const timers = new Set<{ remainingMs: number; callback: () => void }>();
 
   const clock = {
@@ -18,13 +19,14 @@ export function createFakeClock() {
     /** As on Android in the background. */
     areTimersSuspended: false,
     getNowMs: () => nowMs,
+    getMonotonicMs: () => monotonicMs,
     getTimeZone: (): string => clock.timeZone,
     scheduleTimeout(callback: () => void, delayMs: number) {
       const timer = { remainingMs: delayMs, callback };
       timers.add(timer);
       return () => void timers.delete(timer);
     },
-    /** Changes the wall clock, which does not affect timers. */
+    /** Changes the wall clock, which affects neither timers nor the monotonic clock. */
     setNowMs(timeMs: number) {
       nowMs = timeMs;
     },
@@ -37,6 +39,7 @@ export function createFakeClock() {
         const runningTimers = clock.areTimersSuspended ? [] : [...timers];
         const stepMs = Math.min(leftMs, ...runningTimers.map((timer) => timer.remainingMs));
         nowMs += stepMs;
+        monotonicMs += stepMs;
         leftMs -= stepMs;
         for (const timer of runningTimers) {
           timer.remainingMs -= stepMs;

@@ -81,7 +81,31 @@ function escalatePrompt(state: SafetyState, timeMs: number): SafetyState {
   );
 }
 
-/** A clock that was set back must not postpone the prompt or the alert by that much. */
+/** A difference between the wall clock and the time that has elapsed. */
+export interface ClockChange {
+  shiftMs: number;
+  /** The phone may have slept for `shiftMs`, which looks the same as a clock set forward. */
+  mayBeSleep: boolean;
+}
+
+/** Moves the deadlines with the wall clock, without ever postponing an alert. */
+export function applyClockChange(
+  state: SafetyState,
+  { shiftMs, mayBeSleep }: ClockChange,
+): SafetyState {
+  const next = updatePrompt(state, (alert) => {
+    // The server raises a confirmed prompt on time, so mistaking sleep for a change delays nothing.
+    if (mayBeSleep && alert.confirmation === null) return alert;
+    const { occurredAtMs, deadlineMs } = alert;
+    return { ...alert, occurredAtMs: occurredAtMs + shiftMs, deadlineMs: deadlineMs + shiftMs };
+  });
+  const { timer } = state;
+  // An early prompt only asks a question, so the timer ignores a change forward.
+  if (!timer || shiftMs > 0) return next;
+  return { ...next, timer: { ...timer, startedAtMs: timer.startedAtMs + shiftMs } };
+}
+
+/** Bounds the delay from a clock that was set back while the process was not running. */
 function clampTimes(state: SafetyState, nowMs: number): SafetyState {
   const deadlineMs = nowMs + PROMPT_DURATION_MS;
   const clamped = updatePrompt(state, (alert) =>

@@ -3,6 +3,7 @@ import { getCalendars } from 'expo-localization';
 
 export const systemClock: Clock = {
   getNowMs: () => Date.now(),
+  getMonotonicMs: () => performance.now(),
   getTimeZone: () => getCalendars()[0].timeZone ?? 'UTC',
   scheduleTimeout(callback, delayMs) {
     const timeoutId = setTimeout(callback, delayMs);

@@ -4,6 +4,7 @@ import { getInactivityRecipients } from '@core/safety/guardian';
 import {
   addFix,
   advanceTime,
+  applyClockChange,
   applyServerAlert,
   findOwnOpenAlert,
   getNextPromptTimeMs,
@@ -19,6 +20,7 @@ import type { StoreApi } from 'zustand/vanilla';
 
 import type { ServiceContext } from '../context';
 import { createAlertUploader } from './alertUploader';
+import { createClockMonitor } from './clockMonitor';
 import {
   ALERT_NOTIFICATION_ID,
   createFailedCancellationNotification,
@@ -64,6 +66,7 @@ export async function loadAlertController(
     void dispatch((state) => restoreAlerts(state, alerts));
   });
   const updatePromptNotification = createPromptNotifier(adapters);
+  const clockMonitor = createClockMonitor(adapters);
   const warnedAlertIds = new Set<string>();
   /** A delayed response must not bring back an alert that the server has since closed. */
   const closedAlertIds = new Set<string>();
@@ -102,6 +105,12 @@ export async function loadAlertController(
     if (!guardian.current || !recipients) return null;
     const { inactivityMin } = guardian.current;
     return { ...recipients, dayId: openDay.id, tripId: openDay.tripId, inactivityMin };
+  }
+
+  /** The stored state, with its deadlines corrected for a change of the wall clock. */
+  function getCorrectedState(): SafetyState {
+    const change = clockMonitor.detectChange();
+    return change ? applyClockChange(repository.get(), change) : repository.get();
   }
 
   function publishState({ alerts, lastFix, timer }: SafetyState, day: GuardedDay | null): void {
@@ -153,7 +162,7 @@ export async function loadAlertController(
   async function dispatch(transition: Transition = (state) => state): Promise<void> {
     if (isStopped) return;
     const [nowMs, day] = [clock.getNowMs(), getGuardedDay()];
-    const state = transition(repository.get(), nowMs);
+    const state = transition(getCorrectedState(), nowMs);
     await commitState(advanceTime(state, day, nowMs, system.createUuid), day);
   }
 
@@ -185,7 +194,7 @@ export async function loadAlertController(
       const transition: Transition = (state, nowMs) => addFix(state, fix, nowMs - ageMs);
       if (ageMs > 0) {
         // Deadlines wait for the batch's last fix, since a later one may confirm movement.
-        const state = transition(repository.get(), clock.getNowMs());
+        const state = transition(getCorrectedState(), clock.getNowMs());
         if (state.alerts !== getAlerts()) await commitState(state, getGuardedDay());
         else if (state !== repository.get()) void repository.set(state);
         return;
@@ -196,6 +205,7 @@ export async function loadAlertController(
     stop() {
       isStopped = true;
       cancelTimeout?.();
+      clockMonitor.stop();
       uploader.stop();
       repository.writeLoop.stop();
       void updatePromptNotification(undefined, null);
