@@ -8,7 +8,9 @@ WITH advanced AS (
         resolution = CASE WHEN $2 <> 'sent' THEN $3::alert_resolution END,
         fix_lat = CASE WHEN $2 = 'sent' THEN fix_lat END,
         fix_lon = CASE WHEN $2 = 'sent' THEN fix_lon END,
-        fix_alt_m = CASE WHEN $2 = 'sent' THEN fix_alt_m END
+        fix_alt_m = CASE WHEN $2 = 'sent' THEN fix_alt_m END,
+        anchor_lat = NULL,
+        anchor_lon = NULL
     WHERE id = $1 AND state IN ('pending', 'sent') AND state < $2
     RETURNING id, state
 )

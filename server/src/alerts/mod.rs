@@ -4,6 +4,7 @@ pub mod deadlines;
 pub mod delivery;
 mod handlers;
 mod nearby;
+mod pal_position;
 mod position;
 mod recipients;
 pub mod report;

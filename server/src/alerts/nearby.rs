@@ -8,7 +8,8 @@ use serde::Serialize;
 use utoipa::ToSchema;
 use uuid::Uuid;
 
-use super::position::{AlertPosition, find_position};
+use super::pal_position::{VISIBILITY_DURATION, find_pal_position};
+use super::position::AlertPosition;
 use super::{AlertKind, AlertState};
 use crate::auth::AuthUser;
 use crate::error::{ApiError, ApiResult};
@@ -29,9 +30,11 @@ pub struct NearbyAlert {
     occurred_at: DateTime<Utc>,
     #[schema(required)]
     resolved_at: Option<DateTime<Utc>>,
-    /// Exact, even for an anonymous traveller. Null once the alert is resolved.
+    /// Exact, even for an anonymous traveller. Null once the alert is resolved or 48 hours old.
     #[schema(required)]
     position: Option<AlertPosition>,
+    /// The traveller has left the area of the alert, and `position` no longer follows them.
+    has_moved_away: bool,
     /// In a straight line from the caller's newest uploaded fix.
     #[schema(required)]
     distance_m: Option<f64>,
@@ -43,7 +46,7 @@ pub struct NearbyAlertList {
     alerts: Vec<NearbyAlert>,
 }
 
-/// Lists the open alerts that the caller was sent as a nearby pal.
+/// Lists the open alerts of the last 48 hours that the caller was sent as a nearby pal.
 #[utoipa::path(get, path = "/nearby-alerts", responses((status = OK, body = NearbyAlertList)))]
 pub async fn list_nearby_alerts(
     State(state): State<AppState>,
@@ -51,8 +54,10 @@ pub async fn list_nearby_alerts(
 ) -> ApiResult<Json<NearbyAlertList>> {
     let ids = sqlx::query_scalar!(
         "SELECT alerts.id FROM deliveries JOIN alerts ON alerts.id = alert_id
-         WHERE pal_id = $1 AND state = 'sent' ORDER BY raised_at DESC LIMIT 50",
+         WHERE pal_id = $1 AND state = 'sent' AND raised_at > $2
+         ORDER BY raised_at DESC LIMIT 50",
         user.id,
+        state.clock.now() - VISIBILITY_DURATION,
     )
     .fetch_all(&state.pool)
     .await?;
@@ -101,7 +106,10 @@ async fn find_nearby_alert(
     .fetch_optional(&state.pool)
     .await?;
     let Some(row) = row else { return Ok(None) };
-    let position = find_position(&state.pool, id, state.clock.now()).await?;
+    let mut connection = state.pool.acquire().await?;
+    let shared = find_pal_position(&mut connection, id, state.clock.now()).await?;
+    let has_moved_away = shared.as_ref().is_some_and(|shared| shared.has_moved_away);
+    let position = shared.map(|shared| shared.position);
     let pal_point = row.pal_lon.zip(row.pal_lat).map(Point::from);
     Ok(Some(NearbyAlert {
         id,
@@ -113,7 +121,8 @@ async fn find_nearby_alert(
         resolved_at: row.resolved_at,
         distance_m: pal_point
             .zip(position.as_ref())
-            .map(|(from, to)| Geodesic.distance(from, Point::new(to.lon, to.lat)).round()),
+            .map(|(from, to)| Geodesic.distance(from, Point::from(to)).round()),
         position,
+        has_moved_away,
     }))
 }

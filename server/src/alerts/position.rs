@@ -1,4 +1,5 @@
 use chrono::{DateTime, Utc};
+use geo::Point;
 use serde::Serialize;
 use sqlx::PgExecutor;
 use utoipa::ToSchema;
@@ -16,6 +17,12 @@ pub struct AlertPosition {
     /// When the fix was taken, by the server's clock. Null if the phone did not say.
     #[schema(required)]
     pub fixed_at: Option<DateTime<Utc>>,
+}
+
+impl From<&AlertPosition> for Point {
+    fn from(position: &AlertPosition) -> Self {
+        Self::new(position.lon, position.lat)
+    }
 }
 
 /// Returns the newest fix of the alert or its trip, and `None` unless the alert is raised and open.

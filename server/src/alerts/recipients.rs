@@ -3,7 +3,7 @@
 use chrono::TimeDelta;
 use uuid::Uuid;
 
-use super::{SafetyTransaction, deadlines, position};
+use super::{SafetyTransaction, deadlines, pal_position};
 use crate::state::AppState;
 
 /// 10 km, plus the farthest that a pal can be from their cell's centre. Cells are compared, so that
@@ -13,7 +13,7 @@ const MAX_PALS_PER_SEARCH: i64 = 50;
 /// An alert that nobody resolves must not keep showing a position to new strangers.
 const PAL_SEARCH_DURATION: TimeDelta = TimeDelta::hours(24);
 
-/// Periodically finds the pals who came into range of an open alert after it was raised.
+/// Periodically updates each open alert's anchor, and finds the pals who have come into range.
 pub async fn alert_arriving_pals(state: AppState) -> anyhow::Result<()> {
     let owner_ids = sqlx::query_scalar!(
         "SELECT DISTINCT owner_id FROM alerts WHERE state = 'sent' AND alert_pals AND raised_at > $1",
@@ -38,6 +38,7 @@ pub(super) async fn add_missing_recipients(
     for alert in alerts {
         add_guardian(transaction, alert.id).await?;
         if alert.needs_pals {
+            pal_position::update_anchor(transaction, alert.id).await?;
             add_nearby_pals(transaction, alert.id).await?;
         }
     }
@@ -82,8 +83,10 @@ async fn add_nearby_pals(
     transaction: &mut SafetyTransaction<'_>,
     alert_id: Uuid,
 ) -> sqlx::Result<()> {
-    let position = position::find_position(&mut *transaction.connection, alert_id, transaction.now);
-    let Some(position) = position.await? else {
+    let shared =
+        pal_position::find_pal_position(&mut transaction.connection, alert_id, transaction.now);
+    let shared = shared.await?.filter(|shared| !shared.has_moved_away);
+    let Some(position) = shared.map(|shared| shared.position) else {
         return Ok(());
     };
     sqlx::query!(

@@ -2,6 +2,7 @@ mod cluster;
 mod deadlines;
 mod delivery;
 mod nearby;
+mod pal_position;
 mod prompts;
 mod sos;
 mod workers;

@@ -6,15 +6,15 @@ use crate::inbox::list_payloads;
 use crate::presence::{create_visible_pal, upload_fix};
 use crate::support::Client;
 
-const DEGREES_PER_KM: f64 = 1.0 / 110.82;
+pub const DEGREES_PER_KM: f64 = 1.0 / 110.82;
 
-async fn create_pal_at_km(journey: &Journey, distance_km: f64) -> Client {
+pub async fn create_pal_at_km(journey: &Journey, distance_km: f64) -> Client {
     let email = format!("pal{distance_km}@example.com");
     let lat = LAT + distance_km * DEGREES_PER_KM;
     create_visible_pal(&journey.app, &email, lat, LON).await.0
 }
 
-async fn get_nearby_alert(pal: &Client) -> Value {
+pub async fn get_nearby_alert(pal: &Client) -> Value {
     let path = format!("/nearby-alerts/{ALERT_ID}");
     pal.get(&path).await.expect_ok()
 }
