@@ -2,6 +2,7 @@ import type { Adapters } from '@adapters/adapters';
 
 import type { ApiClient } from './api/apiClient';
 import { ConnectionError, isDeletedError } from './api/apiError';
+import type { Command } from './commands/command';
 import { type CommandQueue, loadCommandQueue } from './commands/commandQueue';
 import type { Installation } from './installation';
 import { createPointUploader, type PointUploader } from './recording/pointUploader';
@@ -12,6 +13,7 @@ import { type AccountStorage, createAccountStorage } from './storage/accountStor
 import { createLocalRemoval, type LocalRemoval } from './trips/localRemoval';
 import { loadTripCache, type TripCache } from './trips/tripCache';
 import { createTripFetcher, type TripFetcher } from './trips/tripFetcher';
+import { createTripRecreation } from './trips/tripRecreation';
 
 /** What a feature needs to store and send one account's data. It never serves another account. */
 export interface Account {
@@ -75,7 +77,7 @@ export async function loadAccountData(options: AccountDataOptions): Promise<Acco
   const { clock, files, system } = adapters;
   const storage = createAccountStorage(adapters, userId);
   const [commands, recordings, refusals, tripCache] = await Promise.all([
-    loadCommandQueue({ api, clock, storage, onChange: onDataChange }),
+    loadCommandQueue({ api, clock, storage, onChange: onDataChange, onTripHeld: reportRefusal }),
     loadRecordingRepository(files, storage),
     loadRefusalList(storage, () => system.createUuid(), onDataChange),
     loadTripCache(storage, onDataChange),
@@ -96,10 +98,13 @@ export async function loadAccountData(options: AccountDataOptions): Promise<Acco
   const tripFetcher = createTripFetcher({ ...stored, recorder, localRemoval });
   const pointUploader = createPointUploader({ ...stored, recorder, localRemoval });
 
+  async function reportRefusal({ refusalMessage }: Command): Promise<void> {
+    if (refusalMessage !== null) await refusals.add(refusalMessage);
+  }
+
+  commands.addOutcomeListener(createTripRecreation({ ...stored, recorder }));
   commands.addOutcomeListener(async ({ command, refusal }) => {
-    if (refusal && !isDeletedError(refusal) && command.refusalMessage !== null) {
-      await refusals.add(command.refusalMessage);
-    }
+    if (refusal && !isDeletedError(refusal)) await reportRefusal(command);
   });
 
   const neededTripIds = new Set([

@@ -1,23 +1,33 @@
 import type { Clock } from '@adapters/clock';
+import { createSerialExecutor } from '@core/serialExecutor';
 
 import type { ApiClient } from '../api/apiClient';
 import { isRefusal } from '../api/apiError';
 import type { Listener } from '../async/emitter';
 import { createRetryLoop, type RetryLoop } from '../async/retryLoop';
-import { createSerialExecutor } from '@core/serialExecutor';
 import type { AccountStorage } from '../storage/accountStorage';
 import type { Command, CommandOutcome } from './command';
+import { applyPendingName, shouldHoldTrip } from './heldTrips';
 import { replaceRefusedTimeZone } from './timeZoneFallback';
 
 const NAME_PREFIX = 'commands/';
 const INDEX_DIGIT_COUNT = 12;
 
-/** Sends one account's commands one at a time, in the order in which they were enqueued. */
+/**
+ * Sends one account's commands one at a time, in the order in which they were enqueued. A trip whose
+ * creation the server refuses is held: its commands stay pending, and the others pass them.
+ */
 export interface CommandQueue {
   /** Resolves once the command is stored. */
   enqueue(command: Command): Promise<void>;
   /** Oldest first, including the command in flight. */
   getPending(): Command[];
+  /** The pending commands, apart from those of held trips. */
+  getSendable(): Command[];
+  /** Empty after a launch, which therefore tries each trip again. */
+  getHeldTripIds(): string[];
+  /** Ignores the retry delay, and tries held trips again. */
+  sendNow(): Promise<void>;
   /** A discarded command that is already in flight can still reach the server. */
   discard(shouldDiscard: (command: Command) => boolean): Promise<void>;
   /**
@@ -36,6 +46,8 @@ export interface CommandQueueOptions {
   storage: AccountStorage;
   /** Called when the pending commands or the loop's state have changed. */
   onChange(): void;
+  /** Called in place of the outcome listeners, with the refused creation. */
+  onTripHeld(command: Command): Promise<void>;
 }
 
 interface QueueEntry {
@@ -54,18 +66,26 @@ async function readEntries(storage: AccountStorage): Promise<QueueEntry[]> {
 }
 
 export async function loadCommandQueue(options: CommandQueueOptions): Promise<CommandQueue> {
-  const { api, clock, storage, onChange } = options;
+  const { api, clock, storage, onChange, onTripHeld } = options;
   const runSerially = createSerialExecutor();
   const listeners: Listener<CommandOutcome>[] = [];
   let entries = await readEntries(storage);
   let nextIndex = (entries.at(-1)?.index ?? 0) + 1;
   let isStarted = false;
+  let heldCreations: Command[] = [];
+
+  const getPending = (): Command[] => entries.map(({ command }) => command);
+  const isSendable = (command: Command): boolean =>
+    heldCreations.every(({ tripId }) => tripId !== command.tripId);
+  const findSendableEntry = (): QueueEntry | undefined =>
+    entries.find(({ command }) => isSendable(command));
 
   function discard(shouldDiscard: (command: Command) => boolean): Promise<void> {
     return runSerially(async () => {
       for (const entry of entries.filter(({ command }) => shouldDiscard(command))) {
         await storage.getValue(getEntryName(entry.index)).remove();
         entries = entries.filter((other) => other !== entry);
+        heldCreations = heldCreations.filter((command) => command !== entry.command);
       }
       onChange();
     });
@@ -82,13 +102,21 @@ export async function loadCommandQueue(options: CommandQueueOptions): Promise<Co
     }
   }
 
+  async function sendEntry(entry: QueueEntry): Promise<void> {
+    const outcome = await sendCommand(applyPendingName(entry.command, getPending()));
+    if (!entries.includes(entry)) return;
+    if (outcome.refusal && shouldHoldTrip(entry.command, outcome.refusal)) {
+      heldCreations.push(entry.command);
+      return onTripHeld(outcome.command);
+    }
+    for (const listener of listeners) await listener(outcome);
+    await discard((command) => command === entry.command);
+  }
+
   async function sendPendingCommands(): Promise<void> {
-    while (isStarted && entries[0]) {
-      const entry = entries[0];
-      const outcome = await sendCommand(entry.command);
-      if (!entries.includes(entry)) continue;
-      for (const listener of listeners) await listener(outcome);
-      await discard((command) => command === entry.command);
+    if (!isStarted) return;
+    for (let entry = findSendableEntry(); entry; entry = findSendableEntry()) {
+      await sendEntry(entry);
     }
   }
 
@@ -103,7 +131,13 @@ export async function loadCommandQueue(options: CommandQueueOptions): Promise<Co
         onChange();
         void loop.runIfDue();
       }),
-    getPending: () => entries.map(({ command }) => command),
+    getPending,
+    getSendable: () => getPending().filter(isSendable),
+    getHeldTripIds: () => heldCreations.flatMap(({ tripId }) => tripId ?? []),
+    sendNow() {
+      heldCreations = [];
+      return loop.runNow();
+    },
     discard,
     addOutcomeListener: (listener) => void listeners.push(listener),
     start() {

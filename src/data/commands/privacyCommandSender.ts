@@ -28,7 +28,7 @@ export function createPrivacyCommandSender(
 
   const listUnanswered = (): Command[] =>
     commands
-      .getPending()
+      .getSendable()
       .filter((command) => isPrivacyCommand(command) && !answeredCommands.has(command));
 
   /** The command stays queued, and is sent again in its turn. */
@@ -43,6 +43,8 @@ export function createPrivacyCommandSender(
         if (errorCount < MAX_SERVER_ERROR_COUNT) throw error;
         return;
       }
+      // Its trip has yet to be created, so the command will take effect only in its turn.
+      if (error.code === 'not_found') return;
     }
     answeredCommands.add(command);
   }

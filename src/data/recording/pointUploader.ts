@@ -53,10 +53,13 @@ export function createPointUploader(options: PointUploaderOptions): PointUploade
   let lastUploadAtMs: number | null = null;
   let isUploadScheduled = false;
 
+  const isRefused = ({ id, tripId }: Recording): boolean =>
+    refusedDayIds.has(id) || commands.getHeldTripIds().includes(tripId);
+
   function getPendingRecordings(): Recording[] {
     return recorder
       .getWrittenRecordings()
-      .filter((day) => countPendingPoints(day) > 0 && !refusedDayIds.has(day.id));
+      .filter((day) => countPendingPoints(day) > 0 && !isRefused(day));
   }
 
   function getUncreatedDayIds(): Set<string> {
@@ -185,7 +188,7 @@ export function createPointUploader(options: PointUploaderOptions): PointUploade
     countRefusedPoints: () =>
       recorder
         .getWrittenRecordings()
-        .filter(({ id }) => refusedDayIds.has(id))
+        .filter(isRefused)
         .reduce((sum, day) => sum + countPendingPoints(day), 0),
     uploadNow() {
       refusedDayIds.clear();

@@ -1,10 +1,10 @@
 import type { Adapters } from '@adapters/adapters';
 import type { Fix } from '@core/position';
+import { createSerialExecutor } from '@core/serialExecutor';
 import { EMPTY_TOTALS } from '@core/track/totals';
 import type { DayState } from '@core/trip/trip';
 
 import { createRetryLoop, type RetryLoop } from '../async/retryLoop';
-import { createSerialExecutor } from '@core/serialExecutor';
 import type { Command } from '../commands/command';
 import type { CommandQueue } from '../commands/commandQueue';
 import type { Installation } from '../installation';

@@ -1,7 +1,7 @@
 import type { FileStorage } from '@adapters/storage';
+import { createSerialExecutor } from '@core/serialExecutor';
 import type { DayKey } from '@core/trip/trip';
 
-import { createSerialExecutor } from '@core/serialExecutor';
 import { type AccountStorage, getTripDirectoryName } from '../storage/accountStorage';
 import { type JsonDocument, readCache } from '../storage/jsonDocument';
 import { createPointLog, type PointLog } from './pointLog';

@@ -1,4 +1,5 @@
 import { createSerialExecutor } from '@core/serialExecutor';
+
 import type { JsonDocument } from './jsonDocument';
 
 /** A document with an in-memory copy, which changes only after the write has succeeded. */

@@ -1,6 +1,6 @@
+import { createSerialExecutor } from '@core/serialExecutor';
 import type { DayKey } from '@core/trip/trip';
 
-import { createSerialExecutor } from '@core/serialExecutor';
 import type { DayGeometry } from '../recording/recording';
 import { type AccountStorage, getTripDirectoryName } from '../storage/accountStorage';
 import { type JsonDocument, readCache } from '../storage/jsonDocument';

@@ -14,7 +14,7 @@ function identifyEntity(id: string): {
 }
 
 export function createTripCreationCommand(tripId: string, body: Schemas['NewTrip']): Command {
-  const refusalMessage = `“${body.name}” could not be uploaded.`;
+  const refusalMessage = `“${body.name}” could not be uploaded. It is still on this phone. If this keeps happening, try renaming it.`;
   return { endpoint: 'PUT /trips/{id}', ...identifyEntity(tripId), body, tripId, refusalMessage };
 }
 

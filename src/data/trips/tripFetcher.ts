@@ -1,8 +1,9 @@
 import type { Clock } from '@adapters/clock';
+import { createSerialExecutor } from '@core/serialExecutor';
 import type { DayKey } from '@core/trip/trip';
 
 import type { ApiClient } from '../api/apiClient';
-import { createSerialExecutor } from '@core/serialExecutor';
+import type { ApiError } from '../api/apiError';
 import type { Command, CommandOutcome } from '../commands/command';
 import type { CommandQueue } from '../commands/commandQueue';
 import type { Recorder } from '../recording/recorder';
@@ -44,6 +45,16 @@ export interface TripFetcherOptions {
   tripCache: TripCache;
 }
 
+/**
+ * A creation is refused only for a deleted trip, which the next fetch removes if it is in the cache.
+ * A change to a trip that the server has lost is kept for the trip's recreation.
+ */
+function keepsRefusedChange({ endpoint }: Command, { code }: ApiError): boolean {
+  return (
+    endpoint === 'PUT /trips/{id}' || (endpoint === 'PATCH /trips/{id}' && code === 'not_found')
+  );
+}
+
 export function createTripFetcher(options: TripFetcherOptions): TripFetcher {
   const { api, clock, commands, localRemoval, recorder, recordings, refusals, tripCache } = options;
   const runSerially = createSerialExecutor();
@@ -54,8 +65,7 @@ export function createTripFetcher(options: TripFetcherOptions): TripFetcher {
 
   async function applyOutcome({ command, refusal }: CommandOutcome): Promise<void> {
     await localRemoval.removeTarget(command);
-    // A refused trip stays visible, since its days may exist only on this phone.
-    if (refusal && command.endpoint !== 'PUT /trips/{id}') return;
+    if (refusal && !keepsRefusedChange(command, refusal)) return;
     commandsSinceRequest?.push(command);
     if (command.tripId !== null) await tripCache.loadDetail(command.tripId);
     await tripCache.update((snapshot) => applyCommand(snapshot, command));

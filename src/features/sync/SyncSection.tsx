@@ -21,6 +21,10 @@ export function SyncSection(): ReactElement {
   const { sync } = useServices();
   const { kind, icon, tone, label, detail } = useSyncSummary();
   const refusals = useStore(sync.store, (state) => state.refusals);
+  const hasRefusedData = useStore(
+    sync.store,
+    (state) => state.refusedTripCount + state.refusedPointCount > 0,
+  );
   const runAction = useRunAction();
   const showSnackbar = useSnackbar();
   const flush = useMutation({
@@ -34,7 +38,7 @@ export function SyncSection(): ReactElement {
     <Section label="Backup">
       <Card isPadded={false}>
         <ListRow title={label} subtitle={detail} leading={<Avatar icon={icon} tone={tone} />} />
-        {(kind === 'offline' || kind === 'uploading') && (
+        {(kind === 'offline' || kind === 'uploading' || (kind === 'refused' && hasRefusedData)) && (
           <Button
             label="Upload now"
             variant="tonal"

@@ -7,6 +7,7 @@ function createSyncState(overrides) {
     pendingCommandCount: 0,
     pendingPointCount: 0,
     refusedPointCount: 0,
+    refusedTripCount: 0,
     pendingOtherCount: 0,
     refusals: [],
     ...overrides,
@@ -43,4 +44,9 @@ test('refused points are reported after their refusal has been dismissed', () =>
     label: 'Not all uploaded',
     detail: expect.stringContaining('5 track points'),
   });
+});
+
+test('a refused trip is reported in place of its points', () => {
+  const state = createSyncState({ refusedTripCount: 1, refusedPointCount: 5 });
+  expect(summarizeSync(state, false).detail).toContain('1 trip only on this phone');
 });

@@ -43,14 +43,17 @@ export function summarizeSync(state: SyncState, isSessionExpired: boolean): Sync
       detail: 'See below for what was not saved to your account.',
     };
   }
-  if (state.refusedPointCount > 0) {
-    const points = formatCountWithNoun(state.refusedPointCount, 'track point');
+  if (state.refusedTripCount + state.refusedPointCount > 0) {
+    const items =
+      state.refusedTripCount > 0
+        ? formatCountWithNoun(state.refusedTripCount, 'trip')
+        : formatCountWithNoun(state.refusedPointCount, 'track point');
     return {
       kind: 'refused',
       icon: 'cloud-alert',
       tone: 'warning',
       label: 'Not all uploaded',
-      detail: `${points} only on this phone. We’ll try again each time you open Daymark.`,
+      detail: `${items} only on this phone. We’ll try again each time you open Daymark.`,
     };
   }
   if (state.status === 'saved' && state.heldPhotoCount > 0) {

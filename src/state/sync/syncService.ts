@@ -15,6 +15,7 @@ const SIGNED_OUT_STATE: SyncState = {
   pendingCommandCount: 0,
   pendingPointCount: 0,
   refusedPointCount: 0,
+  refusedTripCount: 0,
   pendingOtherCount: 0,
   heldPhotoCount: 0,
   refusals: [],
@@ -28,7 +29,7 @@ function computeState(
 ): SyncState {
   const { commands, pointUploader, refusals } = account;
   const recordings = pointUploader.getPendingRecordings();
-  const commandCount = commands.getPending().length;
+  const commandCount = commands.getSendable().length;
   const pointCount = recordings.reduce((sum, day) => sum + countPendingPoints(day), 0);
   const isBlocked = !isOnline || commands.loop.hasFailed() || pointUploader.loop.hasFailed();
   const hasBacklog =
@@ -39,9 +40,10 @@ function computeState(
   return {
     status: isBlocked && (hasBacklog || pointCount > 0) ? 'offline' : unblockedStatus,
     isOnline,
-    pendingCommandCount: commandCount,
+    pendingCommandCount: commands.getPending().length,
     pendingPointCount: pointCount,
     refusedPointCount: pointUploader.countRefusedPoints(),
+    refusedTripCount: commands.getHeldTripIds().length,
     pendingOtherCount: otherCount,
     heldPhotoCount,
     refusals: refusals.getAll(),
@@ -67,7 +69,7 @@ export function createSyncService(context: ServiceContext): SyncService {
     const account = getAccount();
     if (!account) return;
     await account.recorder.writeLoop.runNow();
-    await account.commands.loop.runNow();
+    await account.commands.sendNow();
     await account.pointUploader.uploadNow();
   }
 

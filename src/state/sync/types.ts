@@ -18,6 +18,8 @@ export interface SyncState {
   pendingPointCount: number;
   /** Points that the server refused. They are sent again at the next foreground. */
   refusedPointCount: number;
+  /** Trips whose creation the server refused. They are sent again at the next foreground. */
+  refusedTripCount: number;
   /** The sum of the pending counters. */
   pendingOtherCount: number;
   /** Photos that are only on this phone and wait for the user, not for the network. */

@@ -97,3 +97,18 @@ test('the points of a refused day are counted in the sync state', async () => {
   await phone.endDay();
   expect(phone.getSync()).toMatchObject({ pendingPointCount: 0, refusedPointCount: 5 });
 });
+
+test('a trip that the server has lost is created again, with its day and its end', async () => {
+  const { phone, server, tripId, dayId } = await createRecordingPhone();
+  await phone.setOnline(false);
+  await phone.walk(10);
+  await phone.services.trips.finishTrip(tripId);
+  server.trips.clear();
+  server.days.clear();
+  await phone.setOnline(true);
+  await phone.setForeground(true);
+
+  expect(server.trips.get(tripId)).toMatchObject({ name: 'Camino', state: 'finished' });
+  expect(server.days.get(dayId)).toMatchObject({ state: 'ended', finalPointCount: 10 });
+  expect(server.days.get(dayId)?.points.size).toBe(10);
+});

@@ -82,7 +82,7 @@ export function createTripLoading(
 
   function refreshOnceUploaded(): void {
     const account = getAccount();
-    if (!isRefreshNeeded || !account || account.commands.getPending().length > 0) return;
+    if (!isRefreshNeeded || !account || account.commands.getSendable().length > 0) return;
     if (account.pointUploader.getPendingRecordings().some(({ state }) => state === 'ended')) return;
     isRefreshNeeded = false;
     void refreshTrips();

@@ -38,6 +38,12 @@ export function createTripsService(context: ServiceContext): TripsService {
     await commands.enqueue(createTripChangeCommand(tripId, { ...changes, changedAtMs }));
   }
 
+  async function renameTrip(tripId: string, name: string): Promise<void> {
+    const { commands } = requireAccount();
+    await changeTrip(tripId, tripNameFormSchema.parse({ name }));
+    if (commands.getHeldTripIds().includes(tripId)) void commands.sendNow();
+  }
+
   async function finishTrip(tripId: string): Promise<void> {
     const { trips, daysByTripId } = store.getState();
     for (const day of daysByTripId[tripId] ?? []) {
@@ -93,7 +99,7 @@ export function createTripsService(context: ServiceContext): TripsService {
     store,
     ...createTripLoading(context, store),
     createTrip,
-    renameTrip: async (tripId, name) => changeTrip(tripId, tripNameFormSchema.parse({ name })),
+    renameTrip,
     setTripRoute: (tripId, routeId) => changeTrip(tripId, { routeId }),
     finishTrip,
     reopenTrip,

@@ -1,0 +1,52 @@
+import { formatTimestamp } from '../api/timestamps';
+import type { CommandOutcome } from '../commands/command';
+import type { CommandQueue } from '../commands/commandQueue';
+import type { Installation } from '../installation';
+import type { Recorder } from '../recording/recorder';
+import type { RecordingRepository } from '../recording/recordingRepository';
+import type { TripCache } from './tripCache';
+import {
+  createTripChangeCommand,
+  createTripCreationCommand,
+  isTripCreationPending,
+} from './tripCommands';
+
+export interface TripRecreationOptions {
+  commands: CommandQueue;
+  installation: Installation;
+  recorder: Recorder;
+  recordings: RecordingRepository;
+  tripCache: TripCache;
+}
+
+/**
+ * Returns an outcome listener that queues a trip and its recordings again when the server lacks the
+ * trip without having deleted it, as after a restore from a backup.
+ */
+export function createTripRecreation(
+  options: TripRecreationOptions,
+): (outcome: CommandOutcome) => Promise<void> {
+  const { commands, installation, recorder, recordings, tripCache } = options;
+  /** Once per launch, in case the 404 has another cause. */
+  const recreatedTripIds = new Set<string>();
+
+  return async ({ command, refusal }) => {
+    if (command.endpoint !== 'PUT /days/{id}' || refusal?.code !== 'not_found') return;
+    const trip = tripCache.getSnapshot().trips.find(({ id }) => id === command.tripId);
+    if (!trip || recreatedTripIds.has(trip.id) || isTripCreationPending(commands, trip.id)) return;
+    const { id, name, routeId, tripMode, startedAtMs, endedAtMs } = trip;
+    const startedAt = formatTimestamp(startedAtMs);
+    await commands.enqueue(createTripCreationCommand(id, { name, routeId, tripMode, startedAt }));
+    for (const recording of recordings.getAll()) {
+      if (recording.tripId === id) await recorder.restartUpload(recording.id);
+    }
+    if (endedAtMs !== null) {
+      const changedAtMs = await installation.createChangeTimeMs();
+      const endedAt = formatTimestamp(endedAtMs);
+      await commands.enqueue(
+        createTripChangeCommand(id, { state: 'finished', endedAt, changedAtMs }),
+      );
+    }
+    recreatedTripIds.add(id);
+  };
+}
