@@ -9,7 +9,7 @@ use crate::auth::{AuthUser, AuthUserAllowingExpired};
 use crate::error::{ApiError, ApiResult};
 use crate::http::{ValidJson, ValidPath, ValidQuery};
 use crate::state::AppState;
-use crate::trips::require_trip;
+use crate::trips::{require_own_or_uncreated_trip, require_trip};
 
 /// Returns the trip's Guardian, or null if it has none.
 #[utoipa::path(
@@ -88,7 +88,8 @@ pub async fn report_contact(
     ValidPath(trip_id): ValidPath<Uuid>,
     ValidJson(report): ValidJson<ContactReport>,
 ) -> ApiResult<Json<TripGuardian>> {
-    require_trip(&state.pool, user.id, trip_id).await?;
+    // An alert can bring the Guardian, and so the deadline, before the trip arrives.
+    require_own_or_uncreated_trip(&state.pool, user.id, trip_id).await?;
     let recorder_id = queries::find_recording_installation_id(&state.pool, trip_id).await?;
     if recorder_id.is_none_or(|id| id == report.installation_id) {
         let mut transaction = SafetyTransaction::begin(&state, user.id).await?;

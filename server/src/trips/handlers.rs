@@ -125,6 +125,12 @@ pub async fn delete_trip(
         tombstones::insert_tombstones(&mut *transaction, TRIP, user.id, &[id]).await?;
         entitlements::queries::release_empty_free_trip(&mut *transaction, user.id, id).await?;
         queries::delete_trip(&mut *transaction, user.id, id).await?;
+    } else if queries::find_owner_id(&mut *transaction, id)
+        .await?
+        .is_none()
+    {
+        // The creation may be delayed, and an alert may have brought a Guardian with deadlines.
+        tombstones::insert_tombstones(&mut *transaction, TRIP, user.id, &[id]).await?;
     }
     transaction.commit().await?;
     Ok(Json(

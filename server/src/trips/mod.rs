@@ -10,9 +10,9 @@ use sqlx::{PgConnection, PgPool};
 use utoipa_axum::{router::OpenApiRouter, routes};
 use uuid::Uuid;
 
-use crate::error::ApiResult;
+use crate::error::{ApiError, ApiResult};
 use crate::state::AppState;
-use crate::tombstones::{EntityKind, explain_missing_entity};
+use crate::tombstones::{EntityKind, explain_missing_entity, require_not_deleted};
 
 pub use summary::sum_totals;
 pub use types::{Trip, TripState, TripTotals};
@@ -36,6 +36,19 @@ pub async fn require_trip(pool: &PgPool, user_id: Uuid, id: Uuid) -> ApiResult<T
     match queries::find_trip(pool, user_id, id).await? {
         Some(trip) => Ok(trip),
         None => Err(explain_missing_entity(pool, TRIP, user_id, id).await),
+    }
+}
+
+/// Fails as [`require_trip`] does, except for a trip whose creation has not arrived yet.
+pub async fn require_own_or_uncreated_trip(
+    pool: &PgPool,
+    user_id: Uuid,
+    id: Uuid,
+) -> ApiResult<()> {
+    match queries::find_owner_id(pool, id).await? {
+        Some(owner_id) if owner_id == user_id => Ok(()),
+        Some(_) => Err(ApiError::not_found(TRIP.0)),
+        None => require_not_deleted(pool, TRIP, user_id, id).await,
     }
 }
 

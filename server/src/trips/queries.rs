@@ -11,7 +11,8 @@ pub async fn find_trip(
 ) -> sqlx::Result<Option<Trip>> {
     sqlx::query_as!(
         Trip,
-        r#"SELECT id, name, state AS "state: TripState", trip_mode, ended_at,
+        r#"SELECT id, name, state AS "state: TripState", trip_mode,
+                  get_trip_end(id, ended_at) AS ended_at,
                   get_trip_start(id, started_at) AS "started_at!",
                   followed_route_id(trips) AS route_id
            FROM trips WHERE owner_id = $1 AND id = $2"#,
@@ -25,7 +26,8 @@ pub async fn find_trip(
 pub async fn list_trips(executor: impl PgExecutor<'_>, owner_id: Uuid) -> sqlx::Result<Vec<Trip>> {
     sqlx::query_as!(
         Trip,
-        r#"SELECT id, name, state AS "state: TripState", trip_mode, ended_at,
+        r#"SELECT id, name, state AS "state: TripState", trip_mode,
+                  get_trip_end(id, ended_at) AS ended_at,
                   get_trip_start(id, started_at) AS "started_at!",
                   followed_route_id(trips) AS route_id
            FROM trips WHERE owner_id = $1 ORDER BY "started_at!" DESC, id"#,
@@ -33,6 +35,15 @@ pub async fn list_trips(executor: impl PgExecutor<'_>, owner_id: Uuid) -> sqlx::
     )
     .fetch_all(executor)
     .await
+}
+
+pub(super) async fn find_owner_id(
+    executor: impl PgExecutor<'_>,
+    id: Uuid,
+) -> sqlx::Result<Option<Uuid>> {
+    sqlx::query_scalar!("SELECT owner_id FROM trips WHERE id = $1", id)
+        .fetch_optional(executor)
+        .await
 }
 
 /// Locks the trip until the transaction ends. Returns false if `owner_id` has no such trip.

@@ -246,6 +246,17 @@ async fn a_delayed_write_does_not_recreate_a_deleted_trip() {
 }
 
 #[tokio::test]
+async fn a_creation_that_arrives_after_its_deletion_is_refused() {
+    let (_app, owner) = TestApp::start_signed_in().await;
+    let path = format!("/trips/{}", uuid::Uuid::new_v4());
+
+    owner.delete(&path).await.expect_ok();
+
+    let response = owner.put(&path, build_trip()).await;
+    response.expect_error(410, "deleted");
+}
+
+#[tokio::test]
 async fn another_account_does_not_learn_of_a_deletion() {
     let (app, owner) = TestApp::start_signed_in().await;
     let trip = owner.create_trip().await;
@@ -293,4 +304,34 @@ async fn a_trip_starts_with_an_earlier_day_until_that_day_is_deleted() {
     client.delete(&day.path).await.expect_ok();
     let detail = client.get(&trip.path).await.expect_ok();
     assert_eq!(detail["startedAt"], START_TIME);
+}
+
+#[tokio::test]
+async fn a_finished_trip_ends_with_a_later_day_until_that_day_is_deleted() {
+    let (_app, client) = TestApp::start_signed_in().await;
+    let trip = client.create_trip().await;
+    let finish = json!({ "state": "finished", "endedAt": START_TIME });
+    client.change_fields(&trip.path, 1, finish).await;
+    let day_end = "2026-05-03T17:00:00Z";
+
+    let day = client.create_day(&trip).await;
+    let fields = json!({ "state": "ended", "endedAt": day_end });
+    client.change_fields(&day.path, 2, fields).await;
+    let list = client.get("/trips").await.expect_ok();
+    assert_eq!(list["trips"][0]["endedAt"], day_end);
+
+    client.delete(&day.path).await.expect_ok();
+    let detail = client.get(&trip.path).await.expect_ok();
+    assert_eq!(detail["endedAt"], START_TIME);
+}
+
+#[tokio::test]
+async fn an_active_trip_with_an_ended_day_has_no_end() {
+    let (_app, client) = TestApp::start_signed_in().await;
+    let (trip, day) = client.create_trip_with_day().await;
+
+    client.end_day(&day, 0).await;
+
+    let detail = client.get(&trip.path).await.expect_ok();
+    assert_eq!(detail["endedAt"], Value::Null);
 }

@@ -49,8 +49,10 @@ function summarizeDays(trip: Trip, days: Day[], { unlistedDays }: TripDetail): T
   const unlistedTotals = unlistedDays ? [{ ...unlistedDays.totals, pointCount: 0 }] : [];
   return {
     ...trip,
-    // A day added from a GPX recording can predate its trip.
+    // A day added from a GPX recording can predate its trip, or follow its end.
     startedAtMs: Math.min(trip.startedAtMs, days[0]?.startedAtMs ?? Infinity),
+    endedAtMs:
+      trip.endedAtMs && Math.max(trip.endedAtMs, ...days.map(({ endedAtMs }) => endedAtMs ?? 0)),
     dayCount: (unlistedDays?.count ?? 0) + days.length,
     totals: sumTotals([...unlistedTotals, ...days.map(({ totals }) => totals)]),
   };

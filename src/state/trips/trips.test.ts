@@ -1,4 +1,5 @@
 import { DAY_MS } from '@core/durations';
+import { EMPTY_TOTALS } from '@core/track/totals';
 
 import { flushPromises } from '../../../test/support/fakeClock';
 import { createRecordingPhone, createSignedInPhone } from '../../../test/support/testPhone';
@@ -158,4 +159,19 @@ test('the detailed line of a day replaces the coarse one, also offline later', a
   await phone.restart();
   await phone.services.trips.loadDay({ id: dayId, tripId });
   expect(phone.getTrips().daysByTripId[tripId][0].lines).toEqual(['fine']);
+});
+
+test('a finished trip ends with a later day that is added to it', async () => {
+  const phone = await createSignedInPhone();
+  const tripId = await phone.createTrip();
+  await phone.services.trips.finishTrip(tripId);
+  await phone.setOnline(false);
+  const startedAtMs = phone.clock.getNowMs() + DAY_MS;
+  const endedAtMs = startedAtMs + 1000;
+  phone.clock.setNowMs(startedAtMs + DAY_MS);
+
+  const pastDay = { points: [], totals: EMPTY_TOTALS, startedAtMs, endedAtMs };
+  await phone.services.gpx.addPastDay(tripId, pastDay);
+
+  expect(phone.getTrips().trips[0]).toMatchObject({ state: 'finished', endedAtMs });
 });

@@ -16,6 +16,17 @@ async fn start_with_no_contact_limit() -> Journey {
     Journey::start(json!({ "returnAt": "2026-07-01T00:00:00Z", "noContactH": 24 })).await
 }
 
+/// An SOS has brought a Guardian with a no-contact limit, and the trip itself has not arrived.
+async fn start_with_uncreated_trip() -> Journey {
+    let mut journey = Journey::start_without_guardian().await;
+    journey.trip.id = uuid::Uuid::new_v4();
+    journey.trip.path = format!("/trips/{}", journey.trip.id);
+    let settings = json!({ "returnAt": "2026-07-01T00:00:00Z", "noContactH": 24 });
+    let guardian = crate::guardians::support::build_guardian(0, &settings);
+    journey.send_sos(json!({ "guardian": guardian })).await;
+    journey
+}
+
 async fn report_contact(journey: &Journey, installation_id: &str) -> Value {
     let path = format!("{}/contact", journey.trip.path);
     let body = json!({ "installationId": installation_id });
@@ -158,6 +169,27 @@ async fn only_the_recording_phone_moves_the_no_contact_deadline() {
         after_recorder["noContactDeadlineAt"],
         "2026-05-02T07:00:00Z"
     );
+}
+
+#[tokio::test]
+async fn contact_counts_for_a_guardian_whose_trip_has_not_arrived() {
+    let journey = start_with_uncreated_trip().await;
+    journey.advance_minutes(DAY_MIN - 1).await;
+
+    report_contact(&journey, "first-phone").await;
+    journey.advance_minutes(DAY_MIN - 1).await;
+
+    assert_eq!(journey.app.count_rows("alerts").await, 1);
+}
+
+#[tokio::test]
+async fn deleting_a_trip_that_never_arrived_ends_its_deadlines() {
+    let journey = start_with_uncreated_trip().await;
+
+    journey.owner.delete(&journey.trip.path).await.expect_ok();
+    journey.advance_minutes(DAY_MIN).await;
+
+    assert_eq!(journey.app.count_rows("alerts").await, 1);
 }
 
 #[tokio::test]
