@@ -1,4 +1,4 @@
-const TIMEOUT_MS = 60_000;
+const DEFAULT_TIMEOUT_MS = 60_000;
 
 export interface RawRequest {
   /** A method and a path, as in `GET /trips`. */
@@ -19,6 +19,7 @@ export interface RawResponse {
 export async function sendRequest(
   baseUrl: string,
   { requestLine, token, body }: RawRequest,
+  timeoutMs = DEFAULT_TIMEOUT_MS,
 ): Promise<RawResponse> {
   const [method, path] = requestLine.split(' ');
   const isEncoded =
@@ -28,7 +29,7 @@ export async function sendRequest(
     headers: token ? { authorization: `Bearer ${token}` } : {},
     body: isEncoded ? body : JSON.stringify(body),
     redirect: 'manual',
-    signal: AbortSignal.timeout(TIMEOUT_MS),
+    signal: AbortSignal.timeout(timeoutMs),
   });
   const text = await response.text();
   return { status: response.status, code: /^\{"code":"(\w+)"/.exec(text)?.[1], text };

@@ -12,6 +12,7 @@ use crate::entitlements::StoreConfig;
 use crate::legal::OperatorSettings;
 use crate::media::MediaSettings;
 use crate::pages::PageSettings;
+use crate::quotas::QuotaSettings;
 use crate::reels::ReelSettings;
 
 const MIN_SESSION_SECRET_BYTES: usize = 32;
@@ -63,6 +64,9 @@ pub struct Settings {
 
     #[command(flatten)]
     pub pages: PageSettings,
+
+    #[command(flatten)]
+    pub quotas: QuotaSettings,
 
     #[command(flatten)]
     pub reels: ReelSettings,

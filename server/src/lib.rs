@@ -30,6 +30,7 @@ pub mod presence;
 pub mod privacy;
 pub mod process;
 pub mod public_trips;
+pub mod quotas;
 pub mod reels;
 pub mod routes;
 pub mod shares;

@@ -12,7 +12,7 @@ const MAX_REFUSAL_MS = 5000;
 export type SendCapped = (request: RawRequest) => Promise<string>;
 
 /** The most resident memory that the process has ever had. Needs Linux. */
-function readPeakMemoryMb(pid: number): number {
+export function readPeakMemoryMb(pid: number): number {
   const status = readFileSync(`/proc/${pid}/status`, 'utf8');
   return Math.round((Number(/^VmHWM:\s+(\d+)/m.exec(status)?.[1]) * 1024) / 1e6);
 }
@@ -21,6 +21,7 @@ function readPeakMemoryMb(pid: number): number {
 export function withCappedStack(
   name: string,
   operation: (send: SendCapped, stack: Stack) => Promise<void>,
+  environment?: Record<string, string>,
 ): Promise<void> {
   return withStack(async (stack) => {
     const slowestMs = { acceptance: 0, refusal: 0 };
@@ -49,5 +50,5 @@ export function withCappedStack(
     }
     // SIGTERM would wait for a render in progress.
     await stack.server.stop('SIGKILL');
-  });
+  }, environment);
 }

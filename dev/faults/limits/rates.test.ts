@@ -1,27 +1,28 @@
-import { randomUUID } from 'node:crypto';
+import { generateKeyPairSync, randomUUID } from 'node:crypto';
+import { mkdtemp, rm, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
 
 import { createGuardianSettings } from '../../bench/data/safety';
 import { insertTravellers } from '../../bench/data/travellers';
-import { uploadTrip } from '../../bench/data/uploads';
+import { createNewDay, uploadTrip } from '../../bench/data/uploads';
 import { encodeLine, findPalId, moveBeside } from '../api/entities';
-import { createImage, createImageForm } from '../images';
+import { createImage } from '../images';
 import { withCappedStack } from './cappedStack';
+import { createClosureRequest, createPhotoRequest, createRouteRequest } from './requests';
 
 const PAL_COUNT = 11;
 const email = 'traveller@daymark.test';
 
-async function createPhoto({ owner: { tripId, lat, lon } }) {
-  const takenAt = new Date().toISOString();
-  const photo = { id: randomUUID(), tripId, lat, lon, takenAt, source: 'import' };
-  return ['POST /media', createImageForm(photo, await createImage('jpeg'))];
+async function createImport({ owner }) {
+  return createPhotoRequest(owner, await createImage('jpeg'), { source: 'import' });
 }
 
 async function createClosure({ http, owner }) {
-  const { token, tripId: routeId, lat, lon } = owner;
-  const body = { name: 'Route', lengthM: 800, lines: [encodeLine(owner)] };
+  const { token, tripId: routeId } = owner;
+  const [, body] = createRouteRequest([encodeLine(owner)]);
   await http.send(`PUT /routes/${routeId}`, { token, body });
-  const closure = { id: randomUUID(), routeId, lat, lon, createdAt: new Date().toISOString() };
-  return ['POST /closures', createImageForm(closure, await createImage('jpeg'))];
+  return createClosureRequest({ ...owner, routeId }, await createImage('jpeg'));
 }
 
 async function createReel({ http, owner: { token } }) {
@@ -36,14 +37,18 @@ async function createRepeatedMeeting({ http, owner: { token }, palIds, index }) 
   return ['POST /meet', { id: getId(index), palId: palIds[0], message: '' }];
 }
 
-function withOwner(name: string, operation) {
-  return withCappedStack(name, async (send, stack) => {
-    const [owner, ...pals] = await insertTravellers(stack.database, PAL_COUNT + 1, 'all');
-    await moveBeside(stack, owner, pals);
-    const palIds = await Promise.all(pals.map((pal) => findPalId(stack, pal)));
-    const sendAsOwner = ([requestLine, body]) => send({ requestLine, token: owner.token, body });
-    await operation(sendAsOwner, { ...stack, owner, palIds });
-  });
+function withOwner(name: string, operation, environment?) {
+  return withCappedStack(
+    name,
+    async (send, stack) => {
+      const [owner, ...pals] = await insertTravellers(stack.database, PAL_COUNT + 1, 'all');
+      await moveBeside(stack, owner, pals);
+      const palIds = await Promise.all(pals.map((pal) => findPalId(stack, pal)));
+      const sendAsOwner = ([requestLine, body]) => send({ requestLine, token: owner.token, body });
+      await operation(sendAsOwner, { ...stack, owner, palIds });
+    },
+    environment,
+  );
 }
 
 test.each([
@@ -68,6 +73,12 @@ test.each([
   ],
   ['requests to meet one pal', 3, 'rate_limited', createRepeatedMeeting],
   [
+    'open requests with one pal',
+    1,
+    'already_asked',
+    ({ palIds }) => ['POST /meet', { id: randomUUID(), palId: palIds[0], message: '' }],
+  ],
+  [
     'reports',
     20,
     'too_many_reports',
@@ -87,7 +98,7 @@ test.each([
       { ...createGuardianSettings(owner), contact: index + email },
     ],
   ],
-  ['free imports', 20, 'pro_required', createPhoto],
+  ['free imports', 20, 'pro_required', createImport],
 ])('%s: %i are accepted, and the next gets %s', (name, maxCount, code, createRequest) =>
   withOwner(name, async (send, context) => {
     const outcomes: string[] = [];
@@ -122,3 +133,49 @@ test.each([
     expect(await database.query('SELECT FROM guardians WHERE invited_at > now()')).toHaveLength(1);
   }),
 );
+
+test('a second cheer to one person within the hour is accepted and not delivered', () =>
+  withOwner('cheers to one person', async (send, { database, palIds: [palId] }) => {
+    for (const id of [randomUUID(), randomUUID()]) {
+      expect(await send(['POST /cheers', { id, palId }])).toBe('ok');
+    }
+    expect(await database.query('SELECT FROM cheers WHERE is_delivered')).toHaveLength(1);
+  }));
+
+test('a second day that ends within 6 hours sends the Guardian no message', () =>
+  withOwner('day ended messages', async (send, { database, owner }) => {
+    const settings = { ...createGuardianSettings(owner), notifyDayEnd: true };
+    await send([`PUT /trips/${owner.tripId}/guardian`, settings]);
+    for (const dayId of [randomUUID(), randomUUID()]) {
+      await send([`PUT /days/${dayId}`, createNewDay(owner.tripId, Date.now())]);
+      const dayEnd = { state: 'ended', changedAtMs: Date.now() };
+      expect(await send([`PATCH /days/${dayId}`, dayEnd])).toBe('ok');
+    }
+    expect(await database.query("SELECT FROM deliveries WHERE kind = 'day_ended'")).toHaveLength(1);
+  }));
+
+/** Starting a sign-in only builds a URL, so the server does not call Apple. */
+test('Apple sign-ins: 100 are accepted, and the next gets rate_limited', async () => {
+  const directory = await mkdtemp(path.join(tmpdir(), 'daymark-apple-'));
+  const keyPath = path.join(directory, 'key.p8');
+  const { privateKey } = generateKeyPairSync('ec', { namedCurve: 'P-256' });
+  await writeFile(keyPath, privateKey.export({ type: 'pkcs8', format: 'pem' }));
+  const environment = {
+    APPLE_CLIENT_ID: 'test.daymark',
+    APPLE_KEY_ID: 'key',
+    APPLE_PRIVATE_KEY_FILE: keyPath,
+    APPLE_TEAM_ID: 'team',
+  };
+  const request = ['POST /auth/apple/start', { redirectUri: 'daymark://apple-sign-in' }];
+  const outcomes: string[] = [];
+
+  await withOwner(
+    'Apple sign-ins',
+    async (send) => {
+      for (let index = 0; index <= 100; index++) outcomes.push(await send(request));
+    },
+    environment,
+  ).finally(() => rm(directory, { recursive: true }));
+
+  expect(outcomes).toEqual([...Array(100).fill('ok'), 'rate_limited']);
+});

@@ -1,41 +1,46 @@
+import { spawnSync } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
+import { writeFileSync } from 'node:fs';
 import { request as createHttpRequest } from 'node:http';
-import { encodePolyline } from '@core/geometry/polyline';
+import path from 'node:path';
+import { MINUTE_MS } from '@core/durations';
+import { decodePolyline, encodePolyline } from '@core/geometry/polyline';
 import { range } from 'd3-array';
 
 import { createGuardianSettings } from '../../bench/data/safety';
-import { createBatch, createPoint } from '../../bench/data/tracks';
+import { createBatch } from '../../bench/data/tracks';
 import { insertTravellers } from '../../bench/data/travellers';
+import { getServerExecutable } from '../../bench/stack/releaseServer';
 import { createEntities } from '../api/entities';
-import { createImage, createImageForm } from '../images';
+import { create16BitPng, createImage } from '../images';
 import { withCappedStack } from './cappedStack';
+import {
+  createClosureRequest,
+  createDensestLines,
+  createLine,
+  createPhotoRequest,
+  createRouteRequest,
+  MIB,
+  ORIGIN,
+  type RequestParts,
+} from './requests';
 
-const MIB = 1024 * 1024;
 /** The boundaries and text parts of a photo's form take less than this. */
 const FORM_OVERHEAD_BYTES = 2048;
-const ORIGIN = { index: 0, lat: 42, lon: -8, timeMs: Date.now() - 3_600_000 };
+const KM_PER_DEGREE = 111.19508;
 
 const createChange = (fields: object) => ({ changedAtMs: Date.now(), ...fields });
 /** Each character takes four bytes, and two UTF-16 units. */
 const createText = (length: number) => '🥾'.repeat(length);
-const createRoute = (lines: string[]) => ({ name: 'Route', lengthM: 1, lines });
-const padJson = (body: object, byteCount: number) => JSON.stringify(body).padEnd(byteCount);
+const padBody = ([requestLine, body]: RequestParts, byteCount: number) => [
+  requestLine,
+  JSON.stringify(body).padEnd(byteCount),
+];
 const SHORT_LINE = encodePolyline([
   [0, 0],
   [0.001, 0],
 ]);
-
-function createPhoto({ tripId, lat, lon }, file: Uint8Array, fields = {}) {
-  const takenAt = new Date().toISOString();
-  const photo = { id: randomUUID(), tripId, lat, lon, takenAt, source: 'camera', ...fields };
-  return ['POST /media', createImageForm(photo, file)];
-}
-
-function createLine(pointCount: number) {
-  const points = range(pointCount).map((index) => createPoint(ORIGIN, index));
-  return encodePolyline(points.map(({ lon, lat }) => [lon, lat]));
-}
 
 /** A name, the largest accepted size, a request of a given size, and the code past the limit. */
 type Limit = [string, number, (size: number, values) => unknown, string?];
@@ -76,32 +81,23 @@ const FIELD_LIMITS: Limit[] = [
       },
     ],
   ],
+  ['route name', 200, (size) => createRouteRequest([SHORT_LINE], createText(size))],
   [
-    'route name',
-    200,
-    (size) => [
-      `PUT /routes/${randomUUID()}`,
-      { ...createRoute([SHORT_LINE]), name: createText(size) },
-    ],
+    'kilometres between route points',
+    19_900,
+    (size) =>
+      createRouteRequest([
+        encodePolyline([
+          [0, 0],
+          [(size - 0.5) / KM_PER_DEGREE, 0],
+        ]),
+      ]),
   ],
   ['route search', 200, (size) => [`GET /routes?search=${encodeURIComponent(createText(size))}`]],
   [
     'closure note',
     280,
-    (size, { routeId, lat, lon, image }) => [
-      'POST /closures',
-      createImageForm(
-        {
-          id: randomUUID(),
-          routeId,
-          lat,
-          lon,
-          createdAt: new Date().toISOString(),
-          note: createText(size),
-        },
-        image,
-      ),
-    ],
+    (size, values) => createClosureRequest(values, values.image, { note: createText(size) }),
   ],
   [
     'report note',
@@ -119,7 +115,7 @@ const FIELD_LIMITS: Limit[] = [
   [
     'fingerprint',
     512,
-    (size, values) => createPhoto(values, values.image, { fingerprint: 'a'.repeat(size) }),
+    (size, values) => createPhotoRequest(values, values.image, { fingerprint: 'a'.repeat(size) }),
   ],
   [
     'point batch',
@@ -152,29 +148,27 @@ const BULK_LIMITS: Limit[] = [
   [
     'JSON body',
     MIB / 2,
-    (size) => ['PATCH /me', padJson(createChange({}), size)],
+    (size) => padBody(['PATCH /me', createChange({})], size),
     'body_too_large',
   ],
   [
     'route body',
     12 * MIB,
-    (size) => [`PUT /routes/${randomUUID()}`, padJson(createRoute([SHORT_LINE]), size)],
+    (size) => padBody(createRouteRequest([SHORT_LINE]), size),
     'body_too_large',
   ],
+  ['route points', 450_000, (size) => createRouteRequest([createLine(size)])],
+  ['route of two-point lines', 225_000, (size) => createRouteRequest(Array(size).fill(SHORT_LINE))],
   [
-    'route points',
-    450_000,
-    (size) => [`PUT /routes/${randomUUID()}`, createRoute([createLine(size)])],
-  ],
-  [
-    'route of two-point lines',
-    225_000,
-    (size) => [`PUT /routes/${randomUUID()}`, createRoute(Array(size).fill(SHORT_LINE))],
+    '16-bit png rows of 8,000 pixels',
+    3250,
+    (size, values) => createPhotoRequest(values, create16BitPng(8000, size)),
+    'image_too_large',
   ],
   ...['jpeg', 'png', 'webp'].map((format): Limit => [
     `${format} rows of 8,000 pixels`,
     format === 'webp' ? 3250 : 6500,
-    async (size, values) => createPhoto(values, await createImage(format, 8000, size)),
+    async (size, values) => createPhotoRequest(values, await createImage(format, 8000, size)),
     'image_too_large',
   ]),
 ];
@@ -210,19 +204,9 @@ test.each(BULK_LIMITS.map((limit) => [limit[0], limit]))(
 test('a route body full of the shortest points or lines is refused', () =>
   withCappedStack('Densest route', async (send, { database }) => {
     const [{ token }] = await insertTravellers(database, 1);
-    const byteCount = 12 * MIB - 100;
-    const densestLines = [
-      ['??'.repeat(byteCount / 2)],
-      Array(Math.floor(byteCount / 7)).fill('????'),
-      Array(Math.floor(byteCount / 3)).fill(''),
-    ];
-    for (const lines of densestLines) {
-      const request = {
-        requestLine: `PUT /routes/${randomUUID()}`,
-        token,
-        body: createRoute(lines),
-      };
-      expect(await send(request)).toBe('invalid_field');
+    for (const lines of createDensestLines()) {
+      const [requestLine, body] = createRouteRequest(lines);
+      expect(await send({ requestLine, token, body })).toBe('invalid_field');
     }
   }));
 
@@ -230,7 +214,7 @@ test('an image request is accepted at 20 MiB, and a longer one is refused before
   withCappedStack('Image body', async (send, { database, server }) => {
     const [owner] = await insertTravellers(database, 1);
     const file = Buffer.concat([await createImage('jpeg')], 20 * MIB - FORM_OVERHEAD_BYTES);
-    const [requestLine, body] = createPhoto(owner, file);
+    const [requestLine, body] = createPhotoRequest(owner, file);
     expect(await send({ requestLine, token: owner.token, body })).toBe('ok');
 
     const headers = { authorization: `Bearer ${owner.token}`, 'content-length': 20 * MIB + 1 };
@@ -240,3 +224,56 @@ test('an image request is accepted at 20 MiB, and a longer one is refused before
     request.destroy();
     expect(response.statusCode).toBe(413);
   }));
+
+test('a receipt passes validation at 16,384 bytes and is refused just past it', () =>
+  withCappedStack('Receipt', async (send, { database }) => {
+    const [{ token }] = await insertTravellers(database, 1);
+    const sendReceipt = (byteCount: number) => {
+      const body = { store: 'appStore', token: 'a'.repeat(byteCount) };
+      return send({ requestLine: 'POST /entitlements/verify', token, body });
+    };
+    expect(await sendReceipt(16_385)).toBe('invalid_field');
+    expect(await sendReceipt(16_384)).toBe('store_not_configured');
+  }));
+
+test('an inbox page has 100 messages', () =>
+  withCappedStack('Inbox page', async (_send, { database, http }) => {
+    const [{ token, userId }] = await insertTravellers(database, 1);
+    await database.query(
+      `INSERT INTO inbox_messages (user_id, payload, created_at)
+       SELECT $1, $2, now() FROM generate_series(1, 101)`,
+      [userId, { type: 'alertChanged', alertId: randomUUID() }],
+    );
+    expect((await http.send('GET /inbox', { token })).readJson().messages).toHaveLength(100);
+  }));
+
+test("an imported route's attribution may have 1,000 characters", () =>
+  withCappedStack('Attribution', async (_send, { database, directory }) => {
+    const filePath = path.join(directory, 'routes.geojson');
+    function importRoute(length: number) {
+      const properties = { slug: 'route', name: 'Route', attribution: createText(length) };
+      const geometry = { type: 'LineString', coordinates: decodePolyline(SHORT_LINE) };
+      const features = [{ type: 'Feature', properties, geometry }];
+      writeFileSync(filePath, JSON.stringify({ type: 'FeatureCollection', features }));
+      const env = { ...process.env, DATABASE_URL: database.url };
+      return spawnSync(getServerExecutable(), ['routes', 'import', filePath], { env }).status;
+    }
+    expect([importRoute(1001), importRoute(1000)]).toEqual([1, 0]);
+  }));
+
+// Concurrent, so that its five idle minutes overlap this file's other tests.
+test.concurrent('a request whose body stalls gets 408 after 5 minutes', () =>
+  withCappedStack('Stalled request', async (_send, { database, server }) => {
+    const [{ token }] = await insertTravellers(database, 1);
+    const headers = { authorization: `Bearer ${token}`, 'content-length': MIB };
+    const options = { method: 'PUT', headers, agent: false };
+    const request = createHttpRequest(`${server.url}/routes/${randomUUID()}`, options);
+    const startMs = performance.now();
+    request.flushHeaders();
+    const [response] = await once(request, 'response');
+    request.destroy();
+
+    expect(response.statusCode).toBe(408);
+    expect(Math.floor((performance.now() - startMs) / MINUTE_MS)).toBe(5);
+  }),
+);

@@ -63,6 +63,20 @@ pub async fn find_image_directory(
     .await
 }
 
+pub async fn count_unexpired_closures(
+    executor: impl PgExecutor<'_>,
+    reporter_id: Uuid,
+    now: DateTime<Utc>,
+) -> sqlx::Result<i64> {
+    sqlx::query_scalar!(
+        r#"SELECT count(*) AS "count!" FROM closures WHERE reporter_id = $1 AND expires_at > $2"#,
+        reporter_id,
+        now,
+    )
+    .fetch_one(executor)
+    .await
+}
+
 pub async fn count_submissions_since(
     executor: impl PgExecutor<'_>,
     reporter_id: Uuid,

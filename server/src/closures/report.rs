@@ -6,9 +6,10 @@ use uuid::Uuid;
 
 use super::types::{Closure, ClosureUpload, NewClosure};
 use super::{CLOSURE, RATE_LIMIT_WINDOW, queries};
-use crate::auth::AuthUser;
 use crate::error::{ApiError, ApiResult};
+use crate::http::Uploader;
 use crate::media::{ImageUpload, retain_directory, store_image};
+use crate::quotas::require_within_quota;
 use crate::routes::{self, require_route};
 use crate::state::AppState;
 use crate::tombstones::require_not_deleted;
@@ -23,7 +24,7 @@ const MAX_REPORTS_PER_WINDOW: i64 = 10;
 )]
 pub async fn report_closure(
     State(state): State<AppState>,
-    user: AuthUser,
+    user: Uploader,
     ImageUpload {
         fields: closure,
         file,
@@ -71,6 +72,10 @@ async fn check_report(
         return Ok(Some(existing));
     }
     require_not_deleted(&mut *transaction, CLOSURE, user_id, id).await?;
+    let closure_count =
+        queries::count_unexpired_closures(&mut *transaction, user_id, state.clock.now()).await?;
+    let quota = state.settings.quotas.closures_per_account;
+    require_within_quota("unexpired closures", closure_count + 1, quota)?;
     let since = state.clock.now() - RATE_LIMIT_WINDOW;
     if queries::count_submissions_since(transaction, user_id, since).await?
         >= MAX_REPORTS_PER_WINDOW

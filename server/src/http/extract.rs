@@ -21,11 +21,8 @@ pub struct ValidPath<T>(pub T);
 impl<S: Send + Sync, T: DeserializeOwned + Validate<Context = ()>> FromRequest<S> for ValidJson<T> {
     type Rejection = ApiError;
 
-    async fn from_request(request: Request, state: &S) -> ApiResult<Self> {
-        let body = Bytes::from_request(request, state)
-            .await
-            .map_err(|rejection| describe_body_error(rejection.status(), rejection.body_text()))?;
-        validate_fields(parse_json(&body)?).map(Self)
+    async fn from_request(request: Request, _state: &S) -> ApiResult<Self> {
+        parse_valid_json(&read_body(request).await?).map(Self)
     }
 }
 
@@ -58,6 +55,13 @@ impl<S: Send + Sync, T: DeserializeOwned + Send> FromRequestParts<S> for ValidPa
     }
 }
 
+/// Reads the whole body, up to the route's limit.
+pub(crate) async fn read_body(request: Request) -> ApiResult<Bytes> {
+    Bytes::from_request(request, &())
+        .await
+        .map_err(|rejection| describe_body_error(rejection.status(), rejection.body_text()))
+}
+
 /// An interrupted body is answered with 408, which clients retry.
 pub(crate) fn describe_body_error(status: StatusCode, message: String) -> ApiError {
     match status {
@@ -72,6 +76,12 @@ pub(crate) fn parse_form<T: DeserializeOwned + Validate<Context = ()>>(form: &st
     let fields = serde_path_to_error::deserialize(serde_urlencoded::Deserializer::new(pairs))
         .map_err(|error| describe_field_error(&error))?;
     validate_fields(fields)
+}
+
+pub(crate) fn parse_valid_json<T: DeserializeOwned + Validate<Context = ()>>(
+    body: &[u8],
+) -> ApiResult<T> {
+    validate_fields(parse_json(body)?)
 }
 
 fn parse_json<T: DeserializeOwned>(body: &[u8]) -> ApiResult<T> {

@@ -1,8 +1,9 @@
 //! Uploaded images: receiving, re-encoding, storing, serving and removing them.
 //!
-//! A resource that has images takes an [`ImageUpload`] on a route with [`create_upload_limit`],
-//! calls [`store_image`], and calls [`retain_directory`] in the transaction that inserts its row.
-//! An `enqueue_media_deletion` trigger on its table removes the files with the row.
+//! A resource that has images takes an `Uploader` and an [`ImageUpload`] on a route with
+//! [`create_upload_limit`], calls [`store_image`], and calls [`retain_directory`] in the transaction
+//! that inserts its row. An `enqueue_media_deletion` trigger on its table removes the files with
+//! the row.
 
 mod deletions;
 pub mod photos;

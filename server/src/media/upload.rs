@@ -3,7 +3,7 @@
 use axum::body::Bytes;
 use axum::extract::multipart::MultipartError;
 use axum::extract::{DefaultBodyLimit, FromRequest, Multipart, Request};
-use axum::http::{StatusCode, header};
+use axum::http::StatusCode;
 use garde::Validate;
 use serde::Deserialize;
 use serde::de::DeserializeOwned;
@@ -12,12 +12,11 @@ use utoipa::ToSchema;
 
 use crate::error::{ApiError, ApiResult};
 use crate::http::extract::{describe_body_error, describe_malformed_request, parse_form};
-
-const MAX_BODY_BYTES: usize = 20 * 1024 * 1024;
+use crate::http::uploader::{MAX_UPLOAD_BYTES, parse_content_length};
 
 /// The layer that a route needs to take an [`ImageUpload`].
 pub fn create_upload_limit() -> DefaultBodyLimit {
-    DefaultBodyLimit::max(MAX_BODY_BYTES)
+    DefaultBodyLimit::max(MAX_UPLOAD_BYTES)
 }
 
 /// The parts that every image upload has, besides those of its resource.
@@ -73,11 +72,10 @@ impl<S: Send + Sync, T: DeserializeOwned + Validate<Context = ()>> FromRequest<S
 
 /// Refuses an oversized upload before any of its body is read.
 fn require_declared_length_within_limit(request: &Request) -> ApiResult<()> {
-    let header = request.headers().get(header::CONTENT_LENGTH);
-    match header.and_then(|value| value.to_str().ok()?.parse::<usize>().ok()) {
-        Some(length) if length > MAX_BODY_BYTES => Err(describe_body_error(
+    match parse_content_length(request.headers()) {
+        Some(length) if length > MAX_UPLOAD_BYTES => Err(describe_body_error(
             StatusCode::PAYLOAD_TOO_LARGE,
-            format!("body must have at most {MAX_BODY_BYTES} bytes, got {length}"),
+            format!("body must have at most {MAX_UPLOAD_BYTES} bytes, got {length}"),
         )),
         _ => Ok(()),
     }

@@ -2,22 +2,15 @@ use axum::Json;
 use axum::extract::State;
 use uuid::Uuid;
 
+use super::ROUTE;
 use super::queries::{self, RouteFilter};
 use super::search::build_search_patterns;
-use super::storage::{Origin, RouteContent, RouteGeometry, store_route};
-use super::types::{
-    MAX_PAGE_SIZE, NewRoute, Route, RouteDetail, RouteList, RouteMetadata, RouteQuery,
-};
-use super::{ROUTE, require_route};
+use super::types::{MAX_PAGE_SIZE, RouteDetail, RouteList, RouteQuery};
 use crate::auth::AuthUser;
-use crate::error::{ApiError, ApiResult};
-use crate::geometry::lines::{count_encoded_points, decode_lines};
-use crate::http::{ValidJson, ValidPath, ValidQuery};
+use crate::error::ApiResult;
+use crate::http::{ValidPath, ValidQuery};
 use crate::state::AppState;
 use crate::tombstones::{self, Deletion};
-
-/// A GPX point takes at least 24 bytes, so a 10 MiB file has at most 436,906.
-const MAX_POINT_COUNT: usize = 450_000;
 
 /// Lists the account's private routes and the library, with the values of each filter.
 #[utoipa::path(get, path = "/routes", params(RouteQuery), responses((status = OK, body = RouteList)))]
@@ -60,53 +53,6 @@ pub async fn get_route(
         Some(detail) => Ok(Json(detail)),
         None => Err(tombstones::explain_missing_entity(&state.pool, ROUTE, user.id, id).await),
     }
-}
-
-/// Creates the private route if it does not exist, and otherwise changes nothing.
-#[utoipa::path(
-    put, path = "/routes/{id}", params(("id" = Uuid, Path)), request_body = NewRoute,
-    responses((status = OK, body = Route)),
-)]
-pub async fn create_route(
-    State(state): State<AppState>,
-    user: AuthUser,
-    ValidPath(id): ValidPath<Uuid>,
-    ValidJson(new_route): ValidJson<NewRoute>,
-) -> ApiResult<Json<Route>> {
-    let metadata = RouteMetadata {
-        name: new_route.name.trim().to_owned(),
-        length_m: new_route.length_m,
-        ..RouteMetadata::default()
-    };
-    let geometry = tokio::task::spawn_blocking(move || parse_geometry(&new_route.lines))
-        .await?
-        .map_err(|error| ApiError::invalid_field("lines", error))?;
-
-    let mut transaction = state.pool.begin().await?;
-    let content = RouteContent {
-        origin: Origin::Account(user.id),
-        metadata: &metadata,
-        has_published_length: false,
-        geometry: &geometry,
-    };
-    store_route(&mut transaction, id, &content).await?;
-    tombstones::require_not_deleted(&mut *transaction, ROUTE, user.id, id).await?;
-    transaction.commit().await?;
-    Ok(Json(require_route(&state.pool, user.id, id).await?))
-}
-
-fn parse_geometry(encoded_lines: &[String]) -> anyhow::Result<RouteGeometry> {
-    // Checked first, since decoded lines take up to eight times the memory of their text.
-    let point_count = count_encoded_points(encoded_lines);
-    anyhow::ensure!(
-        point_count <= MAX_POINT_COUNT,
-        "must have at most {MAX_POINT_COUNT} points, got {point_count}"
-    );
-    anyhow::ensure!(
-        point_count >= 2 * encoded_lines.len(),
-        "each line must have at least 2 points"
-    );
-    RouteGeometry::new(&decode_lines(encoded_lines)?)
 }
 
 /// Deletes a private route, after which its trips have no route. Repeating it succeeds.

@@ -6,6 +6,7 @@ pub mod queries;
 mod search;
 mod storage;
 mod types;
+mod upload;
 
 use axum::extract::DefaultBodyLimit;
 use sqlx::PgPool;
@@ -28,7 +29,7 @@ pub fn router() -> OpenApiRouter<AppState> {
     OpenApiRouter::new()
         .routes(routes!(handlers::list_routes))
         .routes(routes!(handlers::get_route, handlers::delete_route))
-        .routes(routes!(handlers::create_route).layer(DefaultBodyLimit::max(MAX_ROUTE_BODY_BYTES)))
+        .routes(routes!(upload::create_route).layer(DefaultBodyLimit::max(MAX_ROUTE_BODY_BYTES)))
 }
 
 /// Returns a library route or one that `user_id` owns. Fails with 410 if they deleted it, else 404.

@@ -149,3 +149,42 @@ pub(super) async fn delete_route(
     .await?;
     Ok(result.rows_affected() > 0)
 }
+
+/// What an account's private routes count towards its quotas.
+pub(super) struct RouteUsage {
+    pub route_count: i64,
+    pub point_count: i64,
+}
+
+pub(super) async fn measure_usage(
+    executor: impl PgExecutor<'_>,
+    owner_id: Uuid,
+) -> sqlx::Result<RouteUsage> {
+    sqlx::query_as!(
+        RouteUsage,
+        r#"SELECT count(*) AS "route_count!", coalesce(sum(point_count), 0) AS "point_count!"
+           FROM routes LEFT JOIN route_point_counts ON route_id = id WHERE owner_id = $1"#,
+        owner_id,
+    )
+    .fetch_one(executor)
+    .await
+}
+
+/// Does nothing unless `owner_id` has the route, and it has no count yet.
+pub(super) async fn insert_point_count(
+    executor: impl PgExecutor<'_>,
+    owner_id: Uuid,
+    id: Uuid,
+    point_count: i32,
+) -> sqlx::Result<()> {
+    sqlx::query!(
+        "INSERT INTO route_point_counts (route_id, point_count)
+         SELECT id, $3 FROM routes WHERE owner_id = $1 AND id = $2 ON CONFLICT DO NOTHING",
+        owner_id,
+        id,
+        point_count,
+    )
+    .execute(executor)
+    .await?;
+    Ok(())
+}

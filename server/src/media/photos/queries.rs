@@ -51,6 +51,19 @@ pub(super) async fn find_owned_directory(
     .await
 }
 
+pub(super) async fn count_owned_photos(
+    executor: impl PgExecutor<'_>,
+    owner_id: Uuid,
+) -> sqlx::Result<i64> {
+    sqlx::query_scalar!(
+        r#"SELECT count(*) AS "count!" FROM photos JOIN trips ON trips.id = trip_id
+           WHERE owner_id = $1"#,
+        owner_id,
+    )
+    .fetch_one(executor)
+    .await
+}
+
 pub(super) struct TripImports {
     pub import_count: i64,
     pub has_fingerprint: bool,

@@ -6,10 +6,11 @@ use uuid::Uuid;
 
 use super::types::{NewPhoto, Photo, PhotoSource, PhotoUpload};
 use super::{FREE_IMPORT_LIMIT, PHOTO, queries};
-use crate::auth::AuthUser;
 use crate::days::DAY;
 use crate::error::{ApiError, ApiResult};
+use crate::http::Uploader;
 use crate::media::{ImageUpload, retain_directory, store_image};
+use crate::quotas::require_within_quota;
 use crate::state::AppState;
 use crate::tombstones::{explain_missing_entity, require_not_deleted};
 use crate::trips::require_locked_trip;
@@ -22,7 +23,7 @@ use crate::users;
 )]
 pub async fn upload_photo(
     State(state): State<AppState>,
-    user: AuthUser,
+    user: Uploader,
     ImageUpload {
         fields: photo,
         file,
@@ -34,6 +35,9 @@ pub async fn upload_photo(
         return Ok(Json(existing));
     }
     transaction.rollback().await?;
+    let photo_count = queries::count_owned_photos(&state.pool, user.id).await?;
+    let quota = state.settings.quotas.photos_per_account;
+    require_within_quota("photos", photo_count + 1, quota)?;
 
     let image = store_image(&state, user.id, &photo.trip_id.to_string(), file).await?;
 

@@ -31,7 +31,7 @@ async fn start_with_route() -> (TestApp, Client, Entity) {
 }
 
 /// A new closure halfway along `NORTHWARD_LINE`, with the top-level fields of `overrides`.
-fn build_closure(route: &Entity, overrides: &Value) -> Value {
+pub fn build_closure(route: &Entity, overrides: &Value) -> Value {
     let closure = json!({
         "id": Uuid::new_v4(),
         "routeId": route.id,
@@ -43,7 +43,7 @@ fn build_closure(route: &Entity, overrides: &Value) -> Value {
     override_fields(closure, overrides)
 }
 
-async fn post_closure(client: &Client, fields: &Value) -> Response {
+pub async fn post_closure(client: &Client, fields: &Value) -> Response {
     client
         .post_image("/closures", fields, &build_jpeg(16, 8))
         .await

@@ -27,7 +27,7 @@ pub fn encode_line(positions: &[(f64, f64)]) -> String {
     polyline::encode_coordinates(LineString::from(positions.to_vec()), 5).unwrap()
 }
 
-fn build_route(lines: &[&[(f64, f64)]]) -> Value {
+pub fn build_route(lines: &[&[(f64, f64)]]) -> Value {
     let lines: Vec<String> = lines.iter().map(|line| encode_line(line)).collect();
     json!({ "name": "Weekend ride", "lengthM": 11_060.0, "lines": lines })
 }

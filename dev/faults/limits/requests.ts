@@ -1,0 +1,53 @@
+import { randomUUID } from 'node:crypto';
+
+import { encodePolyline } from '@core/geometry/polyline';
+import { formatTimestamp } from '@data/api/timestamps';
+import { range } from 'd3-array';
+
+import { createPoint } from '../../bench/data/tracks';
+import type { Traveller } from '../../bench/data/travellers';
+import { createImageForm } from '../images';
+
+export type RequestParts = [requestLine: string, body: unknown];
+
+export const MIB = 1024 * 1024;
+export const ORIGIN = { index: 0, lat: 42, lon: -8, timeMs: Date.now() - 3_600_000 };
+
+export function createLine(pointCount: number): string {
+  const points = range(pointCount).map((index) => createPoint(ORIGIN, index));
+  return encodePolyline(points.map(({ lon, lat }) => [lon, lat]));
+}
+
+export function createRouteRequest(lines: string[], name = 'Route'): RequestParts {
+  return [`PUT /routes/${randomUUID()}`, { name, lengthM: 1, lines }];
+}
+
+/** The lines that fill a route's largest body with the most points, lines and empty lines. */
+export function createDensestLines(): string[][] {
+  const byteCount = 12 * MIB - 100;
+  return [
+    ['??'.repeat(byteCount / 2)],
+    Array<string>(Math.floor(byteCount / 7)).fill('????'),
+    Array<string>(Math.floor(byteCount / 3)).fill(''),
+  ];
+}
+
+export function createPhotoRequest(
+  { tripId, lat, lon }: Traveller,
+  file: Uint8Array,
+  fields = {},
+): RequestParts {
+  const takenAt = formatTimestamp(Date.now());
+  const photo = { id: randomUUID(), tripId, lat, lon, takenAt, source: 'camera', ...fields };
+  return ['POST /media', createImageForm(photo, file)];
+}
+
+export function createClosureRequest(
+  { routeId, lat, lon }: { routeId: string; lat: number; lon: number },
+  file: Uint8Array,
+  fields = {},
+): RequestParts {
+  const createdAt = formatTimestamp(Date.now());
+  const closure = { id: randomUUID(), routeId, lat, lon, createdAt, ...fields };
+  return ['POST /closures', createImageForm(closure, file)];
+}
