@@ -150,3 +150,22 @@ if (CORPUS_DIRECTORY) {
     }
   });
 }
+
+test('a double tap enlarges a photo, until another is shown', async ({ page, phone, account }) => {
+  await loadLangtangTrip(account);
+  await loadLangtangPhotos(account);
+  const tripId = createDemoId(account, LANGTANG_TRIP_NAME);
+  await phone.launchApp({ account, path: `/trips/${tripId}/photos` });
+  await page
+    .getByRole('button', { name: /^Photo, / })
+    .first()
+    .click();
+  const image = page.getByRole('img', { name: 'Trip photo' }).first();
+  const getScale = async () => (await image.boundingBox())!.width / page.viewportSize()!.width;
+
+  await image.dblclick();
+  await expect.poll(getScale).toBeCloseTo(2.5);
+
+  await pressButton(page, 'Next photo');
+  await expect.poll(getScale).toBeCloseTo(1);
+});

@@ -1,4 +1,4 @@
-export type SharedFileType = 'gpx' | 'mp4';
+export type SharedFileType = 'gpx' | 'jpeg' | 'mp4';
 
 /** The share methods open the system share sheet, and also resolve when it is dismissed. */
 export interface SharingService {

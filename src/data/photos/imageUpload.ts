@@ -11,6 +11,7 @@ const REFUSAL_CAUSES: Record<string, string> = {
   image_unsupported: 'The file isn’t a picture that we can read.',
   image_corrupt: 'The file is damaged.',
   image_truncated: 'Only part of the file arrived.',
+  quota_exceeded: 'Your account is full. Delete some older ones, then try again.',
 };
 
 /** A JPEG that `PhotoService.storePhoto` wrote. */

@@ -7,6 +7,7 @@ import { requireStoredFile } from './storedFile';
 
 const FILE_TYPES: Record<SharedFileType, SharingOptions> = {
   gpx: { mimeType: 'application/gpx+xml', UTI: 'com.topografix.gpx' },
+  jpeg: { mimeType: 'image/jpeg', UTI: 'public.jpeg' },
   mp4: { mimeType: 'video/mp4', UTI: 'public.mpeg-4' },
 };
 

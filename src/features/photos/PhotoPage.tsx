@@ -4,43 +4,26 @@ import { Spinner } from '@ui/Spinner';
 import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated from 'react-native-reanimated';
 
 import { usePhotoUri } from './usePhotoUri';
+import { useZoomGesture, type ZoomOptions } from './useZoomGesture';
 
-const MAX_SCALE = 4;
-
-interface PhotoPageProps {
+interface PhotoPageProps extends ZoomOptions {
   photo: PhotoKey;
-  width: number;
-  height: number;
 }
 
-/** One page of the viewer. Pinching magnifies the photo until the fingers lift. */
-export function PhotoPage({ photo, width, height }: PhotoPageProps): ReactElement {
+/** One page of the viewer. */
+export function PhotoPage({ photo, ...zoomOptions }: PhotoPageProps): ReactElement {
   const thumbnail = usePhotoUri(photo, 'thumbnail');
   const display = usePhotoUri(photo, 'display');
   const uri = display.uri ?? thumbnail.uri;
-  const scale = useSharedValue(1);
-  const focus = useSharedValue({ x: 0, y: 0 });
-  const pinch = Gesture.Pinch()
-    .onUpdate((event) => {
-      scale.set(Math.min(Math.max(event.scale, 1), MAX_SCALE));
-      if (event.numberOfPointers < 2) return;
-      focus.set({ x: event.focalX - width / 2, y: event.focalY - height / 2 });
-    })
-    .onFinalize(() => scale.set(withTiming(1)));
-  const zoomStyle = useAnimatedStyle(() => ({
-    transform: [
-      { translateX: focus.get().x * (1 - scale.get()) },
-      { translateY: focus.get().y * (1 - scale.get()) },
-      { scale: scale.get() },
-    ],
-  }));
+  const { gesture, zoomStyle } = useZoomGesture(zoomOptions);
+  const { width, height } = zoomOptions;
 
   return (
-    <GestureDetector gesture={pinch} touchAction="pan-x">
+    <GestureDetector gesture={gesture} touchAction="pan-x">
       <View style={[styles.page, { width, height }]}>
         {uri !== null && (
           <Animated.View

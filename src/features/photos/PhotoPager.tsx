@@ -15,6 +15,8 @@ export function PhotoPager({ photos, index, onIndexChange }: PhotoPagerProps): R
   const { width } = useWindowDimensions();
   const [height, setHeight] = useState(0);
   const [initialIndex] = useState(index);
+  const [zoomedIndex, setZoomedIndex] = useState<number | null>(null);
+  if (zoomedIndex !== null && zoomedIndex !== index) setZoomedIndex(null);
   const listRef = useRef<FlatList<Photo>>(null);
   const scrolledIndex = useRef(index);
 
@@ -30,9 +32,18 @@ export function PhotoPager({ photos, index, onIndexChange }: PhotoPagerProps): R
         ref={listRef}
         horizontal
         pagingEnabled
+        scrollEnabled={zoomedIndex === null}
         data={photos}
         keyExtractor={({ id }) => id}
-        renderItem={({ item }) => <PhotoPage photo={item} width={width} height={height} />}
+        renderItem={({ item, index: itemIndex }) => (
+          <PhotoPage
+            photo={item}
+            width={width}
+            height={height}
+            isZoomed={itemIndex === zoomedIndex}
+            onZoomChange={(isZoomed) => setZoomedIndex(isZoomed ? itemIndex : null)}
+          />
+        )}
         getItemLayout={(_, itemIndex) => ({
           index: itemIndex,
           length: width,

@@ -7,12 +7,12 @@ import { IconButton } from '@ui/IconButton';
 import { Screen } from '@ui/Screen';
 import { spacing } from '@ui/tokens';
 import { useConfirm } from '@ui/useConfirm';
+import { useSnackbar } from '@ui/useSnackbar';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { MissingPhotoScreen } from './MissingPhotoScreen';
 import { PhotoCaption } from './PhotoCaption';
-import { openPlacement } from './photoNavigation';
 import { PhotoPager } from './PhotoPager';
 import { PhotoStatusBanner } from './PhotoStatusBanner';
 import { useTripPhotos } from './useTripPhotos';
@@ -28,12 +28,18 @@ export function PhotoViewerScreen({ tripId, photoId }: PhotoViewerScreenProps): 
   const photos = useTripPhotos(tripId);
   const runAction = useRunAction();
   const confirm = useConfirm();
+  const showSnackbar = useSnackbar();
   const [currentId, setCurrentId] = useState(photoId);
   const index = photos.findIndex(({ id }) => id === currentId);
   const photo = photos[index];
   if (!photo) return <MissingPhotoScreen tripId={tripId} />;
 
   const showPhoto = (nextIndex: number): void => setCurrentId(photos[nextIndex]?.id ?? currentId);
+
+  async function sharePhoto(target: Photo): Promise<void> {
+    const isShared = await service.sharePhoto(target);
+    if (!isShared) showSnackbar('This photo isn’t on this phone yet. Try again with signal.');
+  }
 
   async function confirmAndDelete(target: Photo): Promise<void> {
     const isConfirmed = await confirm({
@@ -60,9 +66,9 @@ export function PhotoViewerScreen({ tripId, photoId }: PhotoViewerScreenProps): 
       actions={
         <>
           <IconButton
-            icon="map-marker-outline"
-            label="Show or move on the map"
-            onPress={() => openPlacement(tripId, photo.id)}
+            icon="share-variant-outline"
+            label="Share photo"
+            onPress={() => runAction(() => sharePhoto(photo))}
           />
           <IconButton
             icon="trash-can-outline"

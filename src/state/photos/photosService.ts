@@ -143,6 +143,13 @@ export function createPhotosService(
     loadPhotos,
     loadImageUri: async (photo, size, signal) =>
       requireLibrary().photoFiles.loadUri(photo, size, signal),
+    async sharePhoto(photo) {
+      const { photoFiles } = requireLibrary();
+      const { signal } = new AbortController();
+      if (!(await photoFiles.loadUri(photo, 'display', signal).catch(() => null))) return false;
+      await adapters.sharing.shareFile(photoFiles.getDisplayPath(photo), 'jpeg');
+      return true;
+    },
     async addCameraPhoto(picked) {
       const entry = await intake.addCameraPhoto(requireLibrary(), picked);
       void lookupLoop?.runIfDue();

@@ -37,6 +37,8 @@ export interface PhotosService {
   loadPhotos(tripId: string): Promise<void>;
   /** Null when `signal` aborts first. Rejects when the image needs a download and that fails. */
   loadImageUri(photo: PhotoKey, size: ImageSize, signal: AbortSignal): Promise<string | null>;
+  /** Opens the share sheet. Resolves to false if the image needs a download and that fails. */
+  sharePhoto(photo: PhotoKey): Promise<boolean>;
   /** Adds the photo to the active trip at the current fix, and resolves to it. */
   addCameraPhoto(picked: PickedPhoto): Promise<Photo>;
   /** Reports each photo's outcome in `photoImport`. Waits for an import that is running. */
