@@ -46,3 +46,32 @@ test('loading the demo data twice leaves one copy of each trip and day', async (
   await expect(getDayRow(page, 4)).toContainText('Langtang to Kyanjin Gompa');
   await expect(getDayRow(page, 5)).toHaveCount(0);
 });
+
+test('the first day of an active trip is on its first screen', async ({ page, phone, account }) => {
+  await loadDemoData(account);
+  await phone.launchApp({ account });
+
+  await openTrip(page, 'Langtang Valley');
+
+  await expect(getFigure(getDayRow(page, 1), /^Distance/)).toBeInViewport({ ratio: 1 });
+});
+
+test.describe('with motion', () => {
+  test.use({ contextOptions: { reducedMotion: 'no-preference' } });
+
+  test('dragging a sheet down closes it and frees the screen', async ({ page, phone, account }) => {
+    await phone.launchApp({ account });
+    await createTrip(page, 'Camino 2025');
+    await openTrip(page, 'Camino 2025');
+    await pressButton(page, 'Trip options');
+
+    await page.getByRole('dialog').getByRole('heading').hover();
+    await page.mouse.down();
+    await page.mouse.move(200, page.viewportSize()!.height - 100, { steps: 10 });
+    await page.mouse.up();
+
+    await expect(page.getByRole('dialog')).toBeHidden();
+    await pressButton(page, 'Back');
+    await expect(page.getByRole('heading', { name: 'Trips' })).toBeVisible();
+  });
+});

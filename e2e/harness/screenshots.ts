@@ -21,13 +21,19 @@ export function waitForFrames(page: Page) {
   );
 }
 
-/** Waits until fonts have loaded and every visible map has been drawn. */
+/** Waits until fonts and thumbnails have loaded and every visible map has been drawn. */
 export async function waitUntilDrawn(page: Page) {
   const frame = page.frames().at(-1)!;
   await frame.evaluate(async () => void (await document.fonts.ready));
   await waitForFrames(page);
   const busyMaps = frame.locator('.maplibregl-map[aria-busy="true"]:visible');
   await expect(busyMaps).toHaveCount(0, { timeout: 90_000 });
+  // A test may be holding a download on purpose, so a timeout is not a failure.
+  const busyThumbnails = frame.locator('[aria-hidden][aria-busy="true"]:visible');
+  await expect(busyThumbnails)
+    .toHaveCount(0, { timeout: 10_000 })
+    .catch(() => undefined);
+  await waitForFrames(page);
 }
 
 /**

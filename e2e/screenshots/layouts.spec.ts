@@ -31,7 +31,10 @@ test('layouts of Record', async ({ page, phone, account }) => {
   const tripPath = await loadFullAccount(account);
   await grantPro(account);
   await phone.launchApp({ account, path: tripPath });
+  await pressButton(page, 'Trip options');
+  await pressButton(page, /^Trip mode/);
   await page.getByRole('switch', { name: 'Trip mode' }).click();
+  await pressButton(page, 'Back');
   await pressButton(page, 'Back');
   await openTab(page, 'Record');
   await pressButton(page, 'Share live');

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import type { ButtonAction } from './Button';
 import { EmptyState } from './EmptyState';
 
 interface ErrorStateProps {
@@ -7,6 +8,7 @@ interface ErrorStateProps {
   message: string;
   isOffline?: boolean;
   onRetry: () => void;
+  secondaryAction?: ButtonAction;
 }
 
 export function ErrorState({
@@ -14,6 +16,7 @@ export function ErrorState({
   message,
   isOffline = false,
   onRetry,
+  secondaryAction,
 }: ErrorStateProps): ReactElement {
   return (
     <EmptyState
@@ -22,6 +25,7 @@ export function ErrorState({
       icon={isOffline ? 'cloud-off-outline' : 'alert-outline'}
       tone={isOffline ? 'neutral' : 'warning'}
       action={{ label: 'Try again', icon: 'refresh', onPress: onRetry }}
+      secondaryAction={secondaryAction}
     />
   );
 }

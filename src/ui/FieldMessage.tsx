@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { spacing } from './tokens';
+import { useFontScale } from './useFontScale';
 
 interface FieldMessageProps {
   error?: string;
@@ -12,10 +13,11 @@ interface FieldMessageProps {
 
 /** The line under a field: its error, or else its hint. */
 export function FieldMessage({ error, hint }: FieldMessageProps): ReactElement | null {
+  const iconSize = Math.round(18 * useFontScale());
   if (error !== undefined) {
     return (
       <View accessible role="alert" aria-live="polite" style={styles.row}>
-        <Icon name="alert-circle-outline" size={18} color="warning" />
+        <Icon name="alert-circle-outline" size={iconSize} color="warning" />
         <Text variant="secondary" weight={500} color="warning" style={styles.text}>
           {error}
         </Text>

@@ -38,6 +38,9 @@ export function HoldButton({
   const isLargeText = useIsLargeText();
   // The label is light in dark mode, so the fill behind it must stay dark.
   const fillColor = useIsDark() ? colors.warningContainer : colors.highlight;
+  const [restingHint, heldHint] = isLargeText
+    ? ['Hold', 'Holding']
+    : ['Press and hold', 'Keep holding'];
   const [isHeld, setIsHeld] = useState(false);
   const progress = useSharedValue(0);
   const fillStyle = useAnimatedStyle(() => ({ width: `${progress.get() * 100}%` }));
@@ -90,7 +93,7 @@ export function HoldButton({
             numberOfLines={1}
             adjustsFontSizeToFit
           >
-            {isHeld ? 'Keep holding' : 'Press and hold'}
+            {isHeld ? heldHint : restingHint}
           </Text>
         </View>
       </View>

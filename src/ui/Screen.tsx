@@ -13,6 +13,7 @@ import { ContourTexture } from './ContourTexture';
 import { Header, type HeaderProps } from './Header';
 import { useColors } from './theme';
 import { spacing } from './tokens';
+import { useIsScrolled } from './useIsScrolled';
 
 /** Space kept between the focused input and the keyboard, enough for the field's error. */
 const FIELD_CLEARANCE = 64;
@@ -23,6 +24,8 @@ interface ScreenProps extends HeaderProps {
   footer?: ReactNode;
   /** False when the content is a list that scrolls and pads itself. */
   isScrollable?: boolean;
+  /** Draws the line under the header for such a list. See `useIsScrolled`. */
+  isListScrolled?: boolean;
   refreshControl?: ScrollViewProps['refreshControl'];
   contentStyle?: StyleProp<ViewStyle>;
 }
@@ -31,6 +34,7 @@ export function Screen({
   children,
   footer,
   isScrollable = true,
+  isListScrolled = false,
   refreshControl,
   contentStyle,
   ...headerProps
@@ -38,19 +42,20 @@ export function Screen({
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
-  const [isScrolled, setIsScrolled] = useState(false);
+  const { isScrolled, scrollProps } = useIsScrolled();
   return (
     <View style={[styles.fill, { backgroundColor: colors.background }]}>
       <ContourTexture />
       <Header {...headerProps} />
-      <View style={[styles.edge, isScrolled && { backgroundColor: colors.divider }]} />
+      <View
+        style={[styles.edge, (isScrolled || isListScrolled) && { backgroundColor: colors.divider }]}
+      />
       {isScrollable ? (
         <KeyboardAwareScrollView
           bottomOffset={FIELD_CLEARANCE + (footer ? footerHeight : 0)}
           keyboardShouldPersistTaps="handled"
           refreshControl={refreshControl}
-          scrollEventThrottle={16}
-          onScroll={(event) => setIsScrolled(event.nativeEvent.contentOffset.y > spacing.sm)}
+          {...scrollProps}
           style={styles.fill}
           contentContainerStyle={[
             styles.content,

@@ -10,6 +10,7 @@ export interface StatPart {
 }
 
 const SIZES = {
+  tiny: { valueSize: 16, unitSize: 12, labelVariant: 'caption' },
   small: { valueSize: 20, unitSize: 13, labelVariant: 'caption' },
   medium: { valueSize: 26, unitSize: 14, labelVariant: 'label' },
   large: { valueSize: 38, unitSize: 17, labelVariant: 'label' },

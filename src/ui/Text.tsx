@@ -27,7 +27,8 @@ export function Text({
   variant = 'body',
   color = 'text',
   weight = typography[variant].weight,
-  align,
+  // Without it, a name in a right-to-left script moves to the other side of its row.
+  align = 'left',
   style,
   ...textProps
 }: TextProps): ReactElement {

@@ -2,6 +2,7 @@ import { getDayColor } from '@core/map/trackOverlays';
 import type { ProfileScales } from '@core/track/profileScales';
 import { useColors, useIsDark } from '@ui/theme';
 import { mapColors } from '@ui/tokens';
+import { useHaptics } from '@ui/useHaptics';
 import { memo, type ReactElement, useMemo, useState } from 'react';
 import { G, Rect, Text } from 'react-native-svg';
 
@@ -23,6 +24,7 @@ const BAR_RATIO = 0.78;
 /** A bar for each day. Bars carry their values if those fit; otherwise a drag reads them out. */
 export function DayBarChart({ series }: { series: DaySeries }): ReactElement {
   const colors = useColors();
+  const playHaptic = useHaptics();
   const [width, setWidth] = useState(0);
   const [selectedDay, setSelectedDay] = useState<number | null>(null);
   const slotCount = Math.max(series.valuesM.length, MIN_SLOT_COUNT);
@@ -40,10 +42,18 @@ export function DayBarChart({ series }: { series: DaySeries }): ReactElement {
   const dayNumber = roundToDay(selectedDay ?? 1, series);
   const readout = formatDayValue(series, dayNumber);
   const isSelection = selectedDay !== null && !hasLabels;
+
+  function selectDay(value: number): void {
+    if (!hasLabels && roundToDay(value, series) !== dayNumber) playHaptic('selection');
+    setSelectedDay(value);
+  }
+
   return (
     <ScrubChart
       title={`${series.name}, ${series.getParts(0).unit}`}
-      caption={isSelection ? { text: readout, isSelection } : undefined}
+      caption={
+        hasLabels ? undefined : { text: isSelection ? readout : 'Drag to explore', isSelection }
+      }
       accessibilityLabel={series.name}
       valueText={readout}
       x={scales.x}
@@ -51,7 +61,7 @@ export function DayBarChart({ series }: { series: DaySeries }): ReactElement {
       step={1}
       width={width}
       height={HEIGHT}
-      onSelect={setSelectedDay}
+      onSelect={selectDay}
       onWidthChange={setWidth}
     >
       <Bars series={series} scales={scales} hasLabels={hasLabels} />

@@ -1,11 +1,13 @@
 import type { Profile } from '@core/track/profile';
+import type { ProfileScales } from '@core/track/profileScales';
 import { useIsDark } from '@ui/theme';
 import { mapColors } from '@ui/tokens';
 import { area } from 'd3-shape';
 import { memo, type ReactElement, useId } from 'react';
 import { Defs, LinearGradient, Path, Stop } from 'react-native-svg';
 
-import type { ProfileScales } from '@core/track/profileScales';
+/** A profile with more samples than this zigzags so densely that a full stroke would fill it. */
+const MAX_BOLD_SAMPLE_COUNT = 400;
 
 interface ProfileAreaProps {
   profile: Profile;
@@ -37,7 +39,7 @@ export const ProfileArea = memo(function ProfileArea({
         d={shape.lineY1()(profile) ?? ''}
         fill="none"
         stroke={useIsDark() ? color : mapColors.trackCasing}
-        strokeWidth={1.5}
+        strokeWidth={profile.length > MAX_BOLD_SAMPLE_COUNT ? 0.75 : 1.5}
         strokeLinejoin="round"
         vectorEffect="non-scaling-stroke"
       />

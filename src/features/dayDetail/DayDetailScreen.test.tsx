@@ -59,3 +59,16 @@ test("a deleted day leaves the trip's totals", async () => {
 
   expect(phone.getTrips().activeTrip).toMatchObject({ dayCount: 0, totals: { distanceM: 0 } });
 });
+
+test('Next day opens the following day', async () => {
+  const phone = await createSignedInPhone();
+  await phone.createTrip();
+  const firstDayId = await phone.recordDay(81);
+  await phone.recordDay(161);
+  await renderApp(phone, `/days/${firstDayId}`);
+
+  await pressButton('Next day');
+
+  expect(screen.getByLabelText('Distance 2.0 km')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Next day' })).toBeNull();
+});

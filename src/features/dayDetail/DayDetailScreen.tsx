@@ -13,6 +13,7 @@ import { useActionMenu } from '@ui/useActionMenu';
 import { router } from 'expo-router';
 import { type ReactElement, useMemo, useState } from 'react';
 
+import { AdjacentDayLinks } from './AdjacentDayLinks';
 import { DayJournal } from './DayJournal';
 import { DayOverview } from './DayOverview';
 import { EditDaySheet } from './EditDaySheet';
@@ -23,7 +24,7 @@ import { useSelectionMarkers } from './useSelectionMarkers';
 export function DayDetailScreen({ dayId }: { dayId: string }): ReactElement {
   const { day, isLoading } = useDay(dayId);
   if (!day) return <MissingItemScreen itemName="day" isLoading={isLoading} />;
-  return <DayDetail day={day} />;
+  return <DayDetail key={day.id} day={day} />;
 }
 
 function DayDetail({ day }: { day: Day }): ReactElement {
@@ -61,6 +62,7 @@ function DayDetail({ day }: { day: Day }): ReactElement {
         <ResumeDayButton day={day} onResumed={() => router.dismissTo('/record')} />
         <DayPhotos photos={photos} timeZone={day.timeZone} />
         <DayJournal day={day} onEdit={() => setIsEditing(true)} />
+        <AdjacentDayLinks day={day} />
       </MapDetailLayout>
       {isEditing && <EditDaySheet day={day} onClose={() => setIsEditing(false)} />}
     </>

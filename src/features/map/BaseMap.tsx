@@ -5,7 +5,7 @@ import { useAdapters } from '@adapters/AdaptersContext';
 import { useServices } from '@features/shell/ServicesContext';
 import { Text } from '@ui/Text';
 import { useColors, useIsDark } from '@ui/theme';
-import { spacing } from '@ui/tokens';
+import { radii, spacing } from '@ui/tokens';
 import { type ReactElement, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
@@ -59,7 +59,7 @@ export function BaseMap({
           variant="caption"
           color="mapLabel"
           allowFontScaling={false}
-          style={[styles.attribution, { textShadowColor: mapLabelHalo }]}
+          style={[styles.attribution, { backgroundColor: mapLabelHalo }]}
         >
           {tiles.attribution}
         </Text>
@@ -74,12 +74,19 @@ const styles = StyleSheet.create({
   footer: {
     position: 'absolute',
     left: spacing.sm,
-    right: spacing.md,
+    right: spacing.sm,
     flexDirection: 'row',
     alignItems: 'flex-end',
     flexWrap: 'wrap',
     columnGap: spacing.sm,
     pointerEvents: 'none',
   },
-  attribution: { flexShrink: 1, marginLeft: 'auto', textShadowRadius: 3 },
+  attribution: {
+    flexShrink: 1,
+    marginLeft: 'auto',
+    paddingHorizontal: 6,
+    opacity: 0.85,
+    borderRadius: radii.sm,
+    overflow: 'hidden',
+  },
 });

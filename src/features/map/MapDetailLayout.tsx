@@ -1,8 +1,17 @@
 import { navigateBack } from '@features/shell/navigateBack';
 import { useColors } from '@ui/theme';
 import { radii, spacing } from '@ui/tokens';
+import { useIsScrolled } from '@ui/useIsScrolled';
+import { useIsShortScreen } from '@ui/useIsShortScreen';
 import { type ReactElement, type ReactNode, useState } from 'react';
-import { FlatList, type FlatListProps, StyleSheet, useWindowDimensions, View } from 'react-native';
+import {
+  FlatList,
+  type FlatListProps,
+  Pressable,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { FullScreenMap, type MapContent } from './FullScreenMap';
@@ -10,7 +19,9 @@ import { APP_BAR_HEIGHT, MapAppBar } from './MapAppBar';
 import type { RailAction } from './MapRail';
 import { TrackMap } from './TrackMap';
 
-const MAP_HEIGHT_RATIO = 0.4;
+const MAP_HEIGHT_RATIO = 0.42;
+/** With a list, a shorter map leaves room for its first row. */
+const LIST_MAP_HEIGHT_RATIO = 0.35;
 const SHEET_OVERLAP = radii.xl;
 
 interface MapDetailLayoutProps<Item> {
@@ -35,15 +46,18 @@ export function MapDetailLayout<Item>({
   menuAction,
   footer,
   children,
-  list = { data: [], renderItem: null },
+  list,
 }: MapDetailLayoutProps<Item>): ReactElement {
   const { background: backgroundColor, divider, surface } = useColors();
   const menuActions = menuAction ? [menuAction] : [];
   const insets = useSafeAreaInsets();
-  const [isCollapsed, setIsCollapsed] = useState(false);
   const [isMapOpen, setIsMapOpen] = useState(false);
-  const mapHeight = Math.round(useWindowDimensions().height * MAP_HEIGHT_RATIO);
+  const mapHeight = Math.round(
+    useWindowDimensions().height * (list ? LIST_MAP_HEIGHT_RATIO : MAP_HEIGHT_RATIO),
+  );
+  const gap = useIsShortScreen() ? spacing.md : spacing.lg;
   const barHeight = insets.top + APP_BAR_HEIGHT;
+  const { isScrolled: isCollapsed, scrollProps } = useIsScrolled(mapHeight - barHeight);
   const expandAction: RailAction = {
     icon: 'arrow-expand',
     label: 'Full-screen map',
@@ -53,25 +67,30 @@ export function MapDetailLayout<Item>({
     <View style={[styles.fill, { backgroundColor }]}>
       <View aria-hidden={isMapOpen} style={styles.fill}>
         <FlatList
-          {...list}
+          {...(list ?? { data: [], renderItem: null })}
           initialNumToRender={4}
           windowSize={7}
-          scrollEventThrottle={16}
-          onScroll={({ nativeEvent }) =>
-            setIsCollapsed(nativeEvent.contentOffset.y > mapHeight - barHeight)
-          }
+          {...scrollProps}
           contentContainerStyle={{ paddingBottom: (footer ? 0 : insets.bottom) + spacing.xl }}
           ListHeaderComponent={
             <>
-              <View style={{ height: mapHeight + SHEET_OVERLAP }}>
+              <Pressable
+                accessible={false}
+                tabIndex={-1}
+                testID="map-preview"
+                onPress={expandAction.onPress}
+                style={{ height: mapHeight + SHEET_OVERLAP }}
+              >
                 <TrackMap
                   {...map}
                   mode="preview"
-                  topInset={barHeight - spacing.sm}
+                  topInset={barHeight - spacing.xl}
                   bottomInset={SHEET_OVERLAP}
                 />
+              </Pressable>
+              <View style={[styles.sheet, { backgroundColor, gap, paddingTop: gap + spacing.xs }]}>
+                {children}
               </View>
-              <View style={[styles.sheet, { backgroundColor }]}>{children}</View>
             </>
           }
         />
@@ -82,7 +101,7 @@ export function MapDetailLayout<Item>({
               {
                 backgroundColor: surface,
                 borderColor: divider,
-                paddingBottom: insets.bottom + spacing.md,
+                paddingBottom: Math.max(insets.bottom, spacing.md),
               },
             ]}
           >
@@ -105,10 +124,8 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   footer: { paddingHorizontal: spacing.lg, paddingTop: spacing.md, borderTopWidth: 1 },
   sheet: {
-    gap: spacing.lg,
     marginTop: -SHEET_OVERLAP,
-    padding: spacing.lg,
-    paddingTop: spacing.lg + spacing.xs,
+    paddingHorizontal: spacing.lg,
     paddingBottom: spacing.sm,
     borderTopLeftRadius: radii.xl,
     borderTopRightRadius: radii.xl,

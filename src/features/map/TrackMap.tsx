@@ -11,7 +11,7 @@ import { type ReactElement, useState } from 'react';
 
 import { BaseMap } from './BaseMap';
 import { BlankMap } from './BlankMap';
-import { MapRail, type RailAction } from './MapRail';
+import { getRailHeight, MapRail, type RailAction } from './MapRail';
 import { createPositionMarker } from './markers';
 import { useMapCamera } from './useMapCamera';
 import { useTrackBounds } from './useTrackBounds';
@@ -78,11 +78,17 @@ export function TrackMap({
   );
   const trackBounds = useTrackBounds(geometry);
   const bounds = fixedBounds ?? trackBounds ?? photoBounds;
+  const topClearances = {
+    preview: photoBounds ? PHOTO_PIN_HEIGHT / 2 : 0,
+    // Starting under the rail, and not beside it, keeps the track centred and as wide as the screen.
+    explore: getRailHeight(2 + railActions.length),
+    follow: 0,
+  };
   const { camera, releaseCamera, restoreCamera } = useMapCamera({
     position: center ?? (isFollowMode || !bounds ? position : null),
     bounds,
-    hasRail: mode !== 'preview',
-    topInset: topInset + (photoBounds && mode === 'preview' ? PHOTO_PIN_HEIGHT / 2 : 0),
+    hasRail: isFollowMode,
+    topInset: topInset + topClearances[mode],
     bottomInset,
   });
 

@@ -15,7 +15,6 @@ export function GalleryLink({ photos }: { photos: readonly Photo[] }): ReactElem
     <Chip
       icon="image-multiple-outline"
       label={parts.filter(Boolean).join(' · ')}
-      trailingIcon="chevron-right"
       onPress={() => openGallery(firstPhoto.tripId)}
     />
   );

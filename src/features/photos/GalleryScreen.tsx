@@ -4,12 +4,15 @@ import { formatCountWithNoun } from '@core/format/quantity';
 import type { Day } from '@core/trip/trip';
 import { navigateBack } from '@features/shell/navigateBack';
 import { useServices } from '@features/shell/ServicesContext';
+import { DayOrderButton } from '@features/trips/DayOrderButton';
 import { formatDayTitle } from '@features/trips/tripText';
+import { useDayOrder } from '@features/trips/useDayOrder';
 import { NO_DAYS, useTripDays } from '@features/trips/useTripDays';
 import { IconButton } from '@ui/IconButton';
 import { Screen } from '@ui/Screen';
 import { Text } from '@ui/Text';
 import { spacing } from '@ui/tokens';
+import { useIsScrolled } from '@ui/useIsScrolled';
 import { type ReactElement, useEffect, useMemo } from 'react';
 import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -31,13 +34,15 @@ export function GalleryScreen({ tripId }: { tripId: string }): ReactElement {
   const { clock } = useAdapters();
   const service = useServices().photos;
   const photos = useTripPhotos(tripId);
-  const days = useTripDays(tripId) ?? NO_DAYS;
+  const order = useDayOrder(tripId, useTripDays(tripId));
+  const days = order.orderedDays ?? NO_DAYS;
   const photoImport = useStore(service.store, (state) =>
     state.photoImport?.tripId === tripId ? state.photoImport : null,
   );
   const importPhotos = useImportPhotos(tripId);
   const items = useMemo(() => buildGalleryItems(photos, days, COLUMN_COUNT), [photos, days]);
   const paddingBottom = useSafeAreaInsets().bottom + spacing.lg;
+  const { isScrolled, scrollProps } = useIsScrolled();
   const gridWidth = useWindowDimensions().width - 2 * spacing.lg;
   const tileSize = Math.floor((gridWidth - (COLUMN_COUNT - 1) * TILE_GAP) / COLUMN_COUNT);
   const isImporting = photoImport?.isRunning ?? false;
@@ -68,16 +73,21 @@ export function GalleryScreen({ tripId }: { tripId: string }): ReactElement {
       title="Photos"
       onBack={navigateBack}
       isScrollable={false}
+      isListScrolled={isScrolled}
       actions={
-        <IconButton
-          icon="image-plus-outline"
-          label="Add photos"
-          isDisabled={isImporting}
-          onPress={importPhotos}
-        />
+        <>
+          <DayOrderButton order={order} />
+          <IconButton
+            icon="image-plus-outline"
+            label="Add photos"
+            isDisabled={isImporting}
+            onPress={importPhotos}
+          />
+        </>
       }
     >
       <FlatList
+        {...scrollProps}
         data={items}
         renderItem={renderItem}
         initialNumToRender={8}

@@ -13,6 +13,8 @@ const BORDER_WIDTH = 3;
 const POINTER_HEIGHT = 7;
 /** Room for the count, since Android clips a marker to its bounds. */
 const MARGIN = 6;
+/** A longer number would cover the picture. */
+const MAX_SHOWN_COUNT = 99;
 
 export const PHOTO_PIN_HEIGHT = MARGIN + IMAGE_SIZE + 2 * BORDER_WIDTH + POINTER_HEIGHT;
 
@@ -33,7 +35,7 @@ export function PhotoPin({ photo, count = 1, onPress }: PhotoPinProps): ReactEle
       {count > 1 && (
         <View style={styles.count}>
           <Text variant="captionStrong" allowFontScaling={false} style={styles.countText}>
-            {formatCount(count)}
+            {count > MAX_SHOWN_COUNT ? `${MAX_SHOWN_COUNT}+` : count}
           </Text>
         </View>
       )}

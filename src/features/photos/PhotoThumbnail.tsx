@@ -1,7 +1,7 @@
 import type { PhotoKey } from '@core/photo/photo';
 import { Icon } from '@ui/Icon';
 import { useColors } from '@ui/theme';
-import { radii } from '@ui/tokens';
+import { motionDurations, radii } from '@ui/tokens';
 import { Image } from 'expo-image';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -26,11 +26,18 @@ export function PhotoThumbnail({
   return (
     <View
       aria-hidden
+      aria-busy={uri === null && !hasFailed}
       style={[styles.frame, { width: size, height: size, borderRadius: radius, backgroundColor }]}
     >
       {hasFailed && <Icon name="image-outline" color="textMuted" />}
       {uri !== null && (
-        <Image source={{ uri }} alt="" cachePolicy="memory" style={StyleSheet.absoluteFill} />
+        <Image
+          source={{ uri }}
+          alt=""
+          cachePolicy="memory"
+          transition={motionDurations.exitMs}
+          style={StyleSheet.absoluteFill}
+        />
       )}
       {children}
     </View>

@@ -58,6 +58,7 @@ function RootStack(): ReactElement {
         <Stack.Screen name="trips/[tripId]/past-day" />
         <Stack.Screen name="trips/[tripId]/reel" />
         <Stack.Screen name="trips/[tripId]/stats" />
+        <Stack.Screen name="trips/[tripId]/trip-mode" />
         <Stack.Screen name="routes/[routeId]/index" />
         <Stack.Screen name="routes/[routeId]/report" />
         <Stack.Screen name="import-route" />

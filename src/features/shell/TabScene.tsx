@@ -1,6 +1,7 @@
+import { FadeInView } from '@ui/FadeInView';
 import { spacing, touchTarget } from '@ui/tokens';
 import { type PropsWithChildren, type ReactElement, useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
@@ -29,9 +30,9 @@ export function TabScene({ isRecordTab, isTabBarHidden, children }: TabSceneProp
     <SafeAreaInsetsContext value={sceneInsets}>
       {children}
       {openDay && (
-        <View style={styles.pillAnchor}>
+        <FadeInView style={styles.pillAnchor}>
           <OpenDayPill day={openDay} />
-        </View>
+        </FadeInView>
       )}
     </SafeAreaInsetsContext>
   );

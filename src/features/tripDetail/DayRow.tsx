@@ -29,7 +29,11 @@ export const DayRow = memo(function DayRow({ day }: { day: Day }): ReactElement 
           aria-label={`Day ${day.dayNumber}`}
           style={[styles.number, { backgroundColor: useColors().primary }]}
         >
-          <Text variant="secondaryStrong" color="onPrimary" allowFontScaling={false}>
+          <Text
+            variant={day.dayNumber < 100 ? 'secondaryStrong' : 'captionStrong'}
+            color="onPrimary"
+            allowFontScaling={false}
+          >
             {day.dayNumber}
           </Text>
         </View>

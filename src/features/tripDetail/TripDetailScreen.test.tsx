@@ -1,6 +1,7 @@
-import { screen } from 'expo-router/testing-library';
+import { fireEvent, screen } from 'expo-router/testing-library';
 
 import { pressButton, renderApp, runInApp, typeText } from '../../../test/renderApp';
+import { getAlerts } from '../../../test/support/guardedPhone';
 import { createSignedInPhone } from '../../../test/support/testPhone';
 
 /** A trip of two days, of 1 km and 2 km. */
@@ -83,6 +84,26 @@ test.each([
   await pressButton(answer);
 
   expect(phone.getTrips().trips).toHaveLength(tripCount);
+});
+
+test('the active trip can send an SOS', async () => {
+  const { phone } = await renderTrip();
+
+  await pressButton('SOS');
+  const slider = screen.getByRole('button', { name: /^Send SOS/ });
+  await runInApp(() => fireEvent(slider, 'accessibilityAction'));
+
+  expect(getAlerts(phone)).toMatchObject([{ kind: 'sos' }]);
+});
+
+test('the menu leads to trip mode, whose state then shows under the name', async () => {
+  await renderTrip();
+
+  await chooseOption(/^Trip mode/);
+  await runInApp(() => fireEvent.press(screen.getByRole('switch', { name: 'Trip mode' })));
+  await pressButton('Back');
+
+  expect(screen.getByText(/2 days · Trip mode on$/)).toBeOnTheScreen();
 });
 
 test('an unknown trip says so', async () => {

@@ -1,18 +1,17 @@
 import type { Day, Trip } from '@core/trip/trip';
+import { useActiveTripId } from '@features/guardian/useTripGuardian';
 import { MapDetailLayout } from '@features/map/MapDetailLayout';
-import { GalleryLink } from '@features/photos/GalleryLink';
 import { useTripPhotos } from '@features/photos/useTripPhotos';
 import { TripLoader } from '@features/trips/TripLoader';
+import { useDayOrder } from '@features/trips/useDayOrder';
 import { NO_DAYS, useTripDays } from '@features/trips/useTripDays';
 import { TripStatsPanel } from '@features/tripStats/TripStatsPanel';
-import { TripStatsRow } from '@features/tripStats/TripStatsRow';
-import { Text } from '@ui/Text';
-import { spacing } from '@ui/tokens';
 import { useActionMenu } from '@ui/useActionMenu';
 import { type ReactElement, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 
+import { ActiveTripFooter } from './ActiveTripFooter';
 import { DayRow } from './DayRow';
+import { DaysHeading } from './DaysHeading';
 import { DaysPlaceholder } from './DaysPlaceholder';
 import { RenameTripSheet } from './RenameTripSheet';
 import { TripOverview } from './TripOverview';
@@ -24,6 +23,8 @@ export function TripDetailScreen({ tripId }: { tripId: string }): ReactElement {
 
 function TripDetail({ trip }: { trip: Trip }): ReactElement {
   const days = useTripDays(trip.id);
+  const order = useDayOrder(trip.id, days);
+  const isActiveTrip = useActiveTripId() === trip.id;
   const photos = useTripPhotos(trip.id);
   const [isRenaming, setIsRenaming] = useState(false);
   const showMenu = useActionMenu();
@@ -38,8 +39,9 @@ function TripDetail({ trip }: { trip: Trip }): ReactElement {
           label: 'Trip options',
           onPress: () => showMenu({ title: trip.name, actions }),
         }}
+        footer={isActiveTrip && <ActiveTripFooter trip={trip} />}
         list={{
-          data: days,
+          data: order.orderedDays,
           keyExtractor: (day) => day.id,
           renderItem: ({ item }) => <DayRow day={item} />,
           ListEmptyComponent: <DaysPlaceholder trip={trip} />,
@@ -47,25 +49,9 @@ function TripDetail({ trip }: { trip: Trip }): ReactElement {
         }}
       >
         <TripOverview trip={trip} days={days} />
-        <TripStatsRow trip={trip} />
-        <View style={styles.daysHeading}>
-          <Text role="heading" variant="title">
-            Days
-          </Text>
-          <GalleryLink photos={photos} />
-        </View>
+        <DaysHeading trip={trip} photos={photos} order={order} />
       </MapDetailLayout>
       {isRenaming && <RenameTripSheet trip={trip} onClose={() => setIsRenaming(false)} />}
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  daysHeading: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: spacing.md,
-  },
-});

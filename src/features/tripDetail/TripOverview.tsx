@@ -1,18 +1,13 @@
 import { useAdapters } from '@adapters/AdaptersContext';
 import type { Day, Trip } from '@core/trip/trip';
-import { SosSlider } from '@features/alerts/SosSlider';
 import { LiveBadge } from '@features/share/LiveBadge';
-import { useServices } from '@features/shell/ServicesContext';
-import { TripModeSection } from '@features/tripMode/TripModeSection';
+import { useTripModeLabel } from '@features/tripMode/useTripModeLabel';
 import { DetailHeading } from '@features/trips/DetailHeading';
-import { NextActionButton } from '@features/trips/NextActionButton';
 import { TotalsCard } from '@features/trips/TotalsCard';
 import { formatTripSummary } from '@features/trips/tripText';
 import { useLiveTripTotals } from '@features/trips/useLiveTotals';
 import { Badge } from '@ui/Badge';
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useStore } from 'zustand';
 
 import { TripActions } from './TripActions';
 
@@ -25,15 +20,13 @@ interface TripOverviewProps {
 export function TripOverview({ trip, days }: TripOverviewProps): ReactElement {
   const { clock } = useAdapters();
   const totals = useLiveTripTotals(trip, days);
-  const isCurrent = useStore(
-    useServices().trips.store,
-    (state) => state.activeTrip?.id === trip.id,
-  );
+  const summary = formatTripSummary(trip, days?.[0]?.timeZone ?? clock.getTimeZone());
+  const tripModeLabel = useTripModeLabel(trip.id);
   return (
     <>
       <DetailHeading
         title={trip.name}
-        subtitle={formatTripSummary(trip, days?.[0]?.timeZone ?? clock.getTimeZone())}
+        subtitle={tripModeLabel ? `${summary} · ${tripModeLabel}` : summary}
         badge={
           trip.state === 'finished' ? (
             <Badge label="Finished" tone="neutral" icon="flag-checkered" />
@@ -44,11 +37,6 @@ export function TripOverview({ trip, days }: TripOverviewProps): ReactElement {
       />
       <TotalsCard totals={totals} />
       <TripActions trip={trip} />
-      {isCurrent && (
-        <NextActionButton trip={trip} onOpenRecord={() => router.dismissTo('/record')} />
-      )}
-      {isCurrent && <SosSlider />}
-      {isCurrent && <TripModeSection trip={trip} />}
     </>
   );
 }

@@ -1,9 +1,11 @@
 import type { Trip } from '@core/trip/trip';
 import { useTripGpxActions } from '@features/gpx/useGpxMenuActions';
+import { useActiveTripId } from '@features/guardian/useTripGuardian';
 import { useTripRouteAction } from '@features/routes/useTripRouteAction';
 import { navigateBack } from '@features/shell/navigateBack';
 import { useServices } from '@features/shell/ServicesContext';
 import { useRunAction } from '@features/shell/useRunAction';
+import { openTripMode } from '@features/tripMode/openTripMode';
 import { SINGLE_TRIP_REASON, useFinishConfirmation } from '@features/trips/useFinishConfirmation';
 import type { MenuAction } from '@ui/useActionMenu';
 import { useConfirm } from '@ui/useConfirm';
@@ -17,6 +19,13 @@ export function useTripMenuActions(trip: Trip, onRename: () => void): MenuAction
   const showSnackbar = useSnackbar();
   const routeAction = useTripRouteAction(trip);
   const gpxActions = useTripGpxActions(trip);
+  const isActiveTrip = useActiveTripId() === trip.id;
+  const tripModeAction: MenuAction = {
+    label: 'Trip mode',
+    description: trip.tripMode ? 'On' : 'Off',
+    icon: 'map-marker-path',
+    onPress: () => openTripMode(trip.id),
+  };
 
   async function finishTrip(): Promise<void> {
     if (!(await confirmFinish(trip, { confirmLabel: 'Finish trip' }))) return;
@@ -49,6 +58,7 @@ export function useTripMenuActions(trip: Trip, onRename: () => void): MenuAction
   return [
     { label: 'Rename trip', icon: 'pencil-outline', onPress: onRename },
     ...(trip.state === 'active' ? [routeAction] : []),
+    ...(isActiveTrip ? [tripModeAction] : []),
     ...gpxActions,
     trip.state === 'active'
       ? { label: 'Finish trip', icon: 'flag-checkered', onPress: () => runAction(finishTrip) }

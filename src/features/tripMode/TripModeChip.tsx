@@ -4,13 +4,15 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
+import { openTripMode } from './openTripMode';
+
 /** Says on Record that location is in use between days, or that trip mode cannot run. */
 export function TripModeChip(): ReactElement | null {
   const { tracking, tripMode, trips } = useServices();
   const status = useStore(tripMode.store, (state) => state.status);
   const tripId = useStore(trips.store, (state) => state.activeTrip?.id);
   const hasError = useStore(tracking.store, (state) => state.hasError);
-  if (!['tracking', 'needsPermission', 'needsPro'].includes(status)) return null;
+  if (!tripId || !['tracking', 'needsPermission', 'needsPro'].includes(status)) return null;
   const isRunning = status === 'tracking' && !hasError;
   return (
     <Chip
@@ -19,9 +21,9 @@ export function TripModeChip(): ReactElement | null {
       tone={isRunning ? 'accent' : 'warning'}
       label={isRunning ? 'Trip mode on' : 'Trip mode paused'}
       onPress={() =>
-        router.navigate(
-          status === 'tracking' && hasError ? '/recording-checklist' : `/trips/${tripId}`,
-        )
+        status === 'tracking' && hasError
+          ? router.navigate('/recording-checklist')
+          : openTripMode(tripId)
       }
     />
   );

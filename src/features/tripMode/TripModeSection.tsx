@@ -15,7 +15,7 @@ const SUBTITLES: Partial<Record<TripModeStatus, string>> = {
   otherPhone: 'Runs on the phone that recorded the latest day',
 };
 
-/** The switch on the screen of the trip that is under way. */
+/** The switch of the active trip, with what keeps trip mode from running. */
 export function TripModeSection({ trip }: { trip: Trip }): ReactElement {
   const { tripMode } = useServices();
   const status = useStore(tripMode.store, (state) => state.status);

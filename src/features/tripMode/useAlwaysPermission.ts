@@ -3,6 +3,8 @@ import { useRunAction } from '@features/shell/useRunAction';
 import { useConfirm } from '@ui/useConfirm';
 import { useStore } from 'zustand';
 
+import { useSampleSpacing } from './useSampleSpacing';
+
 interface AlwaysPermission {
   isGranted: boolean;
   /** Explains why, then shows the system's prompt or settings. Does nothing if it is granted. */
@@ -13,6 +15,7 @@ export function useAlwaysPermission(): AlwaysPermission {
   const { permissions } = useServices();
   const confirm = useConfirm();
   const runAction = useRunAction();
+  const sampleSpacing = useSampleSpacing();
   const item = useStore(permissions.store, (state) =>
     state.checklist.find(({ id }) => id === 'backgroundLocation'),
   );
@@ -21,8 +24,7 @@ export function useAlwaysPermission(): AlwaysPermission {
   async function explainAndRequest(): Promise<void> {
     const isConfirmed = await confirm({
       title: 'Allow location all the time',
-      message:
-        'Trip mode notes where you are about every 500 m between days, even when Daymark is closed, until you finish the trip. Choose “Always” or “Allow all the time”.',
+      message: `Trip mode notes where you are about every ${sampleSpacing} between days, even when Daymark is closed, until you finish the trip. Choose “Always” or “Allow all the time”.`,
       confirmLabel: item?.resolution === 'settings' ? 'Open settings' : 'Continue',
       cancelLabel: 'Not now',
     });

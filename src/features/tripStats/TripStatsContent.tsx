@@ -2,6 +2,7 @@ import type { Trip } from '@core/trip/trip';
 import { useIsPro } from '@features/pro/usePro';
 import { useServices } from '@features/shell/ServicesContext';
 import { Banner } from '@ui/Banner';
+import { FadeInView } from '@ui/FadeInView';
 import { Skeleton } from '@ui/Skeleton';
 import { Text } from '@ui/Text';
 import { radii } from '@ui/tokens';
@@ -23,7 +24,9 @@ function UnlockedStats({ trip }: { trip: Trip }): ReactElement {
   if (stats?.averages) {
     return (
       <>
-        <StatsCard stats={stats} />
+        <FadeInView>
+          <StatsCard stats={stats} />
+        </FadeInView>
         {hasFailed && (
           <Text variant="caption" color="textMuted" align="center">
             Saved on this phone, up to day {stats.days.length}. Updates when you are back online.

@@ -15,10 +15,9 @@ import { StyleSheet, View } from 'react-native';
 import { NextActionButton } from './NextActionButton';
 import { TotalsRow } from './TotalsRow';
 import { formatTripDates } from './tripText';
+import { useCardMapHeight } from './useCardMapHeight';
 import { useLiveTripTotals } from './useLiveTotals';
 import { NO_DAYS, useTripDays } from './useTripDays';
-
-const MAP_HEIGHT = 200;
 
 const DAY_STATE_WORDS: Record<DayState, string> = {
   recording: 'recording',
@@ -36,6 +35,7 @@ export function ActiveTripCard({ trip }: { trip: Trip }): ReactElement {
   const days = useTripDays(trip.id);
   const photos = useTripPhotos(trip.id);
   const totals = useLiveTripTotals(trip, days);
+  const mapHeight = useCardMapHeight();
   const latestDay = days?.at(-1);
   const currentPlace = latestDay?.state === 'ended' ? latestDay.endPlace : null;
   const progress = formatProgress(trip, latestDay);
@@ -45,8 +45,8 @@ export function ActiveTripCard({ trip }: { trip: Trip }): ReactElement {
         aria-label={`${trip.name}, ${progress}`}
         onPress={() => router.navigate(`/trips/${trip.id}`)}
       >
-        <View style={styles.map}>
-          <TrackMap days={days ?? NO_DAYS} photos={photos} mode="preview" topInset={spacing.lg} />
+        <View style={{ height: mapHeight }}>
+          <TrackMap days={days ?? NO_DAYS} photos={photos} mode="preview" topInset={spacing.xs} />
           <Badge label={progress} tone="primary" hasDot style={styles.badge} />
         </View>
         <View style={styles.titleRow}>
@@ -71,7 +71,6 @@ export function ActiveTripCard({ trip }: { trip: Trip }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  map: { height: MAP_HEIGHT },
   badge: { position: 'absolute', top: spacing.md, left: spacing.md },
   titleRow: {
     flexDirection: 'row',

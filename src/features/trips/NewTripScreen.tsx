@@ -76,7 +76,7 @@ export function NewTripScreen({ routeId }: { routeId?: string }): ReactElement {
         name="name"
         label="Trip name"
         icon="bag-personal-outline"
-        placeholder="West Highland Way"
+        placeholder="e.g. West Highland Way"
         hint="Every day you record is added to this trip."
         autoFocus={routeId === undefined}
         autoCapitalize="words"

@@ -5,19 +5,28 @@ import { Stat } from '@ui/Stat';
 import { spacing } from '@ui/tokens';
 import { useIsLargeText } from '@ui/useFontScale';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
+import { getFittingStatSize } from './statSize';
 import { getTotalField, MAIN_TOTALS } from './totalFields';
+
+const TOTAL_NAMES = [...MAIN_TOTALS, 'maxAltitude'] as const;
+/** The screen's margins, and the card's padding and gaps. */
+const HORIZONTAL_INSETS = 4 * spacing.lg;
 
 /** Four totals in one row, or in two rows with large text. */
 export function TotalsCard({ totals }: { totals: TripTotals }): ReactElement {
   const units = useUnits();
   const isLargeText = useIsLargeText();
+  const widthPx = useWindowDimensions().width - HORIZONTAL_INSETS;
+  const fields = TOTAL_NAMES.map((name) => getTotalField(name, totals, units));
+  const allParts = fields.flatMap(({ parts }) => parts);
+  const size = isLargeText ? 'small' : getFittingStatSize(allParts, 'small', widthPx);
   const statStyle = isLargeText ? styles.halfWidth : styles.sharedWidth;
   return (
     <Card isPadded={false} style={[styles.card, isLargeText && styles.wrapped]}>
-      {([...MAIN_TOTALS, 'maxAltitude'] as const).map((name) => (
-        <Stat key={name} {...getTotalField(name, totals, units)} size="small" style={statStyle} />
+      {fields.map((field) => (
+        <Stat key={field.label} {...field} size={size} style={statStyle} />
       ))}
     </Card>
   );
@@ -33,6 +42,6 @@ const styles = StyleSheet.create({
     paddingRight: spacing.xs,
   },
   wrapped: { flexWrap: 'wrap' },
-  sharedWidth: { flexGrow: 1 },
-  halfWidth: { width: '48%' },
+  sharedWidth: { flexGrow: 1, justifyContent: 'space-between' },
+  halfWidth: { width: '48%', justifyContent: 'space-between' },
 });

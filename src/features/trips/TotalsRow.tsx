@@ -13,7 +13,7 @@ import { getTotalField, MAIN_TOTALS } from './totalFields';
 interface TotalsRowProps {
   totals: TripTotals;
   /** Reduced when the figures would not fit. */
-  size?: StatSize;
+  size?: Exclude<StatSize, 'tiny'>;
   /** Centres each total between vertical lines. */
   hasDividers?: boolean;
 }

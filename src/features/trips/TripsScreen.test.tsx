@@ -80,6 +80,16 @@ test("a finished trip's row shows its distance in the traveller's units", async 
   expect(screen.getByText('1.2 mi')).toBeOnTheScreen();
 });
 
+test('a list of 50 trips mounts only its first rows', async () => {
+  const phone = await createSignedInPhone();
+  for (let index = 0; index < 50; index += 1) await phone.createTrip();
+
+  await renderApp(phone, '/');
+
+  expect(screen.getByText(/^49 trips/)).toBeOnTheScreen();
+  expect(screen.getAllByText('Camino').length).toBeLessThan(15);
+});
+
 test('a list that failed to load is not shown as empty, and can be retried', async () => {
   const phone = await createSignedInPhone();
   await phone.setOnline(false);

@@ -4,11 +4,16 @@ import Svg, { Path } from 'react-native-svg';
 
 import { useColors } from '../theme';
 import { mapColors, radii } from '../tokens';
+import { useFontScale } from '../useFontScale';
 import { Landscape, TRAIL_PATH } from './Landscape';
 import { useLandscapePalette } from './landscapePalette';
 import { type TreePlacement, Trees } from './Trees';
 
+const MIN_DIAMETER = 88;
 const MAX_DIAMETER = 248;
+/** What a header, a tab bar and an empty state's text and buttons take of the screen's height. */
+const RESERVED_HEIGHT = 524;
+const TEXT_HEIGHT = 160;
 const MEADOW_TREES: TreePlacement[] = [
   [80, 372, 1.15],
   [102, 370, 0.85],
@@ -16,11 +21,14 @@ const MEADOW_TREES: TreePlacement[] = [
   [272, 414, 0.95],
 ];
 
-/** The landscape in a round frame, with a trail not yet walked. Smaller on a short screen. */
-export function EmptyStateIllustration(): ReactElement {
+/** The landscape in a round frame, with a trail not yet walked. Left out where text needs the room. */
+export function EmptyStateIllustration(): ReactElement | null {
   const colors = useColors();
   const palette = useLandscapePalette();
-  const diameter = Math.min(MAX_DIAMETER, Math.round(useWindowDimensions().height * 0.28));
+  const freeHeight =
+    useWindowDimensions().height - RESERVED_HEIGHT - TEXT_HEIGHT * (useFontScale() - 1);
+  if (freeHeight < MIN_DIAMETER) return null;
+  const diameter = Math.min(Math.round(freeHeight), MAX_DIAMETER);
   return (
     <View
       aria-hidden

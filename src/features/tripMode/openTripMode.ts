@@ -1,0 +1,5 @@
+import { router } from 'expo-router';
+
+export function openTripMode(tripId: string): void {
+  router.navigate(`/trips/${tripId}/trip-mode`);
+}
