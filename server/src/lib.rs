@@ -6,6 +6,7 @@ pub mod apple;
 pub mod auth;
 pub mod clock;
 pub mod closures;
+pub mod coalescer;
 pub mod config;
 pub mod database;
 pub mod days;

@@ -9,7 +9,7 @@ use daymark_server::database::{connect_pool, run_migrations};
 use daymark_server::entitlements::StoreVerifier;
 use daymark_server::inbox::InboxPushSender;
 use daymark_server::mail::SmtpMailer;
-use daymark_server::state::AppState;
+use daymark_server::state::{AppState, Coalescers};
 use daymark_server::{app, moderation, places, process, routes, users};
 
 #[global_allocator]
@@ -139,6 +139,7 @@ async fn create_state(config: ServeConfig) -> anyhow::Result<AppState> {
         }),
         clock,
         settings: Arc::new(settings),
+        coalescers: Arc::new(Coalescers::spawn(&pool)),
         pool,
     })
 }

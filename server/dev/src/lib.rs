@@ -16,7 +16,7 @@ use axum::Router;
 use daymark_server::auth::TokenSigner;
 use daymark_server::config::Settings;
 use daymark_server::inbox::{InboxPushSender, PushPayload};
-use daymark_server::state::AppState;
+use daymark_server::state::{AppState, Coalescers};
 use sqlx::PgPool;
 use tower_http::cors::CorsLayer;
 
@@ -63,6 +63,7 @@ impl Fakes {
                     clock: self.clock.clone(),
                 },
             }),
+            coalescers: Arc::new(Coalescers::spawn(&pool)),
             pool,
             settings: Arc::new(settings),
             token_signer: Arc::new(TokenSigner::new(SESSION_SECRET)?),

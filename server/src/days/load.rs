@@ -15,8 +15,19 @@ pub async fn load_days(pool: &PgPool, trip_id: Uuid) -> anyhow::Result<Vec<Day>>
 
 /// As [`load_days`], with each trip's days adjacent.
 pub async fn load_days_of_trips(pool: &PgPool, trip_ids: &[Uuid]) -> anyhow::Result<Vec<Day>> {
+    load_days_with_stale_day(pool, trip_ids, None).await
+}
+
+/// As [`load_days_of_trips`], but does not refresh the geometry or places of `stale_day_id`.
+pub async fn load_days_with_stale_day(
+    pool: &PgPool,
+    trip_ids: &[Uuid],
+    stale_day_id: Option<Uuid>,
+) -> anyhow::Result<Vec<Day>> {
     for day_id in geometry::queries::list_stale_day_ids(pool, trip_ids).await? {
-        geometry::refresh_geometry(pool, day_id).await?;
+        if Some(day_id) != stale_day_id {
+            geometry::refresh_geometry(pool, day_id).await?;
+        }
     }
     Ok(queries::list_days(pool, trip_ids).await?)
 }

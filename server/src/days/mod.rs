@@ -10,7 +10,9 @@ use utoipa_axum::{router::OpenApiRouter, routes};
 use crate::state::AppState;
 use crate::tombstones::EntityKind;
 
-pub use load::{attach_geometries, load_days, load_days_of_trips, require_day};
+pub use load::{
+    attach_geometries, load_days, load_days_of_trips, load_days_with_stale_day, require_day,
+};
 pub use types::{Day, DayDetail, DayState, DayTotals};
 
 pub const DAY: EntityKind = EntityKind("day");

@@ -1,5 +1,6 @@
 //! Simplified lines and altitude profiles, stored per day so that opening a trip reads no points.
 
+mod extend;
 pub mod lines;
 pub mod profile;
 pub mod queries;
@@ -12,6 +13,7 @@ use std::collections::HashMap;
 use sqlx::PgPool;
 use uuid::Uuid;
 
+pub use extend::load_current_geometry;
 pub use refresh::refresh_geometry;
 pub use types::{DayGeometry, Profile, Resolution};
 

@@ -5,7 +5,8 @@ use std::collections::HashMap;
 use sqlx::PgExecutor;
 use uuid::Uuid;
 
-use super::{DayGeometry, Profile, Resolution};
+use super::{DayGeometry, Resolution};
+use crate::points::TrackPoint;
 
 pub async fn list_stale_day_ids(
     executor: impl PgExecutor<'_>,
@@ -37,17 +38,20 @@ pub(super) async fn mark_day_refreshed(
     executor: impl PgExecutor<'_>,
     day_id: Uuid,
     point_count: i32,
+    highest_sequence: i32,
     start_place: Option<String>,
     end_place: Option<String>,
 ) -> sqlx::Result<bool> {
     let result = sqlx::query!(
         "UPDATE days
-         SET geometry_point_count = $2, gazetteer_start_place = $3, gazetteer_end_place = $4
+         SET geometry_point_count = $2, gazetteer_start_place = $3, gazetteer_end_place = $4,
+             geometry_highest_sequence = $5
          WHERE id = $1 AND geometry_point_count < $2",
         day_id,
         point_count,
         start_place,
         end_place,
+        highest_sequence,
     )
     .execute(executor)
     .await?;
@@ -89,21 +93,44 @@ pub async fn find_geometries(
         resolution as Resolution,
     )
     .map(|row| {
-        let profile = Profile {
-            distances_m: row.profile_distances_m,
-            altitudes_m: row.profile_altitudes_m,
-        };
-        (
-            row.day_id,
-            DayGeometry {
-                lines: row.lines,
-                profile,
-            },
-        )
+        let geometry =
+            DayGeometry::new(row.lines, row.profile_distances_m, row.profile_altitudes_m);
+        (row.day_id, geometry)
     })
     .fetch_all(executor)
     .await?;
     Ok(entries.into_iter().collect())
+}
+
+/// Returns an open day's finest stored geometry, with the last point that it covers and all later
+/// ones. Returns `None` if there are over `max_new_count` of those, or a new point filled a gap.
+pub(super) async fn find_extensible_geometry(
+    executor: impl PgExecutor<'_>,
+    day_id: Uuid,
+    max_new_count: i32,
+) -> sqlx::Result<Option<(DayGeometry, Vec<TrackPoint>)>> {
+    let row = sqlx::query!(
+        r#"SELECT lines, profile_distances_m, profile_altitudes_m,
+                  stored_point_count - geometry_point_count AS "new_count!",
+                  ARRAY(
+                      SELECT (sequence, segment_index, lat, lon, alt_m, time_ms, accuracy_m)::track_point
+                      FROM track_points
+                      WHERE day_id = $1 AND sequence >= geometry_highest_sequence ORDER BY sequence
+                  ) AS "points!: Vec<TrackPoint>"
+           FROM days JOIN day_geometries ON day_id = id
+           WHERE id = $1 AND resolution = 'fine' AND state <> 'ended'
+             AND stored_point_count - geometry_point_count <= $2"#,
+        day_id,
+        max_new_count,
+    )
+    .fetch_optional(executor)
+    .await?;
+    let row = row.filter(|row| usize::try_from(row.new_count + 1) == Ok(row.points.len()));
+    Ok(row.map(|row| {
+        let geometry =
+            DayGeometry::new(row.lines, row.profile_distances_m, row.profile_altitudes_m);
+        (geometry, row.points)
+    }))
 }
 
 /// Returns the lines of all of each trip's days, in order. A trip without points has no entry.

@@ -18,7 +18,7 @@ pub async fn refresh_geometry(pool: &PgPool, day_id: Uuid) -> anyhow::Result<()>
     };
     let start_place = find_place_name(pool, first.lat, first.lon).await?;
     let end_place = find_place_name(pool, last.lat, last.lon).await?;
-    let point_count = i32::try_from(points.len())?;
+    let (point_count, highest_sequence) = (i32::try_from(points.len())?, last.sequence);
     let geometries = tokio::task::spawn_blocking(move || compute_geometries(&points)).await??;
 
     let mut transaction = pool.begin().await?;
@@ -26,6 +26,7 @@ pub async fn refresh_geometry(pool: &PgPool, day_id: Uuid) -> anyhow::Result<()>
         &mut *transaction,
         day_id,
         point_count,
+        highest_sequence,
         start_place,
         end_place,
     )

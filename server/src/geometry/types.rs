@@ -57,3 +57,13 @@ pub struct DayGeometry {
     pub lines: Vec<String>,
     pub profile: Profile,
 }
+
+impl DayGeometry {
+    pub fn new(lines: Vec<String>, distances_m: Vec<i32>, altitudes_m: Vec<i32>) -> Self {
+        let profile = Profile {
+            distances_m,
+            altitudes_m,
+        };
+        Self { lines, profile }
+    }
+}

@@ -6,10 +6,10 @@ use sqlx::PgPool;
 use utoipa::ToSchema;
 use uuid::Uuid;
 
-use super::cheers::CHEER_INTERVAL;
+use super::list_queries::{NearbyPal, PalListRequest};
 use super::meet::is_within_meeting_range;
 use super::resolve_name;
-use crate::auth::AuthUser;
+use crate::auth::{AuthUser, SessionClaims};
 use crate::error::ApiResult;
 use crate::state::AppState;
 
@@ -55,44 +55,49 @@ pub struct PalList {
 
 /// Lists the travellers who are out now.
 #[utoipa::path(get, path = "/presence", responses((status = OK, body = PalList)))]
-pub async fn list_pals(State(state): State<AppState>, user: AuthUser) -> ApiResult<Json<PalList>> {
+pub async fn list_pals(
+    State(state): State<AppState>,
+    claims: SessionClaims,
+) -> ApiResult<Json<PalList>> {
     let now = state.clock.now();
-    let pals = sqlx::query_file!("src/pals/list_pals.sql", user.id, now, now - CHEER_INTERVAL)
-        .map(|row| Pal {
-            id: row.id,
-            is_anonymous: row.name.is_none(),
-            name: resolve_name(row.name),
-            distance_m: (row.distance_m / DISTANCE_STEP_M).round() * DISTANCE_STEP_M,
-            day_number: row.day_number,
-            last_seen_min: (now - row.updated_at).num_minutes().max(0),
-            is_same_route: row.is_same_route,
-            can_ask_to_meet: is_within_meeting_range(row.is_same_route, row.distance_m),
-            is_cheered: row.is_cheered,
-        })
-        .fetch_all(&state.pool)
-        .await?;
-    let presence_state = if pals.is_empty() {
-        get_presence_state(&state.pool, user.id, now).await?
-    } else {
-        PresenceState::Present
+    let request = PalListRequest {
+        session_id: claims.session_id,
+        received_at: now,
     };
+    let Some(mut pals) = state.coalescers.pal_lists.execute(request).await? else {
+        let user = AuthUser::from_claims(&state, &claims).await?;
+        return Ok(Json(PalList {
+            state: explain_absence(&state.pool, user.id).await?,
+            pals: Vec::new(),
+        }));
+    };
+    pals.sort_by(|first, second| {
+        (first.distance_m.total_cmp(&second.distance_m)).then(first.id.cmp(&second.id))
+    });
     Ok(Json(PalList {
-        state: presence_state,
-        pals,
+        state: PresenceState::Present,
+        pals: pals.into_iter().map(|pal| describe_pal(pal, now)).collect(),
     }))
 }
 
-async fn get_presence_state(
-    pool: &PgPool,
-    user_id: Uuid,
-    now: DateTime<Utc>,
-) -> sqlx::Result<PresenceState> {
+fn describe_pal(pal: NearbyPal, now: DateTime<Utc>) -> Pal {
+    Pal {
+        id: pal.id,
+        is_anonymous: pal.name.is_none(),
+        name: resolve_name(pal.name),
+        distance_m: (pal.distance_m / DISTANCE_STEP_M).round() * DISTANCE_STEP_M,
+        day_number: pal.day_number,
+        last_seen_min: (now - pal.updated_at).num_minutes().max(0),
+        is_same_route: pal.is_same_route,
+        can_ask_to_meet: is_within_meeting_range(pal.is_same_route, pal.distance_m),
+        is_cheered: pal.is_cheered,
+    }
+}
+
+async fn explain_absence(pool: &PgPool, user_id: Uuid) -> sqlx::Result<PresenceState> {
     let user = sqlx::query!(
-        r#"SELECT suspended_at, is_visible_to_pals,
-                  EXISTS (SELECT FROM current_presences($2) WHERE user_id = $1) AS "is_present!"
-           FROM users WHERE id = $1"#,
+        "SELECT suspended_at, is_visible_to_pals FROM users WHERE id = $1",
         user_id,
-        now,
     )
     .fetch_one(pool)
     .await?;
@@ -100,8 +105,6 @@ async fn get_presence_state(
         PresenceState::Suspended
     } else if user.is_visible_to_pals != Some(true) {
         PresenceState::Hidden
-    } else if user.is_present {
-        PresenceState::Present
     } else {
         PresenceState::Absent
     })

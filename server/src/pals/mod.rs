@@ -5,6 +5,7 @@ mod cheers;
 mod contact;
 mod inbox;
 mod list;
+mod list_queries;
 mod meet;
 
 use chrono::TimeDelta;
@@ -13,6 +14,7 @@ use utoipa_axum::{router::OpenApiRouter, routes};
 use crate::presence::ANONYMOUS_NAME;
 use crate::state::AppState;
 
+pub use list_queries::{NearbyPal, PalListRequest, list_nearby_pals};
 pub use meet::queries::close_requests;
 
 const RETENTION: TimeDelta = TimeDelta::days(7);

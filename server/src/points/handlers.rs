@@ -2,19 +2,19 @@ use axum::Json;
 use axum::extract::State;
 use uuid::Uuid;
 
-use super::queries::{self, BatchOutcome};
+use super::queries;
 use super::ranges::SEQUENCE_RANGE;
 use super::types::{
     MAX_PAGE_SIZE, PointBatch, PointBatchAcknowledgement, PointPage, PointPageQuery,
 };
+use super::upload::store_batch;
 use crate::auth::{AuthUser, SessionClaims};
-use crate::days::{DAY, require_day};
+use crate::days::require_day;
 use crate::error::ApiResult;
 use crate::geometry;
 use crate::http::{ValidJson, ValidPath, ValidQuery};
 use crate::presence;
 use crate::state::AppState;
-use crate::tombstones::explain_missing_entity;
 
 /// Stores a batch of points. Batches may be repeated, reordered, or sent after the day has ended.
 #[utoipa::path(
@@ -55,28 +55,6 @@ pub async fn upload_points(
         rejected_points,
         has_unread_messages: outcome.has_unread_messages,
     }))
-}
-
-/// The usual batch takes one statement. One that is repeated, reordered or refused takes more.
-async fn store_batch(
-    state: &AppState,
-    claims: &SessionClaims,
-    day_id: Uuid,
-    mut batch: PointBatch,
-) -> ApiResult<BatchOutcome> {
-    let (pool, now) = (&state.pool, state.clock.now());
-    if let Some(outcome) =
-        queries::append_batch(pool, claims.session_id, day_id, &batch, now).await?
-    {
-        return Ok(outcome);
-    }
-    let user = AuthUser::from_claims(state, claims).await?;
-    queries::insert_missing_points(pool, user.id, day_id, &batch.points).await?;
-    batch.points.clear();
-    match queries::append_batch(pool, claims.session_id, day_id, &batch, now).await? {
-        Some(outcome) => Ok(outcome),
-        None => Err(explain_missing_entity(pool, DAY, user.id, day_id).await),
-    }
 }
 
 /// Returns a page of the day's points, in order of sequence.

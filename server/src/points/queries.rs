@@ -1,100 +1,65 @@
-use chrono::{DateTime, TimeDelta, Utc};
+use std::collections::HashSet;
+
 use sqlx::PgExecutor;
 use uuid::Uuid;
 
-use super::types::{Fix, PointBatch, TrackPoint};
+use super::types::TrackPoint;
+use super::upload::{PointUpload, UploadOutcome};
+use crate::coalescer::Outputs;
 
-const MAX_CLOCK_SKEW: TimeDelta = TimeDelta::days(1);
-
-pub(super) struct BatchOutcome {
-    pub has_unread_messages: bool,
-    pub is_fully_uploaded: bool,
-    pub is_presence_outdated: bool,
+/// The statement lists the uploads that have no outcome. `is_deduplicated` says that the caller has
+/// locked their days and removed the points that are already stored.
+pub(super) async fn append_uploads(
+    executor: impl PgExecutor<'_>,
+    uploads: &[PointUpload],
+    is_deduplicated: bool,
+) -> sqlx::Result<Outputs<UploadOutcome>> {
+    let outcomes = sqlx::query_file!(
+        "src/points/append_uploads.sql",
+        uploads as _,
+        is_deduplicated
+    )
+    .map(|row| {
+        let outcome = UploadOutcome {
+            has_unread_messages: row.has_unread_messages,
+            is_fully_uploaded: row.is_fully_uploaded,
+            is_presence_outdated: row.is_presence_outdated,
+        };
+        (row.position, outcome)
+    })
+    .fetch_all(executor)
+    .await?;
+    Ok(outcomes.into_iter().collect())
 }
 
-/// Returns `None` unless the session is valid, its account owns the day, and every point is above
-/// the stored ones. The points must be in order and unique by sequence.
-pub(super) async fn append_batch(
+/// Returns the day's highest sequence, or `None` unless `owner_id` owns the day.
+pub(super) async fn lock_day(
     executor: impl PgExecutor<'_>,
-    session_id: Uuid,
+    owner_id: Uuid,
     day_id: Uuid,
-    batch: &PointBatch,
-    now: DateTime<Utc>,
-) -> sqlx::Result<Option<BatchOutcome>> {
-    let PointBatch {
-        points,
-        totals,
-        latest_fix,
-        battery_percent,
-    } = batch;
-    sqlx::query_file_as!(
-        BatchOutcome,
-        "src/points/append_batch.sql",
-        session_id,
+) -> sqlx::Result<Option<i32>> {
+    sqlx::query_scalar!(
+        "SELECT highest_sequence FROM days WHERE owner_id = $1 AND id = $2 FOR NO KEY UPDATE",
+        owner_id,
         day_id,
-        now,
-        &collect_column(points, |point| point.sequence),
-        &collect_column(points, |point| point.segment_index),
-        &collect_column(points, |point| point.time_ms),
-        &collect_column(points, |point| point.lat),
-        &collect_column(points, |point| point.lon),
-        &collect_column(points, |point| point.accuracy_m),
-        &collect_column(points, |point| point.alt_m) as &[Option<f64>],
-        totals.point_count,
-        totals.distance_m,
-        totals.moving_time_s,
-        totals.climb_m,
-        totals.max_alt_m,
-        latest_fix.map(|fix| fix.lat),
-        latest_fix.map(|fix| fix.lon),
-        latest_fix.and_then(|fix| fix.alt_m),
-        latest_fix.map(|fix| fix.accuracy_m),
-        latest_fix.map(Fix::round_time_ms),
-        *battery_percent,
-        (now + MAX_CLOCK_SKEW).timestamp_millis(),
     )
     .fetch_optional(executor)
     .await
 }
 
-/// Inserts those of `points` that are not stored yet, if `owner_id` owns the day.
-pub(super) async fn insert_missing_points(
+pub(super) async fn find_stored_sequences(
     executor: impl PgExecutor<'_>,
-    owner_id: Uuid,
     day_id: Uuid,
-    points: &[TrackPoint],
-) -> sqlx::Result<()> {
-    sqlx::query!(
-        "WITH day AS (SELECT id FROM days WHERE owner_id = $1 AND id = $2 FOR NO KEY UPDATE),
-         inserted AS (
-             INSERT INTO track_points
-                 (day_id, sequence, segment_index, time_ms, lat, lon, accuracy_m, alt_m)
-             SELECT * FROM day, unnest($3::int[], $4::int[], $5::float8[], $6::float8[],
-                                       $7::float8[], $8::float8[], $9::float8[])
-             ON CONFLICT DO NOTHING
-             RETURNING sequence
-         )
-         UPDATE days SET
-             stored_point_count = stored_point_count + (SELECT count(*) FROM inserted),
-             highest_sequence = greatest(highest_sequence, (SELECT max(sequence) FROM inserted))
-         WHERE id = (SELECT id FROM day)",
-        owner_id,
+    sequences: &[i32],
+) -> sqlx::Result<HashSet<i32>> {
+    let stored_sequences = sqlx::query_scalar!(
+        "SELECT sequence FROM track_points WHERE day_id = $1 AND sequence = ANY($2)",
         day_id,
-        &collect_column(points, |point| point.sequence),
-        &collect_column(points, |point| point.segment_index),
-        &collect_column(points, |point| point.time_ms),
-        &collect_column(points, |point| point.lat),
-        &collect_column(points, |point| point.lon),
-        &collect_column(points, |point| point.accuracy_m),
-        &collect_column(points, |point| point.alt_m) as &[Option<f64>],
+        sequences,
     )
-    .execute(executor)
+    .fetch_all(executor)
     .await?;
-    Ok(())
-}
-
-fn collect_column<T>(points: &[TrackPoint], get_value: impl Fn(&TrackPoint) -> T) -> Vec<T> {
-    points.iter().map(get_value).collect()
+    Ok(stored_sequences.into_iter().collect())
 }
 
 /// Rejected points count as arrived, or their day would never be fully uploaded.

@@ -8,8 +8,9 @@ use crate::days::DayTotals;
 const MAX_BATCH_SIZE: usize = 1000;
 pub const MAX_PAGE_SIZE: u16 = 5000;
 
-#[derive(Clone, Serialize, Deserialize, ToSchema)]
+#[derive(Clone, Debug, Serialize, Deserialize, ToSchema, sqlx::Type)]
 #[serde(rename_all = "camelCase")]
+#[sqlx(type_name = "track_point")]
 pub struct TrackPoint {
     /// Counts from 1 within the day, and identifies the point.
     pub sequence: i32,

@@ -3,7 +3,7 @@ use sqlx::{PgExecutor, PgPool};
 use uuid::Uuid;
 
 /// Moves the presence of the day's owner to the cell of the day's newest fix, if they are visible
-/// and the day is current.
+/// and the day is current. The lock keeps a concurrent end of the day from leaving a presence.
 pub async fn refresh_day_presence(
     executor: impl PgExecutor<'_>,
     day_id: Uuid,
@@ -15,6 +15,7 @@ pub async fn refresh_day_presence(
          FROM days JOIN users ON users.id = owner_id
          WHERE days.id = $1 AND is_visible_to_pals AND NOT is_imported
            AND is_day_current(state, last_contact_at, fix_time_ms, $2)
+         FOR SHARE OF users, days
          ON CONFLICT (user_id) DO UPDATE SET day_id = excluded.day_id, cell = excluded.cell",
         day_id,
         now,
@@ -49,9 +50,10 @@ pub(super) async fn delete_expired_presences(
     now: DateTime<Utc>,
 ) -> sqlx::Result<()> {
     sqlx::query!(
-        "DELETE FROM presences USING days, users
-         WHERE days.id = day_id AND users.id = user_id
-           AND NOT (is_visible_to_pals AND is_day_current(state, last_contact_at, fix_time_ms, $1))",
+        "DELETE FROM presences WHERE user_id IN (
+             SELECT user_id FROM presences JOIN users ON users.id = user_id
+             WHERE NOT is_visible_to_pals OR expires_at <= $1 FOR UPDATE OF presences SKIP LOCKED
+         )",
         now,
     )
     .execute(executor)

@@ -105,7 +105,7 @@ async fn require_share(
     token: &str,
     from_sequence: Option<i32>,
 ) -> ApiResult<(Uuid, Poll)> {
-    let poll = live_queries::poll_share(&state.pool, token, state.clock.now(), from_sequence)
+    let poll = live_queries::poll_share(state, token, from_sequence)
         .await?
         .ok_or_else(|| ApiError::not_found("share"))?;
     Ok((poll.trip_id.ok_or_else(describe_ended_share)?, poll))

@@ -5,7 +5,9 @@ use sqlx::PgPool;
 use uuid::Uuid;
 
 use super::live_types::LivePhoto;
+use crate::coalescer::Outputs;
 use crate::days::DayState;
+use crate::state::AppState;
 use crate::users::Units;
 
 /// Keeps an incremental poll under 1 kB. A viewer who is further behind gets a snapshot.
@@ -14,9 +16,17 @@ const MAX_POLLED_POINTS: i64 = 80;
 /// Sequence, segment index, longitude and latitude.
 pub type PolledPoint = (i32, i32, f64, f64);
 
+pub struct PollRequest {
+    token: String,
+    /// Without it, no points are read.
+    from_sequence: Option<i32>,
+}
+
 pub struct Poll {
-    /// `None` if the share has ended.
+    position: i64,
+    /// `None` if the share has been revoked or, from `poll_share`, has expired.
     pub trip_id: Option<Uuid>,
+    share_ends_at: Option<DateTime<Utc>>,
     pub revision: i32,
     pub is_finished: bool,
     pub day_id: Option<Uuid>,
@@ -35,27 +45,48 @@ pub struct Poll {
     pub points: Vec<PolledPoint>,
 }
 
-/// Returns `None` for an unknown token. Without `from_sequence`, no points are read.
+/// Returns `None` for an unknown token.
 pub async fn poll_share(
-    pool: &PgPool,
+    state: &AppState,
     token: &str,
-    now: DateTime<Utc>,
     from_sequence: Option<i32>,
-) -> sqlx::Result<Option<Poll>> {
-    // PostgreSQL refuses text that contains U+0000.
+) -> anyhow::Result<Option<Poll>> {
+    // PostgreSQL refuses text that contains U+0000, which would fail the other requests too.
     if token.contains('\0') {
         return Ok(None);
     }
-    sqlx::query_file_as!(
+    let request = PollRequest {
+        token: token.to_owned(),
+        from_sequence,
+    };
+    let mut poll = state.coalescers.polls.execute(request).await?;
+    if let Some(poll) = &mut poll
+        && (poll.share_ends_at).is_some_and(|ends_at| ends_at <= state.clock.now())
+    {
+        poll.trip_id = None;
+    }
+    Ok(poll)
+}
+
+/// A request with an unknown token has no output.
+pub async fn poll_shares(pool: PgPool, requests: Vec<PollRequest>) -> sqlx::Result<Outputs<Poll>> {
+    let (tokens, from_sequences): (Vec<_>, Vec<_>) = requests
+        .into_iter()
+        .map(|request| (request.token, request.from_sequence))
+        .unzip();
+    let polls = sqlx::query_file_as!(
         Poll,
         "src/shares/poll.sql",
-        token,
-        now,
-        from_sequence,
+        &tokens,
+        &from_sequences as &[Option<i32>],
         MAX_POLLED_POINTS
     )
-    .fetch_optional(pool)
-    .await
+    .fetch_all(&pool)
+    .await?;
+    Ok(polls
+        .into_iter()
+        .map(|poll| (poll.position, poll))
+        .collect())
 }
 
 pub struct Traveller {

@@ -24,7 +24,7 @@ pub async fn get_live_page(
     State(state): State<AppState>,
     ValidPath(token): ValidPath<String>,
 ) -> ApiResult<Response> {
-    match poll_share(&state.pool, &token, state.clock.now(), None).await? {
+    match poll_share(&state, &token, None).await? {
         None => render_not_found(&state),
         Some(Poll { trip_id: None, .. }) => {
             render_notice(&state, StatusCode::GONE, ENDED_TITLE, ENDED_MESSAGE)

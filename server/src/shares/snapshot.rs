@@ -4,9 +4,9 @@ use uuid::Uuid;
 use super::live::describe_ended_share;
 use super::live_queries;
 use super::live_types::{LiveDay, LiveSnapshot};
-use crate::days::{self, DayDetail};
+use crate::days::{self, Day};
 use crate::error::ApiResult;
-use crate::geometry::Resolution;
+use crate::geometry::{self, DayGeometry, Resolution};
 use crate::passive_points::{encode_passive_lines, load_passive_lines};
 use crate::trips::sum_totals;
 
@@ -21,18 +21,22 @@ pub async fn load_snapshot(
     let traveller = live_queries::find_traveller(pool, token)
         .await?
         .ok_or_else(describe_ended_share)?;
-    let (today, earlier_days): (Vec<_>, Vec<_>) = days::load_days(pool, trip_id)
-        .await?
-        .into_iter()
-        .partition(|day| Some(day.id) == today_id);
+    let today_geometry = match today_id {
+        Some(day_id) => geometry::load_current_geometry(pool, day_id).await?,
+        None => DayGeometry::default(),
+    };
+    let (mut today, earlier_days): (Vec<_>, Vec<_>) =
+        days::load_days_with_stale_day(pool, &[trip_id], today_id)
+            .await?
+            .into_iter()
+            .partition(|day| Some(day.id) == today_id);
 
     let earlier_totals = sum_totals(&earlier_days);
     let resolution = select_earlier_resolution(earlier_days.len());
     let earlier_days = days::attach_geometries(pool, earlier_days, resolution).await?;
-    let today = days::attach_geometries(pool, today, Resolution::Fine)
-        .await?
-        .pop();
-    let (track, today) = today.map(split_today).unzip();
+    let (track, today) = (today.pop())
+        .map(|day| split_today(day, today_geometry))
+        .unzip();
 
     let snapshot = LiveSnapshot {
         display_name: traveller.display_name,
@@ -59,7 +63,7 @@ fn select_earlier_resolution(day_count: usize) -> Resolution {
     }
 }
 
-fn split_today(DayDetail { day, geometry }: DayDetail) -> (Vec<String>, LiveDay) {
+fn split_today(day: Day, geometry: DayGeometry) -> (Vec<String>, LiveDay) {
     let today = LiveDay {
         day_number: day.index,
         started_at: day.started_at,

@@ -132,9 +132,7 @@ async fn an_upload_that_waits_for_a_deletion_leaves_no_points() {
     let path = format!("{}/points", day.path);
     let upload =
         tokio::spawn(async move { owner.post(&path, build_batch(&build_points(1..=3))).await });
-    let waiting =
-        "pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'";
-    while !upload.is_finished() && app.count_rows(waiting).await == 0 {}
+    app.wait_until_lock_is_awaited().await;
 
     deletion.commit().await.unwrap();
 

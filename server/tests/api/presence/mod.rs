@@ -34,15 +34,13 @@ async fn set_visibility(client: &Client, offset_s: i64, is_visible: bool) {
     client.change_fields("/me", offset_s, fields).await;
 }
 
-/// Returns each current presence's exact latitude, and its row version.
+/// Returns each current presence's exact latitude, and its cell.
 async fn list_presences(app: &TestApp) -> Vec<(f64, String)> {
-    sqlx::query_as(
-        "SELECT lat, presences.xmin::text FROM current_presences($1) JOIN presences USING (user_id)",
-    )
-    .bind(app.state.clock.now())
-    .fetch_all(&app.state.pool)
-    .await
-    .unwrap()
+    sqlx::query_as("SELECT lat, ST_AsText(cell) FROM current_presences($1)")
+        .bind(app.state.clock.now())
+        .fetch_all(&app.state.pool)
+        .await
+        .unwrap()
 }
 
 #[tokio::test]
@@ -98,16 +96,66 @@ async fn presence_expires_after_two_hours_and_returns_with_the_next_fix() {
 }
 
 #[tokio::test]
-async fn an_upload_writes_the_presence_row_only_when_the_cell_changes() {
+async fn an_upload_moves_the_presence_only_when_the_cell_changes() {
     let app = TestApp::start().await;
     let (pal, day) = create_visible_pal(&app, "pal@example.com", 43.0, -2.0).await;
-    let (_, row_version) = list_presences(&app).await.remove(0);
+    let (_, cell) = list_presences(&app).await.remove(0);
 
     upload_fix(&app, &pal, &day, 43.0001, -2.0).await;
-    assert_eq!(list_presences(&app).await, [(43.0001, row_version.clone())]);
+    assert_eq!(list_presences(&app).await, [(43.0001, cell.clone())]);
 
     upload_fix(&app, &pal, &day, 43.01, -2.0).await;
-    assert_ne!(list_presences(&app).await[0].1, row_version);
+    assert_ne!(list_presences(&app).await[0].1, cell);
+}
+
+/// Holds a transaction that has run `statement` until `request` waits for one of its locks.
+async fn interleave_request(app: &TestApp, statement: &'static str, request: impl Future) {
+    let mut transaction = app.state.pool.begin().await.unwrap();
+    sqlx::query(statement)
+        .execute(&mut *transaction)
+        .await
+        .unwrap();
+    tokio::join!(request, async {
+        app.wait_until_lock_is_awaited().await;
+        transaction.commit().await.unwrap();
+    });
+}
+
+#[tokio::test]
+async fn an_upload_renews_a_presence_that_was_locked() {
+    let app = TestApp::start().await;
+    let (pal, day) = create_visible_pal(&app, "pal@example.com", 43.0, -2.0).await;
+    app.fakes.clock.advance(TimeDelta::minutes(119));
+
+    let upload = upload_fix(&app, &pal, &day, 43.0, -2.0);
+    interleave_request(&app, "SELECT FROM presences FOR UPDATE", upload).await;
+
+    app.fakes.clock.advance(TimeDelta::minutes(119));
+    assert_eq!(pal.get("/presence").await.expect_ok()["state"], "present");
+}
+
+#[tokio::test]
+async fn consenting_while_the_day_ends_leaves_no_presence() {
+    let (app, owner) = TestApp::start_signed_in().await;
+    let (_, day) = owner.create_trip_with_day().await;
+    upload_fix(&app, &owner, &day, 43.0, -2.0).await;
+
+    let end_day = "UPDATE days SET state = 'ended', ended_at = started_at";
+    interleave_request(&app, end_day, set_visibility(&owner, 1, true)).await;
+
+    assert_eq!(app.count_rows("presences").await, 0);
+}
+
+#[tokio::test]
+async fn an_upload_within_the_cell_renews_the_presence() {
+    let app = TestApp::start().await;
+    let (pal, day) = create_visible_pal(&app, "pal@example.com", 43.0, -2.0).await;
+    app.fakes.clock.advance(TimeDelta::minutes(119));
+
+    upload_fix(&app, &pal, &day, 43.0, -2.0).await;
+
+    app.fakes.clock.advance(TimeDelta::minutes(119));
+    assert_eq!(pal.get("/presence").await.expect_ok()["state"], "present");
 }
 
 #[tokio::test]

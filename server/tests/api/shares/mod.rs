@@ -1,5 +1,6 @@
 mod lifecycle;
 mod live;
+mod open_day;
 mod polling;
 
 use serde_json::{Value, json};

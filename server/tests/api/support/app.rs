@@ -84,6 +84,14 @@ impl TestApp {
         )
     }
 
+    pub async fn wait_until_lock_is_awaited(&self) {
+        let waiting_backends =
+            "pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'";
+        let wait = async { while self.count_rows(waiting_backends).await == 0 {} };
+        let result = tokio::time::timeout(std::time::Duration::from_mins(1), wait).await;
+        result.expect("no statement waits for a lock");
+    }
+
     pub async fn count_rows(&self, table: &'static str) -> i64 {
         let statement = sqlx::AssertSqlSafe(format!("SELECT count(*) FROM {table}"));
         sqlx::query_scalar(statement)

@@ -17,11 +17,21 @@ pub struct TestDatabase {
 
 impl TestDatabase {
     pub async fn create() -> Self {
-        let mut connection = connect_to_cluster().await;
-        let template = ensure_template(&mut connection).await;
+        let template = ensure_template(&mut connect_to_cluster().await).await;
+        Self::copy_template(&template).await
+    }
+
+    /// Has only the migrations up to `version`, for testing the later ones on its rows.
+    pub async fn create_at_version(version: i64) -> Self {
+        let database = Self::copy_template("template1").await;
+        MIGRATOR.run_to(version, &database.pool).await.unwrap();
+        database
+    }
+
+    async fn copy_template(template: &str) -> Self {
         let name = format!("daymark_test_{}", Uuid::new_v4().simple());
         execute_sql(
-            &mut connection,
+            &mut connect_to_cluster().await,
             format!("CREATE DATABASE {name} TEMPLATE {template}"),
         )
         .await;
