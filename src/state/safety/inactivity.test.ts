@@ -34,6 +34,14 @@ test('prompts at the threshold and alerts with the position five minutes later',
   expect(safety.listRaisedAlerts()).toMatchObject([{ kind: 'inactivity', fix: phone.position }]);
 });
 
+test('the prompt sounds again with three minutes and one minute left', async () => {
+  const { phone } = await createPromptedPhone();
+  phone.clock.areTimersSuspended = true;
+  await holdPosition(phone, 4.5);
+  const remainingTimes = getPresented(phone).map(({ body }) => /\d minutes?/.exec(body)?.[0]);
+  expect(remainingTimes).toEqual(['5 minutes', '3 minutes', '1 minute']);
+});
+
 test('never prompts without a Guardian', async () => {
   const { phone } = await createRecordingPhone();
   await holdPosition(phone, 200);

@@ -1,4 +1,5 @@
 import type { LocalNotification } from '@adapters/notifications';
+import { formatCountWithNoun } from '@core/format/quantity';
 import type { Alert } from '@core/safety/alert';
 import { formatRecipients, type InvitationState, type Recipients } from '@core/safety/guardian';
 import { formatNearbyHeadline, type NearbyAlert } from '@core/safety/nearbyAlert';
@@ -21,8 +22,11 @@ export const FALLBACK_PROMPT: LocalNotification = {
   body: 'We haven’t seen you move for a while. Let us know you’re all right.',
 };
 
-export function createPromptNotification(recipients: Recipients): LocalNotification {
-  const body = `Answer within 5 minutes, or we’ll tell ${formatRecipients(recipients)} where you are.`;
+export function createPromptNotification(
+  recipients: Recipients,
+  remainingMin: number,
+): LocalNotification {
+  const body = `Answer within ${formatCountWithNoun(remainingMin, 'minute')}, or we’ll tell ${formatRecipients(recipients)} where you are.`;
   return { ...PROMPT, body };
 }
 
