@@ -9,6 +9,8 @@ export interface NearbyAlert {
   name: string;
   occurredAtMs: number;
   position: AlertPosition | null;
+  /** The traveller has left the area of the alert, and `position` no longer follows them. */
+  hasMovedAway: boolean;
   /** From this account's newest uploaded fix. */
   distanceM: number | null;
 }
@@ -17,6 +19,14 @@ export interface AlertPosition extends Position {
   altM: number | null;
   accuracyM: number | null;
   timeMs: number | null;
+}
+
+/** Twice the radius in which pals are told. */
+const MAX_RELEVANT_DISTANCE_M = 20_000;
+
+/** False once this account is too far away to help, or an automatic alert's traveller has moved on. */
+export function isNearbyAlertRelevant({ kind, hasMovedAway, distanceM }: NearbyAlert): boolean {
+  return (kind === 'sos' || !hasMovedAway) && (distanceM ?? 0) <= MAX_RELEVANT_DISTANCE_M;
 }
 
 export function formatNearbyHeadline({ kind, isNoContact, name }: NearbyAlert): string {

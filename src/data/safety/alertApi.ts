@@ -100,19 +100,22 @@ export async function fetchOpenAlerts(api: ApiClient): Promise<ServerAlert[]> {
 export async function fetchNearbyAlerts(api: ApiClient): Promise<NearbyAlert[]> {
   const acknowledgement = { field: 'alerts' } as const;
   const { alerts } = await api.send({ endpoint: 'GET /nearby-alerts', acknowledgement });
-  return alerts.map(({ id, kind, isNoContact, name, distanceM, occurredAt, position }) => ({
-    id,
-    kind,
-    isNoContact,
-    name,
-    distanceM,
-    occurredAtMs: Date.parse(occurredAt),
-    position: position && {
-      lat: position.lat,
-      lon: position.lon,
-      altM: position.altM,
-      accuracyM: position.accuracyM,
-      timeMs: parseOptionalTimestamp(position.fixedAt),
-    },
-  }));
+  return alerts.map(
+    ({ id, kind, isNoContact, name, hasMovedAway, distanceM, occurredAt, position }) => ({
+      id,
+      kind,
+      isNoContact,
+      name,
+      hasMovedAway,
+      distanceM,
+      occurredAtMs: Date.parse(occurredAt),
+      position: position && {
+        lat: position.lat,
+        lon: position.lon,
+        altM: position.altM,
+        accuracyM: position.accuracyM,
+        timeMs: parseOptionalTimestamp(position.fixedAt),
+      },
+    }),
+  );
 }

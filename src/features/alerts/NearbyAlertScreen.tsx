@@ -81,8 +81,8 @@ export function NearbyAlertScreen({ alertId }: { alertId: string }): ReactElemen
           {formatNearbyHeadline(alert)}
         </Text>
         <Text color="textMuted">
-          <Text weight={700}>{formatLocation(alert, ownPosition, units)}</Text> in a straight line ·{' '}
-          {formatTimeAgo(alert.occurredAtMs, nowMs)}
+          <Text weight={700}>{formatLocation(alert, ownPosition, units)}</Text>
+          {alert.position && ' in a straight line'} · {formatTimeAgo(alert.occurredAtMs, nowMs)}
         </Text>
       </View>
       {status === 'failed' && (
@@ -90,6 +90,14 @@ export function NearbyAlertScreen({ alertId }: { alertId: string }): ReactElemen
           tone="warning"
           icon="cloud-off-outline"
           message="No signal. This may be out of date."
+        />
+      )}
+      {alert.hasMovedAway && (
+        <Banner
+          tone="neutral"
+          icon="walk"
+          title="They’ve moved on from here"
+          message="This is the last position we share with people nearby."
         />
       )}
       {alert.position && (

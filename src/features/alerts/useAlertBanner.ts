@@ -1,5 +1,5 @@
 import { isOpen, summarizeDelivery } from '@core/safety/alert';
-import { formatNearbyHeadline } from '@core/safety/nearbyAlert';
+import { formatNearbyHeadline, isNearbyAlertRelevant } from '@core/safety/nearbyAlert';
 import { useServices } from '@features/shell/ServicesContext';
 import type { IconName } from '@ui/Icon';
 import { router, usePathname } from 'expo-router';
@@ -60,7 +60,9 @@ export function useAlertBanner(): AlertBannerContent | null {
       onPress: () => router.navigate(`/trips/${finishingTripId}/check-in`),
     };
   }
-  const nearby = nearbyAlerts.find(({ id }) => pathname !== `/nearby-alerts/${id}`);
+  const nearby = nearbyAlerts
+    .filter(isNearbyAlertRelevant)
+    .find(({ id }) => pathname !== `/nearby-alerts/${id}`);
   if (!nearby) return null;
   return {
     icon: 'account-alert',
