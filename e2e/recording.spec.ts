@@ -15,6 +15,7 @@ import {
   pressButton,
   startDay,
 } from './harness/actions';
+import { showSmallPhoneWithLargeText } from './harness/displayMatrix';
 import { expect, test } from './harness/fixtures';
 import { fetchTrip, waitForUploadedDays } from './harness/serverTrips';
 import { createSteadyAscent } from './harness/tracks';
@@ -137,4 +138,26 @@ test('a day is recorded on a blank map when the tiles fail', async ({
 
   await expect(getFigure(page, 'Distance 2.0 km')).toBeVisible();
   await expect.poll(() => phone.countPixels(mapColors.track)).toBeGreaterThan(100);
+});
+
+test.describe('on a small phone with large text', () => {
+  test.beforeEach(async ({ page, phone, account }) => {
+    await phone.launchApp({ account });
+    await createTrip(page, 'Camino 2025');
+    await startDay(page);
+    await showSmallPhoneWithLargeText(page);
+  });
+
+  test('the panel starts collapsed, below the middle of the screen', async ({ page }) => {
+    const totals = await page.getByRole('button', { expanded: false }).boundingBox();
+
+    expect(totals!.y).toBeGreaterThan(page.viewportSize()!.height / 2);
+  });
+
+  test('a press on the totals shows altitude and grade', async ({ page }) => {
+    await page.getByRole('button', { expanded: false }).click();
+
+    await expect(page.getByText('Altitude')).toBeInViewport();
+    await expect(page.getByText('Grade')).toBeInViewport();
+  });
 });

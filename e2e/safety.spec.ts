@@ -4,8 +4,15 @@ import { signInThroughOutbox } from '../dev/demo/apiSession';
 import { loadDemoGuardian } from '../dev/demo/demoGuardian';
 import { loadDemoData } from '../dev/demo/loadDemoData';
 import { createTrip, pressButton, startDay } from './harness/actions';
+import { showSmallPhoneWithLargeText } from './harness/displayMatrix';
 import { createEmailAddress, expect, test } from './harness/fixtures';
-import { getGuardianPageUrl, slideSos, startGuardedDay, waitForMessage } from './harness/safety';
+import {
+  dragSosHandle,
+  getGuardianPageUrl,
+  slideSos,
+  startGuardedDay,
+  waitForMessage,
+} from './harness/safety';
 import { createSteadyAscent } from './harness/tracks';
 
 const MINUTE_S = 60;
@@ -82,6 +89,24 @@ test.describe('with a Guardian', () => {
     expect(message.text).toContain(START_COORDINATES);
     expect(await querySql(ALERTS_SQL, [account.user.id])).toEqual([{ kind: 'sos', state: 'sent' }]);
     await expect(getHeading(page, 'SOS sent')).toBeVisible();
+  });
+
+  test('the prompt needs no scrolling on a small phone with large text', async ({
+    page,
+    phone,
+  }) => {
+    await showSmallPhoneWithLargeText(page);
+    await phone.holdPosition(15 * MINUTE_S);
+
+    for (const text of ['Are you OK?', /^If you don’t answer/, 'Done for today']) {
+      await expect(page.getByText(text).last()).toBeInViewport({ ratio: 0.99 });
+    }
+  });
+
+  test('at the far end, the slider says that letting go sends', async ({ page }) => {
+    await dragSosHandle(page, 1);
+
+    await expect(page.getByText('Let go to send')).toBeVisible();
   });
 
   test('an offline SOS survives a restart, is seen by the Guardian and is resolved', async ({

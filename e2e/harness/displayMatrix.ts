@@ -42,6 +42,14 @@ export async function captureMatrix(page: Page, name: string, scrollTarget?: Loc
   await writeFile(getScreenshotPath(`${name}-matrix`), await concatenateImages(images));
 }
 
+export function showSmallPhoneWithLargeText(page: Page) {
+  return setDisplay(page, {
+    viewport: SMALL_VIEWPORT,
+    fontScale: MAX_FONT_SCALE,
+    colorScheme: 'light',
+  });
+}
+
 async function setDisplay(page: Page, { viewport, fontScale, colorScheme }: Display) {
   await page.setViewportSize(viewport);
   await setColorScheme(page, colorScheme);

@@ -14,8 +14,8 @@ test('each preset is 18:00 on its calendar day, across a daylight-saving change'
   expect(formatPresets('2026-10-24T00:30')).toEqual({
     Today: 'Sat 24 Oct, 18:00',
     Tomorrow: 'Sun 25 Oct, 18:00',
-    'In 3 days': 'Tue 27 Oct, 18:00',
-    'In a week': 'Sat 31 Oct, 18:00',
+    '3 days': 'Tue 27 Oct, 18:00',
+    '1 week': 'Sat 31 Oct, 18:00',
   });
 });
 

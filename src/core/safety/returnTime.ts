@@ -9,8 +9,8 @@ const MIN_LEAD_TIME_MS = HOUR_MS;
 const PRESETS = [
   { label: 'Today', dayCount: 0 },
   { label: 'Tomorrow', dayCount: 1 },
-  { label: 'In 3 days', dayCount: 3 },
-  { label: 'In a week', dayCount: 7 },
+  { label: '3 days', dayCount: 3 },
+  { label: '1 week', dayCount: 7 },
 ];
 
 export interface ReturnTimePreset {

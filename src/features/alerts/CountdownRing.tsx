@@ -7,7 +7,7 @@ import Svg, { Circle } from 'react-native-svg';
 
 import { useNowMs } from './useNowMs';
 
-const STROKE_WIDTH = 14;
+const STROKE_RATIO = 0.07;
 
 /** Empties as `deadlineMs` approaches. */
 export function CountdownRing({
@@ -22,9 +22,10 @@ export function CountdownRing({
   const remainingS = Math.ceil(remainingMs / 1000);
   const [minutes, seconds] = [Math.floor(remainingS / 60), remainingS % 60];
   const center = size / 2;
-  const radius = center - STROKE_WIDTH / 2;
+  const strokeWidth = size * STROKE_RATIO;
+  const radius = center - strokeWidth / 2;
   const circumference = 2 * Math.PI * radius;
-  const circle = { cx: center, cy: center, r: radius, strokeWidth: STROKE_WIDTH };
+  const circle = { cx: center, cy: center, r: radius, strokeWidth };
   return (
     <View
       accessible

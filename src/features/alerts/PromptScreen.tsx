@@ -1,11 +1,8 @@
 import { formatCountWithNoun } from '@core/format/quantity';
 import type { Alert } from '@core/safety/alert';
-import { formatRecipients } from '@core/safety/guardian';
 import { useServices } from '@features/shell/ServicesContext';
 import { useRunAction } from '@features/shell/useRunAction';
-import { Avatar } from '@ui/Avatar';
 import { Button } from '@ui/Button';
-import { Card } from '@ui/Card';
 import { ContourTexture } from '@ui/ContourTexture';
 import { Text } from '@ui/Text';
 import { spacing } from '@ui/tokens';
@@ -16,7 +13,7 @@ import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { CountdownRing } from './CountdownRing';
+import { PromptCountdown } from './PromptCountdown';
 import { useAlerts } from './useAlerts';
 
 const BREAKS = [
@@ -31,6 +28,7 @@ export function PromptScreen({ alert }: { alert: Alert }): ReactElement {
   const { alerts, recording } = useServices();
   const insets = useSafeAreaInsets();
   const isCompact = useIsShortScreen();
+  const paddingHorizontal = isCompact ? spacing.lg : spacing.xl;
   const delayMin = useAlerts((state) => state.promptDelayMin);
   const showMenu = useActionMenu();
   const runAction = useRunAction();
@@ -56,7 +54,7 @@ export function PromptScreen({ alert }: { alert: Alert }): ReactElement {
   return (
     <View style={[styles.screen, { paddingTop: insets.top }]}>
       <ContourTexture height={460} />
-      <ScrollView contentContainerStyle={styles.content}>
+      <ScrollView contentContainerStyle={[styles.content, { paddingHorizontal }]}>
         <View role="alert" style={styles.heading}>
           <Text role="heading" variant="display" align="center" style={!isCompact && styles.title}>
             Are you OK?
@@ -67,20 +65,11 @@ export function PromptScreen({ alert }: { alert: Alert }): ReactElement {
             </Text>
           )}
         </View>
-        <CountdownRing deadlineMs={alert.deadlineMs} size={isCompact ? 148 : 212} />
-        <Card style={styles.recipients}>
-          {alert.guardianName === null ? (
-            <Avatar icon="account-multiple" size={40} />
-          ) : (
-            <Avatar name={alert.guardianName} size={40} />
-          )}
-          <Text style={styles.sentence}>
-            If you don’t answer, we’ll tell <Text weight={700}>{formatRecipients(alert)}</Text>{' '}
-            where you are.
-          </Text>
-        </Card>
+        <PromptCountdown alert={alert} />
       </ScrollView>
-      <View style={[styles.answers, { paddingBottom: insets.bottom + spacing.md }]}>
+      <View
+        style={[styles.answers, { paddingHorizontal, paddingBottom: insets.bottom + spacing.sm }]}
+      >
         <Button
           label="I’m OK"
           icon="check-bold"
@@ -124,14 +113,11 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     justifyContent: 'space-evenly',
     gap: spacing.md,
-    paddingHorizontal: spacing.xl,
-    paddingVertical: spacing.md,
+    paddingVertical: spacing.sm,
   },
   heading: { gap: spacing.xs },
   title: { fontSize: 38, lineHeight: 48 },
-  recipients: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: 12 },
-  sentence: { flex: 1 },
-  answers: { gap: spacing.md, paddingHorizontal: spacing.xl },
+  answers: { gap: spacing.md },
   row: { flexDirection: 'row', gap: spacing.sm },
   quiet: { flex: 1 },
 });

@@ -4,9 +4,11 @@ import { type Alert, type AlertConfirmation, isConfirmed } from '@core/safety/al
 import { Avatar } from '@ui/Avatar';
 import { Badge } from '@ui/Badge';
 import { ListGroup } from '@ui/ListGroup';
-import { ListRow } from '@ui/ListRow';
+import { ListRow, type ListRowProps } from '@ui/ListRow';
 import { Section } from '@ui/Section';
+import { useIsLargeText } from '@ui/useFontScale';
 import type { ComponentProps, ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { useAlerts } from './useAlerts';
 
@@ -51,28 +53,39 @@ export function RecipientList({ alert }: { alert: Alert }): ReactElement {
     <Section label="Who we’re telling">
       <ListGroup dividerInset={68}>
         {alert.guardianName !== null && (
-          <ListRow
+          <RecipientRow
             title={alert.guardianName}
             subtitle="Your Guardian"
             leading={<Avatar name={alert.guardianName} size={40} />}
-            trailing={
-              <Badge
-                {...(confirmation ? getGuardianStatus(confirmation, format) : unconfirmedStatus)}
-              />
-            }
+            status={confirmation ? getGuardianStatus(confirmation, format) : unconfirmedStatus}
           />
         )}
         {(alert.alertPals || palCount > 0) && (
-          <ListRow
+          <RecipientRow
             title="Nearby pals"
             subtitle={palCount > 0 ? `${palCount} within 10 km` : 'Within 10 km'}
             leading={<Avatar icon="account-multiple" tone="neutral" size={40} />}
-            trailing={
-              <Badge {...(confirmation ? getPalStatus(confirmation, format) : unconfirmedStatus)} />
-            }
+            status={confirmation ? getPalStatus(confirmation, format) : unconfirmedStatus}
           />
         )}
       </ListGroup>
     </Section>
   );
 }
+
+/** With large text, the status replaces the subtitle, so that the name keeps the row's width. */
+function RecipientRow({
+  status,
+  subtitle,
+  ...rowProps
+}: ListRowProps & { status: Status }): ReactElement {
+  return useIsLargeText() ? (
+    <ListRow {...rowProps}>
+      <Badge {...status} style={styles.stackedBadge} />
+    </ListRow>
+  ) : (
+    <ListRow {...rowProps} subtitle={subtitle} trailing={<Badge {...status} />} />
+  );
+}
+
+const styles = StyleSheet.create({ stackedBadge: { alignSelf: 'flex-start' } });

@@ -6,6 +6,7 @@ import { Icon } from '@ui/Icon';
 import { Text } from '@ui/Text';
 import { useColors } from '@ui/theme';
 import { radii, shadows, spacing, touchTarget } from '@ui/tokens';
+import { useIsLargeText } from '@ui/useFontScale';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
@@ -23,9 +24,12 @@ export function SosSlider({ isFloating = false }: { isFloating?: boolean }): Rea
   const { system } = useAdapters();
   const { alerts } = useServices();
   const recipients = getSosRecipients(useTripGuardian(useActiveTripId()));
-  const caption = `Tells ${formatRecipients(recipients)} where you are`;
+  const isLargeText = useIsLargeText();
+  const shortCaption = `Tells ${formatRecipients(recipients)}`;
+  const caption = `${shortCaption} where you are`;
   const [travelPx, setTravelPx] = useState(0);
   const [isSliding, setIsSliding] = useState(false);
+  const [isAtEnd, setIsAtEnd] = useState(false);
   const offsetPx = useSharedValue(0);
   const fillStyle = useAnimatedStyle(() => ({ width: offsetPx.get() + HEIGHT }));
 
@@ -39,18 +43,33 @@ export function SosSlider({ isFloating = false }: { isFloating?: boolean }): Rea
     system.playHaptic('selection');
   }
 
+  function changeEndState(hasReachedEnd: boolean): void {
+    setIsAtEnd(hasReachedEnd);
+    if (hasReachedEnd) system.playHaptic('selection');
+  }
+
+  const isInSendRange = (translationPx: number): boolean => {
+    'worklet';
+    return travelPx > 0 && translationPx >= travelPx * SEND_RATIO;
+  };
+
   const pan = Gesture.Pan()
     .withTestId('sos-slider')
     .activeOffsetX(spacing.xs)
     .onStart(() => scheduleOnRN(startSliding))
-    .onUpdate(({ translationX }) => offsetPx.set(Math.min(Math.max(translationX, 0), travelPx)))
+    .onUpdate(({ translationX }) => {
+      const hasReachedEnd = isInSendRange(translationX);
+      if (hasReachedEnd !== isInSendRange(offsetPx.get()))
+        scheduleOnRN(changeEndState, hasReachedEnd);
+      offsetPx.set(Math.min(Math.max(translationX, 0), travelPx));
+    })
     .onEnd(({ translationX }, isReleased) => {
-      const isAtEnd = travelPx > 0 && translationX >= travelPx * SEND_RATIO;
-      if (isReleased && isAtEnd) scheduleOnRN(sendSos);
+      if (isReleased && isInSendRange(translationX)) scheduleOnRN(sendSos);
     })
     .onFinalize(() => {
       offsetPx.set(withSpring(0, { overshootClamping: true }));
       scheduleOnRN(setIsSliding, false);
+      scheduleOnRN(setIsAtEnd, false);
     });
 
   return (
@@ -69,11 +88,16 @@ export function SosSlider({ isFloating = false }: { isFloating?: boolean }): Rea
     >
       <View style={[styles.outline, { borderColor: colors.danger }]} />
       <View style={[styles.lines, isSliding && styles.hidden]}>
-        <Text variant="bodyStrong" color="danger" align="center" numberOfLines={1}>
+        <Text
+          variant={isLargeText ? 'secondaryStrong' : 'bodyStrong'}
+          color="danger"
+          align="center"
+          numberOfLines={1}
+        >
           Slide to send SOS
         </Text>
         <Text variant="caption" color="textMuted" align="center">
-          {caption}
+          {isLargeText ? shortCaption : caption}
         </Text>
       </View>
       <Icon name="chevron-double-right" color="danger" />
@@ -82,7 +106,7 @@ export function SosSlider({ isFloating = false }: { isFloating?: boolean }): Rea
       >
         {isSliding && (
           <Text variant="bodyStrong" color="onDanger" numberOfLines={1} style={styles.hint}>
-            Keep sliding
+            {isAtEnd ? 'Let go to send' : 'Keep sliding'}
           </Text>
         )}
         <GestureDetector gesture={pan}>

@@ -56,7 +56,7 @@ export function AlertSettingsFields({
       <ListGroup>
         <StepperRow
           title="Ask if I’m OK after"
-          subtitle="15 to 180 minutes without moving"
+          subtitle="Without moving"
           error={inactivity.fieldState.error?.message}
           label="minutes without moving"
           steps={INACTIVITY_STEPS_MIN}

@@ -6,10 +6,14 @@ import { Chip } from '@ui/Chip';
 import { FieldMessage } from '@ui/FieldMessage';
 import { SelectField } from '@ui/SelectField';
 import { spacing } from '@ui/tokens';
+import { useFontScale } from '@ui/useFontScale';
 import { type ReactElement, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 type PickerMode = 'date' | 'time';
+
+/** At normal text size. The time moves under the date when the two do not fit side by side. */
+const MIN_FIELD_WIDTHS = { date: 170, time: 120 };
 
 interface ReturnTimeFieldProps {
   /** Null until the traveller chooses. The time can be changed only once there is a date. */
@@ -33,6 +37,7 @@ export function ReturnTimeField({
 }: ReturnTimeFieldProps): ReactElement {
   const { clock, DateTimePicker } = useAdapters();
   const timeZone = clock.getTimeZone();
+  const fontScale = useFontScale();
   const [picker, setPicker] = useState<{ mode: PickerMode; minimumMs: number } | null>(null);
   const [presets] = useState(() => listReturnTimePresets(clock.getNowMs(), timeZone));
 
@@ -50,7 +55,7 @@ export function ReturnTimeField({
   return (
     <View>
       <View style={styles.row}>
-        <View style={styles.date}>
+        <View style={[styles.field, { flexBasis: MIN_FIELD_WIDTHS.date * fontScale }]}>
           <SelectField
             label="Return date"
             value={valueMs === null ? 'Choose a date' : formatDayDate(valueMs, timeZone)}
@@ -58,7 +63,7 @@ export function ReturnTimeField({
           />
         </View>
         {valueMs !== null && (
-          <View style={styles.time}>
+          <View style={[styles.field, { flexBasis: MIN_FIELD_WIDTHS.time * fontScale }]}>
             <SelectField
               label="Time"
               value={formatTime(valueMs, timeZone)}
@@ -94,8 +99,7 @@ export function ReturnTimeField({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.sm },
-  date: { flex: 3 },
-  time: { flex: 2 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  field: { flexGrow: 1, flexShrink: 1 },
   presets: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xs, marginTop: spacing.xs },
 });

@@ -16,7 +16,7 @@ async function openSetup({ hasReturnTime = true } = {}) {
   await typeText('Name', 'Tom');
   await typeText('E-mail', 'tom@example.com');
   if (hasReturnTime) {
-    await runInApp(() => fireEvent.press(screen.getByRole('checkbox', { name: 'In 3 days' })));
+    await runInApp(() => fireEvent.press(screen.getByRole('checkbox', { name: '3 days' })));
   }
   return { phone, safety, tripId };
 }

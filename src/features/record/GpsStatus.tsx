@@ -2,6 +2,7 @@ import type { GpsQuality } from '@core/trip/gpsQuality';
 import { Icon, type IconName } from '@ui/Icon';
 import { Text } from '@ui/Text';
 import { type ColorName, spacing } from '@ui/tokens';
+import { useIsLargeText } from '@ui/useFontScale';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -17,11 +18,13 @@ const APPEARANCES: Record<GpsQuality, { label: string; icon: IconName; color: Co
 
 export function GpsStatus(): ReactElement {
   const { label, icon, color } = APPEARANCES[useRecording((state) => state.gpsQuality)];
+  // With large text, the signal bars alone tell good from fair.
+  const isAbbreviated = useIsLargeText() && color === 'accent';
   return (
-    <View style={styles.status}>
+    <View accessible aria-label={label} style={styles.status}>
       <Icon name={icon} size={16} color={color} />
       <Text variant="secondaryStrong" color={color === 'warning' ? color : 'textMuted'}>
-        {label}
+        {isAbbreviated ? 'GPS' : label}
       </Text>
     </View>
   );

@@ -2,6 +2,7 @@ import { Avatar } from '@ui/Avatar';
 import { Button, type ButtonAction } from '@ui/Button';
 import type { IconName } from '@ui/Icon';
 import type { Tone } from '@ui/theme';
+import { useIsLargeText } from '@ui/useFontScale';
 import type { ReactElement } from 'react';
 
 import { PanelBody } from './PanelBody';
@@ -23,13 +24,14 @@ export function NoticePanel({
   message,
   action,
 }: NoticePanelProps): ReactElement {
+  const hasRoomForIcon = !useIsLargeText();
   return (
     <>
       <PanelBody>
         <PanelHeading
           title={title}
           message={message}
-          leading={<Avatar icon={icon} tone={tone} />}
+          leading={hasRoomForIcon && <Avatar icon={icon} tone={tone} />}
         />
       </PanelBody>
       <Button {...action} />

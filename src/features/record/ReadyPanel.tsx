@@ -8,6 +8,7 @@ import { formatTripProgress } from '@features/trips/tripText';
 import { useUnits } from '@features/shell/useSession';
 import { Button } from '@ui/Button';
 import { spacing } from '@ui/tokens';
+import { useIsLargeText } from '@ui/useFontScale';
 import { useIsShortScreen } from '@ui/useIsShortScreen';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -28,6 +29,7 @@ export function ReadyPanel({ trip }: { trip: Trip }): ReactElement {
   const progress = formatTripProgress(trip, useUnits());
   const hasNotice = Boolean(useTripGuardian(trip.id).confirmed?.noContactDeadlineMs);
   const isShortScreen = useIsShortScreen();
+  const isLargeText = useIsLargeText();
   const hasRoomForTotals = !isShortScreen || !hasNotice;
   const gpsStatus = canRecord && <GpsStatus />;
   return (
@@ -39,7 +41,7 @@ export function ReadyPanel({ trip }: { trip: Trip }): ReactElement {
               title={`Day ${endedDay.dayNumber}`}
               badge={<DayStateBadge state="ended" />}
               trailing={gpsStatus}
-              message={progress}
+              message={isShortScreen ? undefined : progress}
             />
             {hasRoomForTotals && (
               <TotalsRow
@@ -55,7 +57,9 @@ export function ReadyPanel({ trip }: { trip: Trip }): ReactElement {
         <NoContactNotice tripId={trip.id} />
       </PanelBody>
       <View style={styles.buttons}>
-        {endedDay && <ResumeDayButton day={endedDay} style={styles.button} />}
+        {endedDay && (
+          <ResumeDayButton day={endedDay} isCompact={isLargeText} style={styles.button} />
+        )}
         <Button
           label={`Start day ${trip.dayCount + 1}`}
           icon="play"
@@ -69,5 +73,5 @@ export function ReadyPanel({ trip }: { trip: Trip }): ReactElement {
 
 const styles = StyleSheet.create({
   buttons: { flexDirection: 'row', gap: spacing.sm },
-  button: { flex: 1 },
+  button: { flexGrow: 1, flexShrink: 1 },
 });

@@ -10,6 +10,8 @@ import { useRecordingAction } from './useRecordingAction';
 
 interface ResumeDayButtonProps {
   day: Day;
+  /** Leaves the day's number out of the visible label. */
+  isCompact?: boolean;
   onResumed?: () => void;
   style?: StyleProp<ViewStyle>;
 }
@@ -17,6 +19,7 @@ interface ResumeDayButtonProps {
 /** Reopens a day that has just ended. Renders nothing when `day` cannot be resumed. */
 export function ResumeDayButton({
   day,
+  isCompact = false,
   onResumed,
   style,
 }: ResumeDayButtonProps): ReactElement | null {
@@ -28,9 +31,11 @@ export function ResumeDayButton({
     onResumed?.();
   });
   if (!isResumable || !canRecord) return null;
+  const label = `Resume day ${day.dayNumber}`;
   return (
     <Button
-      label={`Resume day ${day.dayNumber}`}
+      label={isCompact ? 'Resume' : label}
+      accessibilityLabel={label}
       variant="tonal"
       onPress={resumeDay}
       style={style}
