@@ -1,4 +1,8 @@
-import { createGuardianFormSchema, DEFAULT_GUARDIAN_DRAFT } from './guardian';
+import {
+  createGuardianFormSchema,
+  DEFAULT_GUARDIAN_DRAFT,
+  formatShortRecipients,
+} from './guardian';
 
 const NOW_MS = Date.parse('2026-05-04T06:00:00Z');
 const SETTINGS = {
@@ -35,4 +39,11 @@ test('asks for an e-mail address when the server cannot send text messages', () 
   expect(parseForm({ contact: '+447700900123' }, false).error?.issues).toMatchObject([
     { message: 'We can’t send text messages. Enter an e-mail address' },
   ]);
+});
+
+test.each([
+  ['Tom', 'Tom and nearby pals'],
+  ['Great-aunt Wilhelmina', 'your Guardian and nearby pals'],
+])('the short form of the recipients with %p is %p', (guardianName, expected) => {
+  expect(formatShortRecipients({ guardianName, alertPals: true })).toBe(expected);
 });

@@ -12,6 +12,7 @@ const DEFAULT_INACTIVITY_MIN = 45;
 export const NO_CONTACT_STEPS_H = [24, 36, 48, 72, 96, 120, 144, 168];
 
 const MAX_NAME_LENGTH = 60;
+const MAX_SHORT_NAME_LENGTH = 16;
 const INACTIVITY_MESSAGE = 'Choose between 15 and 180 minutes';
 
 export interface GuardianSettings {
@@ -90,6 +91,12 @@ export function getInactivityRecipients(tripGuardian: TripGuardian): Recipients 
 export function formatRecipients({ guardianName, alertPals }: Recipients): string {
   if (guardianName === null) return alertPals ? 'nearby pals' : 'your Guardian';
   return alertPals ? `${guardianName} and nearby pals` : guardianName;
+}
+
+/** For text with little room, where a long name becomes "your Guardian". */
+export function formatShortRecipients({ guardianName, alertPals }: Recipients): string {
+  const isNameLong = guardianName !== null && guardianName.length > MAX_SHORT_NAME_LENGTH;
+  return formatRecipients({ guardianName: isNameLong ? 'your Guardian' : guardianName, alertPals });
 }
 
 /** The server's spelling of a contact, so that a queued save compares equal to its confirmation. */

@@ -9,6 +9,7 @@ import { useColors } from '@ui/theme';
 import { radii, spacing } from '@ui/tokens';
 import { useAndroidBack } from '@ui/useAndroidBack';
 import { useConfirm } from '@ui/useConfirm';
+import { useIsShortScreen } from '@ui/useIsShortScreen';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
@@ -30,6 +31,9 @@ export function AlertScreen({ alert }: { alert: Alert }): ReactElement {
   const confirm = useConfirm();
   const isAnswered = !isOpen(alert);
   const isOverdue = alert.kind === 'overdue' && !isAnswered;
+  const position = !isAnswered && !alert.isRemote && <OwnPosition />;
+  // The header already gives the delivery's state, and the coordinates must need no scrolling.
+  const isPositionFirst = useIsShortScreen();
   const hideScreen = (): void => alerts.showAlert(null);
   useAndroidBack(true, hideScreen);
 
@@ -64,6 +68,7 @@ export function AlertScreen({ alert }: { alert: Alert }): ReactElement {
           onClose={hideScreen}
         />
         <View style={[styles.content, { backgroundColor }]}>
+          {isPositionFirst && position}
           {isAnswered ? (
             <ListGroup dividerInset={52}>
               <ListRow
@@ -80,7 +85,7 @@ export function AlertScreen({ alert }: { alert: Alert }): ReactElement {
           ) : (
             <RecipientList alert={alert} />
           )}
-          {!isAnswered && !alert.isRemote && <OwnPosition />}
+          {!isPositionFirst && position}
           <Text variant="secondary" color="textMuted" align="center">
             {SAFETY_LIMITS}
           </Text>

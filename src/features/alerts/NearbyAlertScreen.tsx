@@ -82,7 +82,10 @@ export function NearbyAlertScreen({ alertId }: { alertId: string }): ReactElemen
         </Text>
         <Text color="textMuted">
           <Text weight={700}>{formatLocation(alert, ownPosition, units)}</Text>
-          {alert.position && ' in a straight line'} · {formatTimeAgo(alert.occurredAtMs, nowMs)}
+          {alert.position && ' in a straight line'}
+        </Text>
+        <Text variant="secondary" color="textMuted">
+          Raised {formatTimeAgo(alert.occurredAtMs, nowMs)}
         </Text>
       </View>
       {status === 'failed' && (

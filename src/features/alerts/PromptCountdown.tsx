@@ -1,5 +1,5 @@
 import type { Alert } from '@core/safety/alert';
-import { formatRecipients } from '@core/safety/guardian';
+import { formatShortRecipients } from '@core/safety/guardian';
 import { Avatar } from '@ui/Avatar';
 import { Card } from '@ui/Card';
 import { Text } from '@ui/Text';
@@ -11,6 +11,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { CountdownRing } from './CountdownRing';
 
+const RING_SIZE = 212;
+const SMALL_RING_SIZE = 136;
+
 /** The time left to answer, and who is told after it. Side by side when height is scarce. */
 export function PromptCountdown({ alert }: { alert: Alert }): ReactElement {
   const isShortScreen = useIsShortScreen();
@@ -19,7 +22,7 @@ export function PromptCountdown({ alert }: { alert: Alert }): ReactElement {
     <Text variant={isSideBySide ? 'secondary' : 'body'} style={styles.sentence}>
       If you don’t answer, we’ll tell{' '}
       <Text variant={isSideBySide ? 'secondaryStrong' : 'bodyStrong'}>
-        {formatRecipients(alert)}
+        {formatShortRecipients(alert)}
       </Text>{' '}
       where you are.
     </Text>
@@ -27,14 +30,17 @@ export function PromptCountdown({ alert }: { alert: Alert }): ReactElement {
   if (isSideBySide) {
     return (
       <View style={styles.row}>
-        <CountdownRing deadlineMs={alert.deadlineMs} size={136} />
+        <CountdownRing deadlineMs={alert.deadlineMs} size={SMALL_RING_SIZE} />
         {sentence}
       </View>
     );
   }
   return (
     <>
-      <CountdownRing deadlineMs={alert.deadlineMs} size={isShortScreen ? 148 : 212} />
+      <CountdownRing
+        deadlineMs={alert.deadlineMs}
+        size={isShortScreen ? SMALL_RING_SIZE : RING_SIZE}
+      />
       <Card style={[styles.row, styles.card]}>
         {alert.guardianName === null ? (
           <Avatar icon="account-multiple" size={40} />

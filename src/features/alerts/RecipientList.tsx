@@ -16,7 +16,7 @@ type Status = ComponentProps<typeof Badge>;
 type FormatStatus = (word: string, timeMs: number | null) => string;
 
 const SENDING: Status = { label: 'Sending', icon: 'clock-outline', tone: 'neutral' };
-const WAITING: Status = { label: 'Waiting for signal', icon: 'signal-off', tone: 'warning' };
+const WAITING: Status = { label: 'Waiting', icon: 'signal-off', tone: 'warning' };
 
 function getGuardianStatus({ guardian }: AlertConfirmation, format: FormatStatus): Status {
   switch (guardian?.state) {

@@ -1,5 +1,5 @@
 import { useAdapters } from '@adapters/AdaptersContext';
-import { formatRecipients, getSosRecipients } from '@core/safety/guardian';
+import { formatShortRecipients, getSosRecipients } from '@core/safety/guardian';
 import { useActiveTripId, useTripGuardian } from '@features/guardian/useTripGuardian';
 import { useServices } from '@features/shell/ServicesContext';
 import { Icon } from '@ui/Icon';
@@ -25,7 +25,7 @@ export function SosSlider({ isFloating = false }: { isFloating?: boolean }): Rea
   const { alerts } = useServices();
   const recipients = getSosRecipients(useTripGuardian(useActiveTripId()));
   const isLargeText = useIsLargeText();
-  const shortCaption = `Tells ${formatRecipients(recipients)}`;
+  const shortCaption = `Tells ${formatShortRecipients(recipients)}`;
   const caption = `${shortCaption} where you are`;
   const [travelPx, setTravelPx] = useState(0);
   const [isSliding, setIsSliding] = useState(false);

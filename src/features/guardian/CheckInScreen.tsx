@@ -131,6 +131,6 @@ function CheckIn({ trip, guardian, current }: CheckInProps): ReactElement {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.xs },
-  row: { flexDirection: 'row', gap: spacing.sm },
-  extension: { flex: 1 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xs },
+  extension: { flexGrow: 1 },
 });

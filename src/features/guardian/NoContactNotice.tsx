@@ -1,6 +1,6 @@
 import { useAdapters } from '@adapters/AdaptersContext';
 import { formatDateTime } from '@core/format/dateTime';
-import { getActiveGuardian } from '@core/safety/guardian';
+import { formatShortRecipients, getActiveGuardian } from '@core/safety/guardian';
 import { Banner } from '@ui/Banner';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
@@ -15,11 +15,12 @@ export function NoContactNotice({ tripId }: { tripId: string }): ReactElement | 
   const deadlineMs = tripGuardian.confirmed?.noContactDeadlineMs ?? null;
   if (name === undefined || deadlineMs === null) return null;
   const deadline = formatDateTime(deadlineMs, clock.getTimeZone());
+  const recipient = formatShortRecipients({ guardianName: name, alertPals: false });
   return (
     <Banner
       icon="shield-sync-outline"
       tone="neutral"
-      message={`Open Daymark with signal by ${deadline}, or we alert ${name}.`}
+      message={`Open Daymark with signal by ${deadline}, or we alert ${recipient}.`}
       action={{ label: 'Extend', onPress: () => router.navigate(`/trips/${tripId}/check-in`) }}
     />
   );

@@ -5,6 +5,7 @@ import { Avatar } from '@ui/Avatar';
 import { Button } from '@ui/Button';
 import { Icon, type IconName } from '@ui/Icon';
 import { ListRow } from '@ui/ListRow';
+import { useIsLargeText } from '@ui/useFontScale';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -36,26 +37,34 @@ export function ChecklistRow({ item }: { item: ChecklistItem }): ReactElement {
   const runAction = useRunAction();
   const { icon, title, reason } = ITEM_TEXTS[item.id];
   const actionLabel = item.resolution === 'prompt' ? 'Allow' : 'Settings';
-  return (
-    <ListRow
-      title={title}
-      subtitle={reason}
-      leading={<Avatar icon={icon} tone={item.isSatisfied ? 'accent' : 'warning'} size={40} />}
-      trailing={
-        item.isSatisfied ? (
-          <View accessible role="img" aria-label={`${title}: done`}>
-            <Icon name="check-circle" color="accent" />
-          </View>
-        ) : (
-          <Button
-            label={actionLabel}
-            accessibilityLabel={`${actionLabel}: ${title}`}
-            size="small"
-            variant="tonal"
-            onPress={() => runAction(() => permissions.resolveChecklistItem(item.id))}
-          />
-        )
-      }
+  const isLargeText = useIsLargeText();
+  const rowProps = {
+    title,
+    subtitle: reason,
+    leading: !isLargeText && (
+      <Avatar icon={icon} tone={item.isSatisfied ? 'accent' : 'warning'} size={40} />
+    ),
+  };
+  if (item.isSatisfied) {
+    const tick = (
+      <View accessible role="img" aria-label={`${title}: done`}>
+        <Icon name="check-circle" color="accent" />
+      </View>
+    );
+    return <ListRow {...rowProps} trailing={tick} />;
+  }
+  const button = (
+    <Button
+      label={actionLabel}
+      accessibilityLabel={`${actionLabel}: ${title}`}
+      size="small"
+      variant="tonal"
+      onPress={() => runAction(() => permissions.resolveChecklistItem(item.id))}
     />
+  );
+  return isLargeText ? (
+    <ListRow {...rowProps}>{button}</ListRow>
+  ) : (
+    <ListRow {...rowProps} trailing={button} />
   );
 }

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 interface PanelHeadingProps {
   title: string;
+  maxTitleLineCount?: number;
   message?: string;
   leading?: ReactNode;
   badge?: ReactNode;
@@ -13,6 +14,7 @@ interface PanelHeadingProps {
 
 export function PanelHeading({
   title,
+  maxTitleLineCount = 2,
   message,
   leading,
   badge,
@@ -23,7 +25,13 @@ export function PanelHeading({
       {leading}
       <View style={styles.lines}>
         <View style={styles.titleRow}>
-          <Text role="heading" variant="title" weight={800} numberOfLines={2} style={styles.title}>
+          <Text
+            role="heading"
+            variant="title"
+            weight={800}
+            numberOfLines={maxTitleLineCount}
+            style={styles.title}
+          >
             {title}
           </Text>
           {badge}

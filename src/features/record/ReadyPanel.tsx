@@ -52,7 +52,12 @@ export function ReadyPanel({ trip }: { trip: Trip }): ReactElement {
             )}
           </>
         ) : (
-          <PanelHeading title={trip.name} message={progress} trailing={gpsStatus} />
+          <PanelHeading
+            title={trip.name}
+            maxTitleLineCount={isShortScreen ? 1 : 2}
+            message={progress}
+            trailing={gpsStatus}
+          />
         )}
         <NoContactNotice tripId={trip.id} />
       </PanelBody>
