@@ -74,3 +74,47 @@
   left: var(--space-md);
   box-shadow: var(--shadow-floating);
 }
+
+/* On a wide window, the map takes its own column beside the summary and the steps. */
+@media (width >= 60rem) {
+  .guardian:has(.location-map:not([hidden])) > header,
+  .guardian.page:has(.location-map:not([hidden])) > main {
+    max-width: 68rem;
+  }
+
+  main:has(.location-map:not([hidden])) {
+    display: grid;
+    grid-template:
+      'connection connection' auto
+      'summary location' auto
+      'actions location' auto
+      'footer location' 1fr / 26rem minmax(0, 1fr);
+    align-items: start;
+    column-gap: var(--space-xxl);
+  }
+
+  #connection {
+    grid-area: connection;
+  }
+
+  #summary {
+    grid-area: summary;
+  }
+
+  #actions {
+    grid-area: actions;
+  }
+
+  footer {
+    grid-area: footer;
+  }
+
+  .location:has(.location-map:not([hidden])) {
+    grid-area: location;
+    margin-top: 0;
+  }
+
+  .location-map {
+    height: clamp(340px, 62vh, 620px);
+  }
+}
