@@ -1,9 +1,6 @@
 import { capturePageSizes, triggerPoll } from '../harness/browserPages';
 import { expect, test } from '../harness/fixtures';
 import { GuardedTrip } from '../harness/guardedTrip';
-import { capturePage } from '../harness/screenshots';
-
-const EMAIL_SIZE = { width: 390, height: 1000 };
 
 async function captureState(page, text, name) {
   await triggerPoll(page);
@@ -11,24 +8,15 @@ async function captureState(page, text, name) {
   await capturePageSizes(page, `guardian-page-${name}`);
 }
 
-async function captureEmail(page, message, name) {
-  await page.setViewportSize(EMAIL_SIZE);
-  await page.setContent(message.html);
-  await capturePage(page, `guardian-email-${name}`);
-}
-
-test('Guardian page and e-mails', async ({ createAccount, createBrowserPage }) => {
+test('Guardian page', async ({ createAccount, createBrowserPage }) => {
   const trip = await GuardedTrip.create(await createAccount('Maya'));
   const page = await createBrowserPage();
-  const mailPage = await createBrowserPage();
-  await captureEmail(mailPage, await trip.waitForMessage('Guardian'), 'invitation');
   await page.goto(trip.pageUrl);
   await captureState(page, 'Will you be', 'invitation');
   await page.getByRole('button', { name: 'Yes, I’ll be the Guardian' }).click();
   await captureState(page, 'No alerts', 'no-alert');
 
   await trip.sendSos({ lat: 28.18835, lon: 85.44549 });
-  await captureEmail(mailPage, await trip.waitForMessage('SOS'), 'alert');
   await triggerPoll(page);
   await expect(page.locator('.position-dot')).toBeVisible();
   await captureState(page, 'Alert open', 'alert');
@@ -37,7 +25,6 @@ test('Guardian page and e-mails', async ({ createAccount, createBrowserPage }) =
   await captureState(page, 'You’ve seen this', 'seen');
 
   await trip.resolveSos();
-  await captureEmail(mailPage, await trip.waitForMessage('is OK'), 'resolved');
   await captureState(page, 'Alert over', 'resolved');
   await page.getByText('Stop messages about').click();
   await page.getByRole('button', { name: 'Stop being a Guardian' }).click();

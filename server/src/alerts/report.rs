@@ -29,6 +29,8 @@ pub struct PositionReport {
     pub lon: f64,
     pub coordinates: String,
     pub age: String,
+    /// The traveller's local time of the fix, which stays true however late a message is read.
+    pub time: Option<String>,
     pub accuracy: Option<String>,
     pub altitude: Option<String>,
     pub maps_url: String,
@@ -86,7 +88,7 @@ pub async fn load_report(
         age: format_age(now - alert.occurred_at),
         occasion: describe_occasion(&alert, guardian, &wording),
         steps: list_steps(&wording.traveller, position.is_some()),
-        position: position.map(|position| describe_position(&position, now)),
+        position: position.map(|position| describe_position(&position, &wording, now)),
         battery: alert
             .battery_percent
             .map(|percent| format!("{percent:.0}% battery")),
@@ -139,7 +141,11 @@ fn describe_occasion(alert: &AlertRow, guardian: &GuardianContext, wording: &Wor
     }
 }
 
-fn describe_position(position: &AlertPosition, now: DateTime<Utc>) -> PositionReport {
+fn describe_position(
+    position: &AlertPosition,
+    wording: &Wording,
+    now: DateTime<Utc>,
+) -> PositionReport {
     let AlertPosition { lat, lon, .. } = *position;
     PositionReport {
         lat,
@@ -149,6 +155,7 @@ fn describe_position(position: &AlertPosition, now: DateTime<Utc>) -> PositionRe
             || "at an unknown time".to_owned(),
             |time| format_age(now - time),
         ),
+        time: position.fixed_at.map(|time| wording.format_time(time)),
         accuracy: position
             .accuracy_m
             .map(|metres| format!("±{}", format_metres(metres))),
@@ -161,7 +168,7 @@ fn describe_position(position: &AlertPosition, now: DateTime<Utc>) -> PositionRe
 
 fn list_steps(name: &str, has_position: bool) -> [Step; 2] {
     let information = if has_position {
-        "the position above".to_owned()
+        "the position shown here".to_owned()
     } else {
         format!("what you know of {name}’s plans")
     };

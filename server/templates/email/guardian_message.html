@@ -19,24 +19,28 @@
 <p class="muted" style="margin:-8px 0 20px;font-size:15px;color:#4C5860"><strong>{{ report.age|capitalize }}</strong>, {{ report.occasion }}.</p>
 <div class="panel" style="margin:0 0 20px;padding:16px;background:#EAE3D3;border-radius:8px">
 {% if let Some(position) = report.position %}
-<div style="font-size:20px;font-weight:800">{{ position.coordinates }}</div>
+<div style="font-size:19px;font-weight:800">{{ position.coordinates }}</div>
 <div class="muted" style="font-size:15px;color:#4C5860">Taken {{ position.age }}
-{%- if let Some(accuracy) = position.accuracy %}, {{ accuracy }}{% endif %}
-{%- if let Some(altitude) = position.altitude %} · Altitude {{ altitude }}{% endif %}</div>
+{%- if let Some(time) = position.time %}, on {{ time }}{% endif %}
+{%- if let Some(accuracy) = position.accuracy %}<br>Accuracy {{ accuracy }}{% endif %}
+{%- if let Some(altitude) = position.altitude %}<br>Altitude {{ altitude }}{% endif %}</div>
 {% else %}
-<div style="font-size:20px;font-weight:800">No position is known</div>
+<div style="font-size:19px;font-weight:800">No position is known</div>
 {% endif %}
 {% if let Some(battery) = report.battery %}<div class="muted" style="font-size:15px;color:#4C5860">{{ battery }}</div>{% endif %}
+{% if let Some(position) = report.position %}<a class="text" href="{{ position.maps_url }}" style="display:inline-block;padding-top:8px;font-size:15px;font-weight:700;color:#1C2429">Open in maps</a>{% endif %}
 </div>
-<h2 style="margin:0;font-size:19px">What to do next</h2>
-<ol style="margin:0 0 20px;padding-left:24px">
+{% endif %}
+<a class="button" href="{{ page_url }}" style="display:block;padding:14px 20px;background:#24363F;border-radius:999px;font-weight:700;color:#FFFFFF;text-align:center;text-decoration:none">{{ message.link_label }}</a>
+{% if let Some(report) = message.report %}
+<h2 style="margin:24px 0 0;font-size:19px">What to do next</h2>
+<ol style="margin:0;padding-left:24px">
 {% for step in report.steps %}
 <li style="margin-top:8px"><strong>{{ step.title }}</strong><br><span class="muted" style="color:#4C5860">{{ step.detail }}</span></li>
 {% endfor %}
 <li style="margin-top:8px"><strong>Press “I’ve seen this” on the map page</strong><br><span class="muted" style="color:#4C5860">That lets {{ message.traveller }} know, and stops the repeat messages.</span></li>
 </ol>
 {% endif %}
-<a class="button" href="{{ page_url }}" style="display:block;padding:14px 20px;background:#24363F;border-radius:999px;font-weight:700;color:#FFFFFF;text-align:center;text-decoration:none">{{ message.link_label }}</a>
 {% endblock %}
 {% block footer %}
 <p style="margin:0 0 8px">{{ self::DISCLAIMER }}</p>

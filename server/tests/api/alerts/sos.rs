@@ -249,3 +249,18 @@ async fn a_passive_point_is_the_position_only_if_it_is_clearly_newer_than_the_la
         assert_contains(&journey.get_last_email().text, &[expected]);
     }
 }
+
+#[tokio::test]
+async fn the_email_gives_the_time_of_the_fix_and_a_map_link_that_needs_no_server() {
+    let journey = Journey::start(json!({})).await;
+
+    journey.send_sos(json!({})).await;
+
+    let email = journey.get_last_email();
+    let expected = [
+        "just now, on Fri 1 May at 11:45",
+        "https://www.openstreetmap.org/?mlat=28.18835",
+    ];
+    assert_contains(&email.text, &expected);
+    assert_contains(&email.html, &expected);
+}
