@@ -97,7 +97,7 @@ export function SosSlider({ isFloating = false }: { isFloating?: boolean }): Rea
           Slide to send SOS
         </Text>
         <Text variant="caption" color="textMuted" align="center">
-          {isLargeText ? shortCaption : caption}
+          {isLargeText && recipients.alertPals ? shortCaption : caption}
         </Text>
       </View>
       <Icon name="chevron-double-right" color="danger" />
