@@ -78,7 +78,12 @@ export function createFakeServer() {
     'DELETE /auth/session': ({ token = '' }) => sessions.delete(token) && { id: randomUUID() },
     'DELETE /me': deleteAccount,
     'GET /me': ({ user }) => user,
-    'PATCH /me': ({ user, body }) => tables.applyPatch(user, body),
+    'PATCH /me': ({ user, body }) => {
+      for (const share of shares.values()) {
+        if (body.anonymousDefault && share.ownerId === user.id) share.anonymous = true;
+      }
+      return tables.applyPatch(user, body);
+    },
     ...inbox.routes,
     ...pro.routes,
     ...createTripRoutes(tables),

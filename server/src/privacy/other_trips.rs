@@ -7,11 +7,24 @@ use uuid::Uuid;
 
 use super::placement::{list_line_ends, list_line_starts};
 use super::queries;
+use super::stays::Stay;
 use crate::geometry::lines::decode_lines;
 use crate::geometry::{self, Resolution};
 
-/// Returns the starts and ends of the owner's finished trips that have zones, except `trip_id`.
-pub async fn load_other_trip_termini(pool: &PgPool, trip_id: Uuid) -> anyhow::Result<Vec<Coord>> {
+/// The sites of the owner's trips that have zones and are, or once were, finished.
+pub struct OtherTrips {
+    pub termini: Vec<Coord>,
+    pub stays: Vec<Stay>,
+}
+
+pub async fn load_other_trips(pool: &PgPool, trip_id: Uuid) -> anyhow::Result<OtherTrips> {
+    Ok(OtherTrips {
+        termini: load_termini(pool, trip_id).await?,
+        stays: queries::list_other_stays(pool, trip_id).await?,
+    })
+}
+
+async fn load_termini(pool: &PgPool, trip_id: Uuid) -> anyhow::Result<Vec<Coord>> {
     let days = queries::list_other_terminal_days(pool, trip_id).await?;
     for day in days.iter().filter(|day| day.is_stale) {
         geometry::refresh_geometry(pool, day.id).await?;

@@ -1,54 +1,41 @@
-use geo::{Coord, Line};
+use geo::{Coord, Line, LineString};
 
-use super::PublishedDay;
-use super::plane::{convert_to_degrees, intersect_circle, wrap_longitude};
+use super::plane::intersect_circle;
+use super::spatial_index::{Bounds, SpatialIndex};
 
-const MAX_TRACK_DISTANCE_M: f64 = 2000.0;
-const CHUNK_SEGMENT_COUNT: usize = 64;
+const CHUNK_SEGMENT_COUNT: usize = 32;
 
-/// Consecutive segments, with the latitudes that lie within reach of them.
-struct Chunk {
-    south: f64,
-    north: f64,
-    /// Every vertex is within `lon_spread` degrees of this longitude.
-    origin_lon: f64,
-    lon_spread: f64,
-    segments: Vec<Line>,
+/// The ground within a distance of some lines or positions.
+pub struct Vicinity {
+    distance_m: f64,
+    chunks: SpatialIndex<Vec<Line>>,
 }
 
-/// The ground within 2 km of a visible track, which is where other positions may be published.
-pub struct TrackCorridor(Vec<Chunk>);
+impl Vicinity {
+    pub fn from_lines<'a>(lines: impl Iterator<Item = &'a LineString>, distance_m: f64) -> Self {
+        let segments: Vec<Line> = lines.flat_map(LineString::lines).collect();
+        let chunks = segments.chunks(CHUNK_SEGMENT_COUNT).map(<[Line]>::to_vec);
+        Self::from_chunks(chunks, distance_m)
+    }
 
-impl TrackCorridor {
-    pub fn new(days: &[PublishedDay]) -> Self {
-        let reach_deg = convert_to_degrees((0.0, MAX_TRACK_DISTANCE_M).into(), 0.0).y;
-        let lines = days.iter().flat_map(|day| &day.lines);
-        let segments: Vec<Line> = lines.flat_map(geo::LineString::lines).collect();
-        let chunks = segments.chunks(CHUNK_SEGMENT_COUNT).map(|segments| {
-            let latitudes = segments.iter().flat_map(|line| [line.start.y, line.end.y]);
-            let longitudes = segments.iter().flat_map(|line| [line.start.x, line.end.x]);
-            let origin_lon = segments[0].start.x;
-            let offsets = longitudes.map(|lon| wrap_longitude(lon - origin_lon).abs());
-            Chunk {
-                origin_lon,
-                lon_spread: offsets.fold(0.0, f64::max),
-                south: latitudes.clone().fold(f64::INFINITY, f64::min) - reach_deg,
-                north: latitudes.fold(f64::NEG_INFINITY, f64::max) + reach_deg,
-                segments: segments.to_vec(),
-            }
+    pub fn from_positions(positions: impl IntoIterator<Item = Coord>, distance_m: f64) -> Self {
+        let chunks = (positions.into_iter()).map(|position| vec![Line::new(position, position)]);
+        Self::from_chunks(chunks, distance_m)
+    }
+
+    fn from_chunks(chunks: impl Iterator<Item = Vec<Line>>, distance_m: f64) -> Self {
+        let entries = chunks.map(|chunk| {
+            let positions = chunk.iter().flat_map(|line| [line.start, line.end]);
+            (Bounds::new(positions, distance_m), chunk)
         });
-        Self(chunks.collect())
+        Self {
+            distance_m,
+            chunks: SpatialIndex::new(entries),
+        }
     }
 
     pub fn contains(&self, position: Coord) -> bool {
-        let lon_reach = convert_to_degrees((MAX_TRACK_DISTANCE_M, 0.0).into(), position.y).x;
-        self.0
-            .iter()
-            .filter(|chunk| (chunk.south..=chunk.north).contains(&position.y))
-            .filter(|chunk| {
-                wrap_longitude(position.x - chunk.origin_lon).abs() <= chunk.lon_spread + lon_reach
-            })
-            .flat_map(|chunk| &chunk.segments)
-            .any(|&segment| intersect_circle(segment, position, MAX_TRACK_DISTANCE_M).is_some())
+        (self.chunks.list_containing(position).flatten())
+            .any(|&segment| intersect_circle(segment, position, self.distance_m).is_some())
     }
 }

@@ -1,26 +1,27 @@
 use chrono_tz::Tz;
-use geo::{Coord, LineString};
+use geo::LineString;
 use sqlx::PgPool;
 use uuid::Uuid;
 
 use super::figures::{copy_totals, scale_totals};
-use super::passive_lines::filter_passive_lines;
-use super::plane::{intersect_circle, measure_length_m};
-use super::proximity::TrackCorridor;
+use super::passive_lines::publish_passive_lines;
+use super::photos::publish_photos;
+use super::plane::measure_length_m;
+use super::proximity::Vicinity;
 use super::redaction::load_redacted_geometry;
 use super::wording::TextFilter;
-use super::zone::{clip_lines, enters_zone, is_hidden};
-use super::{PrivacyRules, PrivacyZone, PublishedDay, PublishedPhoto, PublishedTrip};
+use super::zone::{ZoneSet, clip_lines, enters_zone};
+use super::{PrivacyRules, PublishedDay, PublishedTrip};
 use crate::days::Day;
 use crate::geometry::lines::{decode_lines, simplify_lines};
 use crate::geometry::{self, DayGeometry, Profile, Resolution};
 use crate::media::photos;
-use crate::passive_points::load_passive_lines;
 use crate::trips::TripTotals;
 
 /// Shorter remains of a line, as position noise at a circle leaves, would only outline the zone.
 const MIN_CLIPPED_LINE_M: f64 = 10.0;
-const MAX_ON_TRACK_DISTANCE_M: f64 = 50.0;
+/// Passive points and photo positions are published only this close to a visible line.
+const MAX_TRACK_DISTANCE_M: f64 = 2000.0;
 
 /// Applies `rules` to the whole trip or, with `day_id`, to that day alone.
 pub async fn publish_trip(
@@ -29,41 +30,22 @@ pub async fn publish_trip(
     day_id: Option<Uuid>,
 ) -> anyhow::Result<PublishedTrip> {
     let mut days = publish_days(pool, rules, day_id).await?;
-    let corridor = TrackCorridor::new(&days);
-
-    for photo in photos::queries::list_photos(pool, rules.trip_id).await? {
-        let position = Coord::from((photo.lon, photo.lat));
-        // Before the first day and after the last, a position beside the track may be a home.
-        let has_position = corridor.contains(position)
-            && (rules.is_taken_during_trip(&photo) || is_on_track(&days, position));
-        let publishing_day_id = rules.find_publishing_day(&photo).map(|day| day.id);
-        if let Some(day) = (days.iter_mut()).find(|day| Some(day.id) == publishing_day_id) {
-            day.photos.push(PublishedPhoto {
-                id: photo.id,
-                is_landscape: photo.width_px > photo.height_px,
-                position: has_position.then_some(position),
-                directory: photo.directory,
-            });
-        }
-    }
-
+    let lines = days.iter().flat_map(|day| &day.lines);
+    let corridor = Vicinity::from_lines(lines, MAX_TRACK_DISTANCE_M);
+    let photos = photos::queries::list_photos(pool, rules.trip_id).await?;
+    let stored_photo_count = photos.len();
+    publish_photos(rules, &corridor, photos, &mut days);
     let passive_lines = if rules.is_active || day_id.is_some() {
         Vec::new()
     } else {
-        let lines = load_passive_lines(pool, rules.trip_id).await?;
-        filter_passive_lines(rules, &corridor, &lines)
+        publish_passive_lines(pool, rules, &corridor).await?
     };
     Ok(PublishedTrip {
         is_active: rules.is_active,
         days,
         passive_lines,
+        stored_photo_count,
     })
-}
-
-fn is_on_track(days: &[PublishedDay], position: Coord) -> bool {
-    (days.iter().flat_map(|day| &day.lines))
-        .flat_map(LineString::lines)
-        .any(|segment| intersect_circle(segment, position, MAX_ON_TRACK_DISTANCE_M).is_some())
 }
 
 async fn publish_days(
@@ -93,7 +75,7 @@ async fn publish_days(
             end_place: text_filter.filter_text(day.end_place.as_deref()),
             note: text_filter.filter_note(day),
             end: (outline.list_ends().pop())
-                .filter(|&end| !track.lines.is_empty() && !is_hidden(&rules.zones, end)),
+                .filter(|&end| !track.lines.is_empty() && !rules.zones.contains(end)),
             lines: track.lines,
             totals: track.totals,
             profile: track.profile,
@@ -114,11 +96,12 @@ async fn publish_track(
     pool: &PgPool,
     day: &Day,
     geometry: DayGeometry,
-    zones: &[PrivacyZone],
+    all_zones: &ZoneSet,
     resolution: Resolution,
 ) -> anyhow::Result<PublishedTrack> {
     let mut lines = decode_lines(&geometry.lines)?;
-    lines.retain(|line| measure_length_m([line]) > 0.0);
+    lines.retain(|line| line.lines().any(|segment| segment.start != segment.end));
+    let zones = &all_zones.list_nearby(&lines);
     if !enters_zone(zones, &lines) {
         return Ok(PublishedTrack {
             lines,

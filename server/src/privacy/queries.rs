@@ -7,6 +7,7 @@ use sqlx::PgPool;
 use sqlx::types::Json;
 use uuid::Uuid;
 
+use super::stays::Stay;
 use crate::geometry::{DayGeometry, Resolution};
 
 pub struct TripPrivacy {
@@ -48,27 +49,52 @@ pub struct TerminalDay {
     pub is_stale: bool,
 }
 
-/// Returns the first and last day with a line of each other finished trip of the owner that has zones.
+/// Returns the days with a line at which the owner's trips with zones started and were finished.
+/// Of `trip_id` itself, it returns only those at which it was finished and then reopened.
 pub async fn list_other_terminal_days(
     pool: &PgPool,
     trip_id: Uuid,
 ) -> sqlx::Result<Vec<TerminalDay>> {
-    sqlx::query_as!(
-        TerminalDay,
-        r#"SELECT id, is_first AS "is_first!", is_last AS "is_last!", is_stale AS "is_stale!"
-           FROM (
-               SELECT days.id, lag(days.id) OVER trip_days IS NULL AS is_first,
-                      lead(days.id) OVER trip_days IS NULL AS is_last,
-                      geometry_point_count < stored_point_count AS is_stale
-               FROM trips JOIN days ON days.trip_id = trips.id
-               LEFT JOIN public_pages ON public_pages.trip_id = trips.id
-               WHERE trips.owner_id = (SELECT owner_id FROM trips WHERE id = $1) AND trips.id <> $1
-                 AND trips.state = 'finished' AND has_zones IS NOT false AND stored_point_count > 1
-               WINDOW trip_days AS (PARTITION BY trips.id ORDER BY days.started_at, days.id)
-           ) AS other_days
-           WHERE is_first OR is_last ORDER BY id"#,
+    sqlx::query_file_as!(TerminalDay, "src/privacy/list_terminal_days.sql", trip_id)
+        .fetch_all(pool)
+        .await
+}
+
+/// Returns the stays after the days of each other finished trip of the owner that has zones.
+pub async fn list_other_stays(pool: &PgPool, trip_id: Uuid) -> sqlx::Result<Vec<Stay>> {
+    let rows = sqlx::query!(
+        r#"SELECT fix_lon AS "lon!", fix_lat AS "lat!", days.ended_at,
+                  lead(days.started_at) OVER (PARTITION BY trips.id ORDER BY days.started_at)
+                      AS next_started_at
+           FROM trips JOIN days ON days.trip_id = trips.id
+           LEFT JOIN public_pages ON public_pages.trip_id = trips.id
+           WHERE trips.owner_id = (SELECT owner_id FROM trips WHERE id = $1) AND trips.id <> $1
+             AND trips.state = 'finished' AND has_zones IS NOT false AND fix_lat IS NOT NULL"#,
         trip_id,
     )
+    .fetch_all(pool)
+    .await?;
+    let stays = rows.into_iter().filter_map(|row| {
+        Some(Stay {
+            site: (row.lon, row.lat).into(),
+            duration: row.next_started_at? - row.ended_at?,
+        })
+    });
+    Ok(stays.collect())
+}
+
+/// Returns the last passive point of each three hours. A longer rest spans the end of such a
+/// period, so it has one of them, whether or not the phone reports positions while it lies still.
+pub async fn list_rest_positions(pool: &PgPool, trip_id: Uuid) -> sqlx::Result<Vec<Coord>> {
+    sqlx::query!(
+        "SELECT lon, lat FROM passive_points
+         WHERE trip_id = $1 AND time_ms IN (
+             SELECT max(time_ms) FROM passive_points WHERE trip_id = $1
+             GROUP BY time_ms / (3 * 3600000)
+         )",
+        trip_id,
+    )
+    .map(|row| Coord::from((row.lon, row.lat)))
     .fetch_all(pool)
     .await
 }

@@ -1,10 +1,13 @@
+use std::collections::HashMap;
+
+use chrono::{DateTime, Utc};
 use sqlx::PgPool;
 use uuid::Uuid;
 
-use super::other_trips::load_other_trip_termini;
+use super::other_trips::load_other_trips;
 use super::placement::{DayOutline, place_zones};
-use super::zone::is_hidden;
-use super::{PrivacyZone, queries};
+use super::queries;
+use super::zone::ZoneSet;
 use crate::days::{self, Day};
 use crate::error::{ApiError, ApiResult};
 use crate::geometry::Resolution;
@@ -15,10 +18,11 @@ use crate::media::photos::Photo;
 pub struct PrivacyRules {
     pub(super) trip_id: Uuid,
     pub(super) is_active: bool,
-    pub(super) zones: Vec<PrivacyZone>,
+    pub(super) zones: ZoneSet,
     pub(super) days: Vec<Day>,
     /// Parallel to `days`.
     pub(super) outlines: Vec<DayOutline>,
+    day_indices: HashMap<Uuid, usize>,
 }
 
 impl PrivacyRules {
@@ -36,7 +40,8 @@ impl PrivacyRules {
         for days::DayDetail { day, geometry } in details {
             outlines.push(DayOutline {
                 is_published: day.is_fully_uploaded,
-                is_ended: day.ended_at.is_some(),
+                started_at: day.started_at,
+                ended_at: day.ended_at,
                 distance_m: day.totals.distance_m,
                 lines: decode_lines(&geometry.lines)?,
                 latest_fix: fixes.get(&day.id).copied(),
@@ -44,39 +49,42 @@ impl PrivacyRules {
             days.push(day);
         }
         let zones = if privacy.has_zones {
-            let termini = load_other_trip_termini(pool, trip_id).await?;
-            place_zones(&outlines, &termini, privacy.is_active, privacy.privacy_seed)
+            let other_trips = load_other_trips(pool, trip_id).await?;
+            place_zones(
+                &outlines,
+                &other_trips,
+                privacy.is_active,
+                privacy.privacy_seed,
+            )
         } else {
             Vec::new()
         };
         Ok(Self {
             trip_id,
             is_active: privacy.is_active,
-            zones,
+            zones: ZoneSet::new(zones),
+            day_indices: days.iter().map(|day| day.id).zip(0..).collect(),
             days,
             outlines,
         })
     }
 
-    /// Whether `photo` was taken between the first day's start and the last day's end.
-    pub(super) fn is_taken_during_trip(&self, photo: &Photo) -> bool {
-        let mut published_days = self.days.iter().filter(|day| day.is_fully_uploaded);
-        (published_days.clone()).any(|day| day.started_at <= photo.taken_at)
-            && published_days.any(|day| day.ended_at >= Some(photo.taken_at))
-    }
-
     /// Returns the day under which `photo` is published, or `None` if it is hidden.
     pub fn find_publishing_day(&self, photo: &Photo) -> Option<&Day> {
         let day = match photo.day_id {
-            Some(day_id) => self.days.iter().find(|day| day.id == day_id),
-            None => (self.days.iter())
-                .rfind(|day| day.started_at <= photo.taken_at)
-                .or(self.days.first()),
+            Some(day_id) => self.days.get(*self.day_indices.get(&day_id)?),
+            None => self.find_day_at(photo.taken_at),
         }?;
         // A photo from after the last published day shows where the traveller is now.
         let last_published_day = self.days.iter().rfind(|day| day.is_fully_uploaded)?;
         let is_current = self.is_active && Some(photo.taken_at) > last_published_day.ended_at;
-        let is_in_zone = is_hidden(&self.zones, (photo.lon, photo.lat).into());
+        let is_in_zone = self.zones.contains((photo.lon, photo.lat).into());
         (day.is_fully_uploaded && !is_current && !is_in_zone).then_some(day)
+    }
+
+    /// Returns the latest day that had started at `time`, or else the first day.
+    pub(super) fn find_day_at(&self, time: DateTime<Utc>) -> Option<&Day> {
+        let started_count = self.days.partition_point(|day| day.started_at <= time);
+        self.days.get(started_count.saturating_sub(1))
     }
 }

@@ -1,27 +1,29 @@
 //! Keeps the names of hidden places out of the published text.
 
+use std::collections::BTreeSet;
+
 use super::zone::is_hidden;
 use super::{PrivacyRules, ZoneKind};
 use crate::days::Day;
 
 pub struct TextFilter {
     /// In lower case.
-    hidden_names: Vec<String>,
+    hidden_names: BTreeSet<String>,
     camp_day_numbers: Vec<i64>,
 }
 
 impl TextFilter {
     pub fn new(rules: &PrivacyRules) -> Self {
-        let mut camp_zones = rules.zones.clone();
+        let mut camp_zones = rules.zones.all.clone();
         camp_zones.retain(|zone| zone.kind == ZoneKind::Camp);
-        let mut hidden_names = Vec::new();
+        let mut hidden_names = BTreeSet::new();
         let mut camp_day_numbers = Vec::new();
         for (day, outline) in rules.days.iter().zip(&rules.outlines) {
             let (starts, ends) = (outline.list_starts(), outline.list_ends());
             for (name, positions) in [(&day.start_place, &starts), (&day.end_place, &ends)] {
                 // A day without points may have been spent in any zone.
-                let is_unlocated = positions.is_empty() && !rules.zones.is_empty();
-                if is_unlocated || positions.iter().any(|&at| is_hidden(&rules.zones, at)) {
+                let is_unlocated = positions.is_empty() && !rules.zones.all.is_empty();
+                if is_unlocated || positions.iter().any(|&at| rules.zones.contains(at)) {
                     hidden_names.extend(name.iter().map(|name| name.trim().to_lowercase()));
                 }
             }
@@ -30,7 +32,7 @@ impl TextFilter {
                 camp_day_numbers.push(day.index);
             }
         }
-        hidden_names.retain(|name| !name.is_empty());
+        hidden_names.remove("");
         Self {
             hidden_names,
             camp_day_numbers,

@@ -1,13 +1,19 @@
 //! The circles that hide a position, and clipping at them.
 
+use std::collections::BTreeSet;
+use std::slice;
+
 use geo::{Coord, Line, LineString};
 use serde::Serialize;
 use utoipa::ToSchema;
 
 use super::plane::{apply_step, get_step, intersect_circle, measure_distance_m};
+use super::spatial_index::{Bounds, SpatialIndex};
 
 /// Covers the error of the local plane against the ellipsoid, and the rounding of polylines.
 const RADIUS_MARGIN_RATIO: f64 = 1.015;
+/// How far a day's points can lie from its simplified lines.
+const MAX_DEVIATION_M: f64 = 1000.0;
 
 #[derive(Clone, Copy, Debug, PartialEq, Eq, Serialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
@@ -16,8 +22,10 @@ pub enum ZoneKind {
     End,
     /// Where the traveller last stopped for the night, while the trip is active.
     Camp,
-    /// The start or end of another of the account's finished trips.
+    /// The start or end of another of the account's trips, or this one's end before it was reopened.
     OtherTrip,
+    /// Where the traveller spent more than one night.
+    Stay,
 }
 
 /// A circle in which nothing is published. Only the trip's owner may receive it.
@@ -35,13 +43,45 @@ impl PrivacyZone {
         (self.lon, self.lat).into()
     }
 
-    pub(super) fn contains(&self, position: Coord) -> bool {
+    fn contains(&self, position: Coord) -> bool {
         measure_distance_m(self.get_centre(), position) < self.radius_m * RADIUS_MARGIN_RATIO
     }
 
     fn intersect_segment(&self, segment: Line) -> Option<(f64, f64)> {
         let radius_m = self.radius_m * RADIUS_MARGIN_RATIO;
         intersect_circle(segment, self.get_centre(), radius_m)
+    }
+}
+
+/// All of a trip's zones. A long trip can have hundreds, of which a day meets few.
+pub struct ZoneSet {
+    pub all: Vec<PrivacyZone>,
+    indices: SpatialIndex<usize>,
+}
+
+impl ZoneSet {
+    pub fn new(all: Vec<PrivacyZone>) -> Self {
+        let bounds = (all.iter())
+            .map(|zone| Bounds::new([zone.get_centre()], zone.radius_m * RADIUS_MARGIN_RATIO));
+        let indices = SpatialIndex::new(bounds.zip(0..));
+        Self { all, indices }
+    }
+
+    pub fn contains(&self, position: Coord) -> bool {
+        (self.indices.list_containing(position)).any(|&index| self.all[index].contains(position))
+    }
+
+    /// Returns, in order, at least the zones that `lines` or their unsimplified points enter.
+    pub fn list_nearby(&self, lines: &[LineString]) -> Vec<PrivacyZone> {
+        let bounds = Bounds::new(lines.iter().flatten().copied(), MAX_DEVIATION_M);
+        let indices: BTreeSet<_> = self.indices.list_intersecting(bounds).collect();
+        indices.into_iter().map(|&index| self.all[index]).collect()
+    }
+
+    pub fn clip_lines(&self, lines: &[LineString]) -> Vec<LineString> {
+        (lines.iter().map(slice::from_ref))
+            .flat_map(|line| clip_lines(&self.list_nearby(line), line))
+            .collect()
     }
 }
 

@@ -66,6 +66,6 @@ async fn prepare_page(
         is_enabled: page.is_enabled,
         has_zones: page.has_zones,
         anonymous: page.anonymous,
-        hidden: describe_hidden_content(&state.pool, &rules, &trip).await?,
+        hidden: describe_hidden_content(&rules, &trip)?,
     }))
 }

@@ -40,9 +40,12 @@ pub async fn insert_share(
     now: DateTime<Utc>,
 ) -> sqlx::Result<()> {
     sqlx::query!(
-        "INSERT INTO shares (id, trip_id, token, merged_into_id, anonymous, created_at)
+        "INSERT INTO shares (id, trip_id, token, merged_into_id, created_at,
+                             anonymous, anonymous_changed_at_ms)
          SELECT $2, CASE WHEN existing.id IS NULL THEN trips.id END,
-                CASE WHEN existing.id IS NULL THEN $3 END, existing.id, anonymous_default, $4
+                CASE WHEN existing.id IS NULL THEN $3 END, existing.id, $4,
+                anonymous_default,
+                CASE WHEN anonymous_default THEN anonymous_default_changed_at_ms ELSE 0 END
          FROM trips JOIN users ON users.id = owner_id
          LEFT JOIN shares AS existing ON existing.trip_id = trips.id
          WHERE trips.id = $1

@@ -54,13 +54,22 @@ export function createRevocationCommand({ id, tripId }: Share): Command {
   };
 }
 
+/** Switching the account's default on hides the name on every link. */
+export function isAnonymizingCommand(command: Command): boolean {
+  return command.endpoint === 'PATCH /me' && command.body.anonymousDefault === true;
+}
+
+function applyAnonymity(share: Share, anonymous: boolean): Share {
+  return { ...share, anonymous, isAnonymityPending: share.url !== null };
+}
+
 function applyShareCommand(share: Share | undefined, command: Command): Share | undefined {
   if (command.endpoint === 'DELETE /trips/{id}/share') {
     return share && { ...share, status: 'revoking' };
   }
   if (command.endpoint !== 'POST /trips/{id}/share') return share;
   const anonymous = command.body.anonymous ?? false;
-  if (share) return { ...share, anonymous, isAnonymityPending: share.url !== null };
+  if (share) return applyAnonymity(share, anonymous);
   const identity = { id: String(command.body.id), tripId: command.params.id };
   return { ...identity, status: 'creating', url: null, anonymous, isAnonymityPending: false };
 }
@@ -77,6 +86,10 @@ export function mergeShares(
   for (const command of pendingCommands) {
     const share = command.tripId && applyShareCommand(shares[command.tripId], command);
     if (share) shares[share.tripId] = share;
+    if (!isAnonymizingCommand(command)) continue;
+    for (const namedShare of Object.values(shares).filter(({ anonymous }) => !anonymous)) {
+      shares[namedShare.tripId] = applyAnonymity(namedShare, true);
+    }
   }
   return shares;
 }

@@ -1,7 +1,7 @@
 import type { Account } from '../accountData';
 import { isAcknowledgementOf } from '../commands/command';
 import { loadPersistedValue } from '../storage/persistedValue';
-import { type ConfirmedShare, parseShare } from './share';
+import { type ConfirmedShare, isAnonymizingCommand, parseShare } from './share';
 
 /** The account's links, as the server last reported them. */
 export interface ShareCache {
@@ -31,6 +31,13 @@ export async function loadShareCache(
     ) {
       const { tripId, share } = outcome.response;
       await replaceShare(tripId, share && parseShare(share));
+    }
+    if (isAcknowledgementOf(outcome, 'PATCH /me') && isAnonymizingCommand(outcome.command)) {
+      const anonymous = outcome.response.anonymousDefault;
+      await shares.update((current) =>
+        current.map((share) => ({ ...share, anonymous: share.anonymous || anonymous })),
+      );
+      onChange();
     }
   });
 

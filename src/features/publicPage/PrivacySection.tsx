@@ -49,7 +49,7 @@ export function PrivacySection({ page }: { page: PublicPage }): ReactElement {
           <SwitchRow
             icon="shield-home-outline"
             title="Privacy zones"
-            subtitle="Hide your start, finish and latest stop, here and in reels"
+            subtitle="Hide your start, finish, latest stop and longer stays, here and in reels"
             value={hasZones}
             onChange={() => runAction(toggleZones)}
           />

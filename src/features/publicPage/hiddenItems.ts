@@ -13,7 +13,8 @@ const ZONE_WORDING = [
   { kind: 'start', icon: 'home-outline', title: 'Where you started' },
   { kind: 'camp', icon: 'tent', title: 'Where you last stopped' },
   { kind: 'end', icon: 'flag-checkered', title: 'Where you finished' },
-  { kind: 'otherTrip', icon: 'home-outline', title: 'Where another trip started or finished' },
+  { kind: 'otherTrip', icon: 'home-outline', title: 'Where a trip of yours started or finished' },
+  { kind: 'stay', icon: 'bed-outline', title: 'Where you stayed more than one night' },
 ] as const;
 
 function listZoneItems({ zones }: HiddenContent, units: Units): HiddenItem[] {

@@ -10,7 +10,10 @@ export function AnonymitySection(): ReactElement {
   const { session } = useServices();
   const runAction = useRunAction();
   return (
-    <Section label="Privacy" footnote="A live link that is already on keeps its own setting.">
+    <Section
+      label="Privacy"
+      footnote="Switching this on also hides your name on the links and pages you have already shared."
+    >
       <ListGroup>
         <SwitchRow
           icon="incognito"

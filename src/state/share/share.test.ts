@@ -75,6 +75,16 @@ test('hiding the name offline is pending until it is confirmed', async () => {
   expect(server.shares.get(tripId).anonymous).toBe(true);
 });
 
+test('switching the default on offline hides the name on a link, pending until it is confirmed', async () => {
+  const { phone, tripId } = await createSharingPhone();
+  await phone.setOnline(false);
+  await phone.services.session.updateProfile({ anonymousDefault: true });
+  expect(getShare(phone, tripId)).toMatchObject({ anonymous: true, isAnonymityPending: true });
+
+  await phone.setOnline(true);
+  expect(getShare(phone, tripId)).toMatchObject({ anonymous: true, isAnonymityPending: false });
+});
+
 test('points upload every 10 s while the link is on, and every 60 s after it', async () => {
   const { phone, tripId } = await createSharingPhone();
   expect(await countUploadsPerMinute(phone)).toBe(6);

@@ -101,13 +101,22 @@ impl<'a> Journey<'a> {
         self.record_day_with(waypoints, json!({})).await
     }
 
-    /// Uploads passive points for the evening of the latest day.
+    /// Lets a day pass without a recording.
+    pub fn skip_day(&mut self) {
+        self.day_count += 1;
+    }
+
+    /// Uploads passive points for the evening of the latest day, a minute apart.
     pub async fn record_evening(&self, offsets: &[OffsetM]) {
+        self.record_passive_points(offsets, 60).await;
+    }
+
+    pub async fn record_passive_points(&self, offsets: &[OffsetM], interval_s: i64) {
         let start_ms = START_TIME_MS + ((self.day_count - 1) * DAY_S + WALK_S) * 1000;
         let points: Vec<Value> = (offsets.iter().zip(1..))
             .map(|(&offset, index)| {
                 let (lon, lat) = self.get_point(offset).x_y();
-                let (sequence, time_ms) = (self.day_count * 100 + index, start_ms + index * 60_000);
+                let (sequence, time_ms) = (self.day_count * 100 + index, start_ms + index * interval_s * 1000);
                 json!({ "sequence": sequence, "segmentIndex": 0, "timeMs": time_ms, "lat": lat, "lon": lon, "accuracyM": 100 })
             })
             .collect();
@@ -128,6 +137,11 @@ impl<'a> Journey<'a> {
         let ended_at = format_time(self.day_count * DAY_S);
         let fields = json!({ "state": "finished", "endedAt": ended_at });
         self.owner.change_fields(&self.trip.path, 1, fields).await;
+    }
+
+    pub async fn reopen_trip(&self) {
+        let fields = json!({ "state": "active" });
+        self.owner.change_fields(&self.trip.path, 2, fields).await;
     }
 
     pub async fn load_settings(&self) -> Value {

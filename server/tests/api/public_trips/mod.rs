@@ -2,6 +2,7 @@ mod anonymity;
 mod content;
 mod homes;
 pub mod journey;
+mod nights;
 mod settings;
 mod zones;
 

@@ -1,4 +1,4 @@
-use geo::{Distance, Geodesic, Point};
+use geo::{Bearing, Distance, Euclidean, Geodesic, Point};
 use rand::rngs::StdRng;
 use rand::{RngExt, SeedableRng};
 use serde_json::{Value, json};
@@ -21,6 +21,13 @@ fn list_circles(settings: &Value) -> Vec<(Point, f64)> {
         .collect()
 }
 
+async fn fix_privacy_seeds(app: &TestApp) {
+    sqlx::query("UPDATE users SET privacy_seed = md5(email)::uuid")
+        .execute(&app.state.pool)
+        .await
+        .unwrap();
+}
+
 #[tokio::test]
 async fn no_published_position_of_a_random_trip_lies_in_a_zone() {
     let app = TestApp::start().await;
@@ -31,10 +38,7 @@ async fn no_published_position_of_a_random_trip_lies_in_a_zone() {
     for (index, origin) in origins.into_iter().cycle().take(12).enumerate() {
         let mut journey = Journey::start_for(&app, &format!("{index}@example.com")).await;
         journey.origin = origin.into();
-        sqlx::query("UPDATE users SET privacy_seed = md5(email)::uuid")
-            .execute(&app.state.pool)
-            .await
-            .unwrap();
+        fix_privacy_seeds(&app).await;
         let mut draw_offset = || {
             (
                 rng.random_range(-1500.0..1500.0),
@@ -98,6 +102,47 @@ async fn an_account_keeps_its_offset_from_trip_to_trip_and_another_has_its_own()
 
     assert_eq!(circles[0], circles[1]);
     assert_ne!(circles[0], circles[2]);
+}
+
+/// Returns the step in metres from `site` to the centre of its zone, the `index`th of the trip.
+async fn measure_shift_m(journey: &Journey<'_>, index: usize, site: OffsetM) -> Point {
+    let (centre, _) = list_circles(&journey.load_settings().await)[index];
+    let site = journey.get_point(site);
+    let direction = Geodesic.bearing(site, centre).to_radians().sin_cos();
+    Point::from(direction) * Geodesic.distance(site, centre)
+}
+
+async fn start_seeded_journey(app: &TestApp) -> Journey<'_> {
+    let journey = Journey::start(app).await;
+    fix_privacy_seeds(app).await;
+    journey
+}
+
+#[tokio::test]
+async fn the_shift_of_a_past_camp_does_not_hold_for_the_next() {
+    let app = TestApp::start().await;
+    let mut journey = start_seeded_journey(&app).await;
+    journey.record_day(&[HOME, HUT]).await;
+    let first_shift_m = measure_shift_m(&journey, 1, HUT).await;
+
+    let next_camp = (0.0, 20_000.0);
+    journey.record_day(&[HUT, next_camp]).await;
+
+    let next_shift_m = measure_shift_m(&journey, 1, next_camp).await;
+    assert!(Euclidean.distance(first_shift_m, next_shift_m) > 20.0);
+}
+
+#[tokio::test]
+async fn the_shift_at_a_known_end_does_not_hold_for_the_home() {
+    let app = TestApp::start().await;
+    let mut journey = start_seeded_journey(&app).await;
+    journey.record_day(&[HOME, HUT]).await;
+    journey.finish_trip().await;
+
+    let home_shift_m = measure_shift_m(&journey, 0, HOME).await;
+    let end_shift_m = measure_shift_m(&journey, 1, HUT).await;
+
+    assert!(Euclidean.distance(home_shift_m, end_shift_m) > 20.0);
 }
 
 #[tokio::test]
@@ -184,16 +229,17 @@ async fn a_weekend_at_home_in_trip_mode_publishes_no_position_there() {
 async fn passive_lines_wait_for_the_finish_and_never_follow_the_last_day() {
     let app = TestApp::start().await;
     let mut journey = Journey::start(&app).await;
-    let (inn, house) = ((1000.0, 10_000.0), (1500.0, 24_000.0));
+    let (shop, inn) = ((1000.0, 10_000.0), (5000.0, 10_000.0));
+    let house = (1500.0, 24_000.0);
     journey.record_day(&[HOME, HUT]).await;
-    journey.record_evening(&[inn]).await;
+    journey.record_evening(&[shop, inn]).await;
     journey.record_day(&[HUT, CAMP]).await;
     journey.record_evening(&[(1000.0, 24_000.0), house]).await;
-    assert!(journey.measure_clearance_m(inn).await > 990.0);
+    assert!(journey.measure_clearance_m(shop).await > 990.0);
 
     journey.finish_trip().await;
 
-    assert!(journey.measure_clearance_m(inn).await < 5.0);
+    assert!(journey.measure_clearance_m(shop).await < 5.0);
     assert!(journey.measure_clearance_m(house).await > 1490.0);
 }
 

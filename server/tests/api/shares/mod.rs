@@ -1,3 +1,4 @@
+mod default_anonymity;
 mod lifecycle;
 mod live;
 mod open_day;
