@@ -6,6 +6,7 @@ import type { ExpoConfig } from 'expo/config';
 import { version } from './package.json';
 import { withoutPushEntitlement } from './plugins/withoutPushEntitlement';
 import { parseEnvironment } from './src/device/parseEnvironment';
+import { SIGN_IN_RETURN_PATH } from './src/device/system/appLink';
 import { darkColors, lightColors } from './src/ui/tokens';
 
 const GPX_UTI = 'com.topografix.gpx';
@@ -16,9 +17,16 @@ const BACKGROUND_LOCATION_TEXT =
 const PHOTO_LIBRARY_TEXT =
   'Daymark reads where the photos you choose were taken, to put them on your trip’s map.';
 
+/** The host that vouches for the app. A development server on plain HTTP cannot. */
+function listVerifiedHosts(): string[] {
+  const apiUrl = process.env.EXPO_PUBLIC_API_URL;
+  return apiUrl?.startsWith('https://') ? [new URL(apiUrl).hostname] : [];
+}
+
 function createIosConfig(applicationId: string): ExpoConfig['ios'] {
   return {
     bundleIdentifier: applicationId,
+    associatedDomains: listVerifiedHosts().map((host) => `webcredentials:${host}`),
     entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
     infoPlist: {
       ITSAppUsesNonExemptEncryption: false,
@@ -83,6 +91,12 @@ function createAndroidConfig(applicationId: string, assetDirectory: string): Exp
         category: ['DEFAULT', 'BROWSABLE'],
         data: gpxMimeTypes.map((mimeType) => ({ scheme: 'content', mimeType })),
       },
+      ...listVerifiedHosts().map((host) => ({
+        action: 'VIEW',
+        autoVerify: true,
+        category: ['DEFAULT', 'BROWSABLE'],
+        data: [{ scheme: 'https', host, path: SIGN_IN_RETURN_PATH }],
+      })),
     ],
   };
 }

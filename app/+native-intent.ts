@@ -6,6 +6,6 @@ export function redirectSystemPath({
   path: string;
   initial: boolean;
 }): string | null {
-  if (!/^(file:|content:|daymark:\/\/apple-sign-in)/.test(path)) return path;
+  if (!/^(file:|content:|https:)/.test(path)) return path;
   return initial ? '/' : null;
 }

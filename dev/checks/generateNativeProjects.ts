@@ -2,7 +2,7 @@ import { cpSync, symlinkSync } from 'node:fs';
 import path from 'node:path';
 
 import { ROOT_DIRECTORY } from '../launcher/paths';
-import { runExpo } from './runExpo';
+import { RELEASE_VARIABLES, runExpo } from './runExpo';
 
 const PREBUILD_INPUTS = ['app.config.ts', 'assets', 'package.json', 'plugins', 'src'];
 
@@ -17,5 +17,8 @@ export function generateNativeProjects(outputDirectory: string): void {
     path.join(ROOT_DIRECTORY, 'node_modules'),
     path.join(outputDirectory, 'node_modules'),
   );
-  runExpo(['prebuild', '--no-install'], outputDirectory, { DAYMARK_APPLICATION_ID: '' });
+  runExpo(['prebuild', '--no-install'], outputDirectory, {
+    ...RELEASE_VARIABLES,
+    DAYMARK_APPLICATION_ID: '',
+  });
 }

@@ -14,7 +14,7 @@ type Attributes = Record<string, string>;
 interface AndroidManifest {
   'uses-permission': Attributes[];
   application: Attributes & {
-    activity: { 'intent-filter': { data?: Attributes[] }[] };
+    activity: { 'intent-filter': { 'android:autoVerify'?: string; data?: Attributes[] }[] };
     'meta-data': Attributes[];
   };
 }
@@ -78,10 +78,11 @@ void describe('iOS project', () => {
     assert.ok(readPlist('Daymark/Info.plist').UIBackgroundModes.includes('location'));
   });
 
-  void it('has the time-sensitive and app group entitlements, and no push entitlement', () => {
+  void it('has the domain, time-sensitive and app group entitlements, and no push entitlement', () => {
     assert.deepEqual(
       { ...readPlist('Daymark/Daymark.entitlements') },
       {
+        'com.apple.developer.associated-domains': ['webcredentials:api.daymark.example'],
         'com.apple.developer.usernotifications.time-sensitive': true,
         'com.apple.security.application-groups': APP_GROUPS,
       },
@@ -171,6 +172,21 @@ void describe('Android project', () => {
 
   void it('opens daymark: links', () => {
     assert.ok(listIntentData('android:scheme').includes('daymark'));
+  });
+
+  void it('claims only the sign-in link of its server, with verification', () => {
+    const filters = readManifest().application.activity['intent-filter'];
+    const verifiedFilters = filters.filter((filter) => filter['android:autoVerify'] === 'true');
+    assert.deepEqual(
+      verifiedFilters.flatMap((filter) => filter.data),
+      [
+        {
+          'android:scheme': 'https',
+          'android:host': 'api.daymark.example',
+          'android:path': '/auth/apple/return',
+        },
+      ],
+    );
   });
 
   void it('opens GPX files', () => {

@@ -7,7 +7,7 @@ use ipnet::IpNet;
 use lettre::message::Mailbox;
 use url::Url;
 
-use crate::apple::AppleConfig;
+use crate::apple::{AppLinkSettings, AppleConfig};
 use crate::entitlements::StoreConfig;
 use crate::legal::OperatorSettings;
 use crate::media::MediaSettings;
@@ -70,6 +70,9 @@ pub struct Settings {
 
     #[command(flatten)]
     pub reels: ReelSettings,
+
+    #[command(flatten)]
+    pub app_links: AppLinkSettings,
 }
 
 /// The secrets and outside services of the release binary.

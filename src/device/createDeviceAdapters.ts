@@ -15,7 +15,7 @@ import { NativeMapView } from './map/NativeMapView';
 import { createNotificationService } from './notifications/notificationService';
 import { parseEnvironment } from './parseEnvironment';
 import { photoService } from './photos/photoService';
-import { authorizationService } from './system/authorizationService';
+import { createAuthorizationService } from './system/authorizationService';
 import { createCrashReporter } from './system/crashReporter';
 import { createNetworkMonitor } from './system/networkMonitor';
 import { systemClock } from './system/systemClock';
@@ -44,7 +44,7 @@ export function createDeviceAdapters(): Adapters {
   const crashReporter = createCrashReporter(bugsnagApiKey);
 
   return {
-    authorization: authorizationService,
+    authorization: createAuthorizationService(apiUrl),
     billing: unavailableBilling,
     clock: systemClock,
     configuration: { apiUrl, tiles, appVersion: nativeApplicationVersion ?? '' },

@@ -58,6 +58,7 @@ function createMockAdapters() {
       tiles: { urlTemplates: { standard: urlTemplates, topo: urlTemplates }, attribution: 'Tiles' },
     },
     authorization: {
+      isSupported: true,
       getRedirectUri: () => 'daymark://sign-in',
       openAuthorizationUrl: createAsyncMock({ status: 'cancelled' }),
     },

@@ -5,6 +5,7 @@ const POLL_INTERVAL_MS = 250;
 
 /** Signs in through a pop-up, whose last page, `authorized.html`, broadcasts its query string. */
 export const authorizationService: AuthorizationService = {
+  isSupported: true,
   getRedirectUri: () => `${window.location.origin}/authorized.html`,
   openAuthorizationUrl: (url) =>
     new Promise((resolve) => {

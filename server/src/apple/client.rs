@@ -26,8 +26,8 @@ pub struct AppleOptions {
     /// The page on which the user signs in.
     pub authorization_url: Url,
     pub api_url: Url,
-    /// Whether the callback may send the browser to this address.
-    pub is_redirect_uri_allowed: fn(&str) -> bool,
+    /// Whether the callback may send the browser elsewhere than to the app's verified link.
+    pub is_any_redirect_uri_allowed: bool,
 }
 
 #[derive(Deserialize)]

@@ -6,7 +6,6 @@ use url::Url;
 
 use super::{AppleClient, AppleOptions, ISSUER};
 
-const APP_REDIRECT_URI: &str = "daymark://apple-sign-in";
 const INVALID_KEY_MESSAGE: &str = "APPLE_PRIVATE_KEY_FILE must hold a P-256 private key as PEM";
 
 /// Apple sign-in is off without these, and needs all four.
@@ -66,7 +65,7 @@ impl AppleConfig {
             private_key,
             authorization_url: api_url.join("auth/authorize")?,
             api_url,
-            is_redirect_uri_allowed: |uri| uri == APP_REDIRECT_URI,
+            is_any_redirect_uri_allowed: false,
         };
         let client = AppleClient::new(options, reqwest::Client::builder())?;
         client.sign_client_secret().context(INVALID_KEY_MESSAGE)?;

@@ -9,7 +9,7 @@ use url::Url;
 use super::identity::{describe_outage, describe_refusal, verify_identity_token};
 use super::queries::{self, NewSignIn};
 use super::types::{AppleAuthorization, AppleCallback, AppleSignInCompletion, AppleSignInStart};
-use super::{AppleClient, CALLBACK_PATH};
+use super::{APP_LINK_PATH, AppleClient, CALLBACK_PATH};
 use crate::auth::{SignIn, create_session};
 use crate::error::{ApiError, ApiResult};
 use crate::http::extract::parse_form;
@@ -32,8 +32,10 @@ pub async fn start_apple_sign_in(
     ValidJson(body): ValidJson<AppleSignInStart>,
 ) -> ApiResult<Json<AppleAuthorization>> {
     let client = require_client(&state)?;
-    if !(client.options.is_redirect_uri_allowed)(&body.redirect_uri) {
-        return Err(ApiError::invalid_field("redirectUri", "is not the app's"));
+    let app_link = state.settings.public_url.join(APP_LINK_PATH)?;
+    if body.redirect_uri != app_link.as_str() && !client.options.is_any_redirect_uri_allowed {
+        let message = format!("must be {app_link}");
+        return Err(ApiError::invalid_field("redirectUri", message));
     }
     let now = state.clock.now();
     queries::delete_sign_ins_before(&state.pool, now - SIGN_IN_VALIDITY).await?;
@@ -59,7 +61,7 @@ pub async fn start_apple_sign_in(
     }))
 }
 
-/// Any app can claim the redirect's scheme, so the redirect carries no token.
+/// The redirect's address can reach a browser's history, so it carries no token.
 pub async fn redirect_to_app(State(state): State<AppState>, form: String) -> ApiResult<Response> {
     let callback: AppleCallback = parse_form(&form)?;
     let Some(redirect_uri) = queries::find_redirect_uri(&state.pool, &callback.state).await? else {

@@ -7,7 +7,7 @@ use crate::validation::validate_text;
 #[derive(Deserialize, Validate, ToSchema)]
 #[serde(rename_all = "camelCase")]
 pub struct AppleSignInStart {
-    /// Where the callback sends the browser: `daymark://apple-sign-in`.
+    /// Where the callback sends the browser: `/auth/apple/return` on the server's public URL.
     #[garde(length(max = 256), custom(validate_text))]
     pub redirect_uri: String,
 }

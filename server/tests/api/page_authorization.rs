@@ -11,14 +11,20 @@ use crate::public_trips::journey::{Journey, list_photo_paths};
 use crate::support::{Access, AccessRule, Client, TestApp};
 
 /// These name nothing that belongs to an account.
-const OPEN_PAGES: [&str; 6] = [
+const OPEN_PAGES: [&str; 9] = [
+    "GET /.well-known/apple-app-site-association",
+    "GET /.well-known/assetlinks.json",
     "GET /assets/{*path}",
+    "GET /auth/apple/continue",
     "GET /contact",
     "GET /credits",
     "GET /delete-account",
     "GET /privacy",
     "GET /terms",
 ];
+
+/// It passes its own query on, and reads nothing.
+const APP_LINK: &str = "GET /auth/apple/return";
 
 /// A route whose only credential is a secret in its path or body.
 struct SecretRule {
@@ -66,7 +72,7 @@ async fn invite_guardian(journey: &Journey<'_>) -> String {
 }
 
 async fn create_apple_rule(app: &TestApp) -> SecretRule {
-    let body = json!({ "redirectUri": "daymark://apple-sign-in" });
+    let body = json!({ "redirectUri": crate::apple::REDIRECT_URI });
     let start = app.anonymous.post("/auth/apple/start", body).await;
     let state = start.expect_ok()["state"].as_str().unwrap().to_owned();
     let form = format!("state={state}&code=1");
@@ -142,6 +148,7 @@ async fn every_served_route_is_in_the_api_description_or_has_a_rule_here() {
 
     let expected: BTreeSet<String> = (rules.iter().map(|rule| rule.request.operation))
         .chain(OPEN_PAGES)
+        .chain([APP_LINK])
         .map(str::to_owned)
         .chain(list_operations().into_iter().map(|(name, _)| name))
         .collect();

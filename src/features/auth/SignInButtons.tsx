@@ -1,3 +1,4 @@
+import { useAdapters } from '@adapters/AdaptersContext';
 import { useServices } from '@features/shell/ServicesContext';
 import { getErrorMessage } from '@state/errorMessage';
 import { useMutation, useQuery } from '@tanstack/react-query';
@@ -8,13 +9,14 @@ import type { ReactElement } from 'react';
 /** Apple's button appears once the server has said that it offers Apple sign-in. */
 export function SignInButtons({ onChooseEmail }: { onChooseEmail: () => void }): ReactElement {
   const { anonymousApi, session } = useServices();
+  const { authorization } = useAdapters();
   const methods = useQuery({
     queryKey: ['signInMethods'],
     queryFn: () =>
       anonymousApi.send({ endpoint: 'GET /auth/methods', acknowledgement: { field: 'hasApple' } }),
   });
   const appleSignIn = useMutation({ mutationFn: () => session.signInWithApple() });
-  const hasApple = methods.data?.hasApple ?? false;
+  const hasApple = authorization.isSupported && methods.data?.hasApple === true;
   return (
     <>
       {appleSignIn.isError && (

@@ -11,8 +11,9 @@ const AUTHORIZATION = {
   verifier: 'secret',
 };
 
-async function openSignIn({ hasApple = true } = {}) {
+async function openSignIn({ hasApple = true, isSupported = true } = {}) {
   const phone = createTestPhone();
+  phone.adapters.authorization.isSupported = isSupported;
   const { routes } = phone.server;
   routes['GET /auth/methods'] = () => ({ hasApple });
   routes['POST /auth/apple/start'] = () => AUTHORIZATION;
@@ -58,8 +59,11 @@ test.each([
   expect(await screen.findByRole('alert')).toHaveTextContent(/Apple did not work/);
 });
 
-test('the button is hidden when the server has no Apple sign-in', async () => {
-  await openSignIn({ hasApple: false });
+test.each([
+  ['the server has no Apple sign-in', { hasApple: false }],
+  ['the phone cannot verify the redirect', { isSupported: false }],
+])('the button is hidden when %s', async (_, options) => {
+  await openSignIn(options);
   await expect(screen.findByRole('button', { name: APPLE_BUTTON })).rejects.toThrow();
 });
 

@@ -94,7 +94,7 @@ impl FakeApple {
             authorization_url: public_url.join(page::PATH)?,
             api_url: format!("http://{}", listener.local_addr()?).parse()?,
             // The browser build returns to a page on its own origin, whose port varies.
-            is_redirect_uri_allowed: |_| true,
+            is_any_redirect_uri_allowed: true,
         };
         let router = api::build_router(self.clone(), &client_key.public_key_pem())?;
         let listener = tokio::net::TcpListener::from_std(listener)?;

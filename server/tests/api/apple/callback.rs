@@ -1,7 +1,7 @@
 use daymark_server::app::build_router;
 use serde_json::json;
 
-use super::{request_start, start_attempt};
+use super::{REDIRECT_URI, request_start, start_attempt};
 use crate::support::{Client, Response, TestApp};
 
 async fn post_callback(app: &TestApp, form: String) -> Response {
@@ -34,7 +34,7 @@ async fn the_callback_passes_only_the_state_and_the_outcome_to_the_app() {
         let response = post_callback(&app, format!("state={state}&{outcome}&id_token=x")).await;
 
         assert_eq!(response.status, 303);
-        let expected = format!("daymark://apple-sign-in?state={state}&{outcome}");
+        let expected = format!("{REDIRECT_URI}?state={state}&{outcome}");
         assert_eq!(response.headers["location"], expected);
     }
 }

@@ -1,6 +1,7 @@
 //! The real `AppleClient`, against the stand-in of `daymark-dev`.
 
 mod accounts;
+mod app_links;
 mod callback;
 mod tokens;
 
@@ -11,7 +12,7 @@ use crate::support::fixtures::override_fields;
 use crate::support::{Access, AccessRule, Client, Response, TestApp};
 
 const EMAIL: &str = "walker@example.com";
-const REDIRECT_URI: &str = "daymark://apple-sign-in";
+pub const REDIRECT_URI: &str = "https://daymark.example/auth/apple/return";
 
 pub async fn list_access_rules(app: &TestApp, _owner: &Client) -> Vec<AccessRule> {
     let attempt = start_attempt(app).await;

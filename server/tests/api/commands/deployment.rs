@@ -245,13 +245,43 @@ async fn apple_sign_in_returns_only_to_the_app() {
     let client = HttpClient::start(host.create_apple_command(&PKCS_ECDSA_P256_SHA256)).await;
 
     for (uri, expected) in [
-        ("daymark://apple-sign-in", 200),
-        ("https://example.com", 422),
+        ("https://daymark.example/auth/apple/return", 200),
+        ("daymark://apple-sign-in", 422),
+        ("https://example.com/auth/apple/return", 422),
     ] {
         let body = json!({ "redirectUri": uri });
         let response = client.send(Method::POST, "/auth/apple/start", body).await;
         assert_eq!(response.status(), expected);
     }
+}
+
+#[tokio::test]
+async fn the_android_association_names_the_configured_package_and_certificate() {
+    let host = Host::create().await;
+    let mut command = host.create_command();
+    command
+        .env("DAYMARK_APPLICATION_ID", "com.example.trips")
+        .env("ANDROID_CERTIFICATE_FINGERPRINTS", ["ab"; 32].join(":"));
+    let client = HttpClient::start(command).await;
+
+    let response = client.get("/.well-known/assetlinks.json").await;
+
+    let expected = json!({
+        "namespace": "android_app",
+        "package_name": "com.example.trips",
+        "sha256_cert_fingerprints": [(["AB"; 32].join(":"))],
+    });
+    let statements: serde_json::Value = response.json().await.unwrap();
+    assert_eq!(statements[0]["target"], expected);
+}
+
+#[tokio::test]
+async fn start_up_fails_with_a_malformed_android_fingerprint() {
+    let host = Host::create().await;
+    let mut command = host.create_command();
+    command.env("ANDROID_CERTIFICATE_FINGERPRINTS", "AB:CD");
+
+    assert_refuses_to_start(command, "ANDROID_CERTIFICATE_FINGERPRINTS").await;
 }
 
 #[tokio::test]
