@@ -1,10 +1,20 @@
+import { writeFile } from 'node:fs/promises';
+
 import AxeBuilder from '@axe-core/playwright';
+import { loadImage } from '@napi-rs/canvas';
 import { expect, type Page } from '@playwright/test';
 
 import { PHONE_SIZE } from '../../dev/browser/pageContract';
-import { capturePage } from './screenshots';
+import { concatenateImages } from './displayMatrix';
+import { capturePage, getScreenshotPath, waitUntilDrawn } from './screenshots';
 
 export const PAGE_SIZES = { phone: PHONE_SIZE, desktop: { width: 1280, height: 860 } };
+
+const MATRIX_DISPLAYS = [
+  { size: { width: 360, height: 640 }, textPercent: 100, colorScheme: 'dark' },
+  { size: PAGE_SIZES.phone, textPercent: 200, colorScheme: 'light' },
+  { size: PAGE_SIZES.desktop, textPercent: 100, colorScheme: 'light' },
+] as const;
 
 /** Runs axe on one of the server's pages at both sizes, light and dark. */
 export async function expectAccessiblePage(page: Page) {
@@ -21,8 +31,29 @@ export async function expectAccessiblePage(page: Page) {
   }
 }
 
-/** Captures NAME-phone and NAME-desktop, light and dark. */
+/** Sets the size of `1rem`, as a browser's text size setting does. */
+export function setTextSize(page: Page, percent: number) {
+  return page.evaluate((size) => {
+    document.documentElement.style.fontSize = size;
+  }, `${percent}%`);
+}
+
+async function capturePageMatrix(page: Page, name: string) {
+  const images = [];
+  for (const { size, textPercent, colorScheme } of MATRIX_DISPLAYS) {
+    await page.setViewportSize(size);
+    await page.emulateMedia({ colorScheme });
+    await setTextSize(page, textPercent);
+    await waitUntilDrawn(page);
+    images.push(await loadImage(await page.screenshot({ animations: 'disabled' })));
+  }
+  await page.setViewportSize(PAGE_SIZES.phone);
+  await writeFile(getScreenshotPath(`${name}-matrix`), await concatenateImages(images));
+}
+
+/** Captures NAME-phone and NAME-desktop, light and dark, or with `SCREENSHOT_MATRIX` one sheet. */
 export async function capturePageSizes(page: Page, name: string) {
+  if (process.env.SCREENSHOT_MATRIX) return capturePageMatrix(page, name);
   for (const [sizeName, size] of Object.entries(PAGE_SIZES)) {
     await page.setViewportSize(size);
     await capturePage(page, `${name}-${sizeName}`);

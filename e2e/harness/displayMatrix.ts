@@ -66,7 +66,7 @@ async function scrollLists(page: Page, scrollRatio: number) {
   }, scrollRatio);
 }
 
-function concatenateImages(images: Image[]) {
+export function concatenateImages(images: Image[]) {
   const width = sum(images, (image) => image.width + GAP_PX) - GAP_PX;
   const canvas = createCanvas(
     width,

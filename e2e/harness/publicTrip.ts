@@ -2,6 +2,8 @@ import type { ApiSession } from '../../dev/demo/apiSession';
 import { LANGTANG_VERTICES } from '../../dev/simulator/demoTracks';
 import { SharedTrip } from './sharedTrip';
 
+const TRANSFER_POINT_COUNT = 16;
+
 const DAYS = [
   {
     startPlace: 'Syabru Bensi',
@@ -29,8 +31,25 @@ export async function recordTrek(account: ApiSession, { name, hasPhotos = true }
     for (const [photoIndex, photoName] of (hasPhotos ? photoNames : []).entries()) {
       await trip.addPhoto(photoName, 0.3 + photoIndex * 0.13);
     }
-    await trip.changeDay({ ...fields, state: 'ended' });
+    await trip.endDay(fields);
   }
+  return trip;
+}
+
+/** Records two days of the trek, with the stretch between them in trip mode. */
+export async function recordTrekWithTransfer(account: ApiSession) {
+  const trip = await SharedTrip.create(account);
+  const transferStart = Math.floor(LANGTANG_VERTICES.length * 0.3);
+  const transferEnd = 2 * transferStart;
+  await trip.startDay(LANGTANG_VERTICES.slice(0, transferStart), 1);
+  await trip.uploadPoints();
+  await trip.endDay();
+  const transfer = LANGTANG_VERTICES.slice(transferStart, transferEnd);
+  const interval = Math.ceil(transfer.length / TRANSFER_POINT_COUNT);
+  await trip.uploadPassivePoints(transfer.filter((_, index) => index % interval === 0));
+  await trip.startDay(LANGTANG_VERTICES.slice(transferEnd));
+  await trip.uploadPoints();
+  await trip.endDay();
   return trip;
 }
 

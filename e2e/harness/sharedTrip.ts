@@ -14,6 +14,7 @@ import { createFix, createWalkingTrack, type TrackVertex } from '../../dev/simul
 
 const BATCH_POINT_COUNT = 1000;
 const DAY_MS = 86_400_000;
+const PASSIVE_INTERVAL_MS = 600_000;
 
 /** A trip with a live link, driven through the API as a phone would drive it. */
 export class SharedTrip {
@@ -29,7 +30,7 @@ export class SharedTrip {
   static async create(account: ApiSession, name = 'Langtang Valley') {
     const trip = new SharedTrip(account);
     const startedAt = formatTimestamp(await account.server.getNowMs());
-    await trip.send('PUT /trips/{id}', trip.id, { name, startedAt, tripMode: false });
+    await trip.send('PUT /trips/{id}', trip.id, { name, startedAt, tripMode: true });
     trip.url = (await trip.setAnonymous(false)).share.url;
     return trip;
   }
@@ -63,6 +64,15 @@ export class SharedTrip {
     this.uploadedCount = points.length;
   }
 
+  /** Uploads trip mode's points, ten minutes apart from the end of the latest day. */
+  async uploadPassivePoints(vertices: TrackVertex[]) {
+    const points = vertices.map(({ lon, lat }, index) => {
+      const timeMs = this.points.at(-1)!.timeMs + (index + 1) * PASSIVE_INTERVAL_MS;
+      return { sequence: index + 1, segmentIndex: 0, timeMs, lat, lon, accuracyM: 100 };
+    });
+    await this.send('POST /trips/{id}/passive-points', this.id, { points }, 'tripId');
+  }
+
   /** Uploads a demo photo taken `fraction` of the way through the day. */
   async addPhoto(name: string, fraction: number) {
     const file = await readFile(path.join(ROOT_DIRECTORY, 'dev/demo/photos', `${name}.jpg`));
@@ -84,6 +94,12 @@ export class SharedTrip {
   async changeDay(fields: object) {
     const changedAtMs = await this.account.server.getNowMs();
     await this.send('PATCH /days/{id}', this.dayId, { ...fields, changedAtMs });
+  }
+
+  /** Ends the latest day at the time of its last point. */
+  async endDay(fields: object = {}) {
+    const endedAt = formatTimestamp(this.points.at(-1)!.timeMs);
+    await this.changeDay({ ...fields, state: 'ended', endedAt });
   }
 
   async finish() {

@@ -3,9 +3,16 @@ import { capturePageSizes } from '../harness/browserPages';
 import { expect, test } from '../harness/fixtures';
 
 test('legal pages', async ({ page, backend }) => {
-  for (const name of ['privacy', 'terms', 'contact', 'delete-account', 'credits']) {
+  for (const name of [
+    'privacy',
+    'terms',
+    'contact',
+    'delete-account',
+    'credits',
+    'auth/apple/continue',
+  ]) {
     await page.goto(`${backend.apiUrl}/${name}`);
-    await capturePageSizes(page, `page-${name}`);
+    await capturePageSizes(page, `page-${name.split('/').at(-1)}`);
   }
 });
 
@@ -22,9 +29,8 @@ test('account deletion', async ({ page, phone, account, captureScreen }) => {
   await captureScreen('delete-account-confirm');
 
   await pressButton(page, 'Delete everything');
-  await page.setViewportSize({ width: 320, height: 568 });
   await expect(page.getByRole('alert')).toContainText('No connection');
-  await captureScreen('delete-account-offline-small');
+  await captureScreen('delete-account-offline');
 });
 
 test('crash', async ({ page, phone, account, pageErrors, captureScreen }) => {

@@ -3,7 +3,7 @@ import { pressButton } from '../harness/actions';
 import { capturePageSizes } from '../harness/browserPages';
 import { test } from '../harness/fixtures';
 import { capturePage } from '../harness/screenshots';
-import { loadPublicPage, recordTrek } from '../harness/publicTrip';
+import { loadPublicPage, recordTrek, recordTrekWithTransfer } from '../harness/publicTrip';
 import { SharedTrip } from '../harness/sharedTrip';
 
 const PREVIEW_SIZE = { width: 1200, height: 630 };
@@ -38,6 +38,19 @@ test('public page of an active trip', async ({ createAccount, createBrowserPage 
   await capturePageSizes(reader, 'public-empty');
 });
 
+test('trip mode lines', async ({ createAccount, createBrowserPage }) => {
+  const account = await createAccount('Walker');
+  const trip = await recordTrekWithTransfer(account);
+  await trip.finish();
+  const reader = await createBrowserPage();
+  await reader.goto(trip.url);
+  await reader.getByRole('img', { name: /position/ }).waitFor();
+  await capturePageSizes(reader, 'live-trip-mode');
+  await reader.goto((await loadPublicPage(account, trip.id)).url);
+  await reader.getByRole('region', { name: 'Route' }).scrollIntoViewIfNeeded();
+  await capturePageSizes(reader, 'public-trip-mode');
+});
+
 test('public page screen', async ({ page, phone, account, captureScreen }) => {
   const trip = await recordTrek(account);
   const shortTrip = await SharedTrip.create(account, 'Round the village');
@@ -48,6 +61,7 @@ test('public page screen', async ({ page, phone, account, captureScreen }) => {
   await phone.launchApp({ account, path: `/trips/${trip.id}/public-page` });
   await page.getByRole('button', { name: 'Copy link' }).waitFor();
   await captureScreen('public-screen-on');
+  await phone.captureScreen('public-screen-hidden', 'Hidden from readers');
   await phone.setState({ isOnline: false });
   await pressButton(page, 'Reset link');
   await page.getByRole('button', { name: 'Keep this link' }).waitFor();
@@ -60,6 +74,5 @@ test('public page screen', async ({ page, phone, account, captureScreen }) => {
   await captureScreen('public-screen-offline');
   await phone.setState({ isOnline: true });
   await phone.restartApp(`/trips/${shortTrip.id}/public-page`);
-  await page.getByText('Zones hide most of this trip').scrollIntoViewIfNeeded();
-  await captureScreen('public-screen-short');
+  await phone.captureScreen('public-screen-short', 'Zones hide most of this trip');
 });

@@ -1,6 +1,10 @@
 @import 'maplibre-gl/dist/maplibre-gl.css';
 
 .map.map {
+  /* Labels on the map keep the size of the tiles' own, so that large text does not cover it. */
+  --font-caption: 500 12px/16px var(--typeface);
+  --font-caption-strong: 700 12px/16px var(--typeface);
+
   position: relative;
   height: 100%;
   background: var(--color-map-background);

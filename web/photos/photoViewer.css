@@ -35,6 +35,7 @@
 .viewer-frame img {
   max-width: 100%;
   max-height: 100%;
+  animation: photo-fade-in 0.2s ease-out;
 }
 
 .viewer-bar {
@@ -47,7 +48,13 @@
 
 .viewer-bar p {
   display: grid;
-  min-width: 11rem;
+  flex: 0 1 11rem;
   font: var(--font-secondary);
   text-align: center;
+}
+
+@keyframes photo-fade-in {
+  from {
+    opacity: 0;
+  }
 }

@@ -28,12 +28,13 @@
   opacity: 0.8;
 }
 
+/* A logotype, so it keeps the mark's size when text grows. */
 .brand {
   display: inline-flex;
   align-items: center;
   gap: var(--space-sm);
-  font: var(--font-subtitle);
-  font-weight: 800;
+  font: 800 17px/22px var(--typeface);
+  white-space: nowrap;
   vertical-align: top;
 }
 
@@ -42,13 +43,13 @@
   justify-items: center;
   gap: var(--space-md);
   max-width: 21rem;
-  margin: 12vh auto 0;
+  margin: 8vh auto 0;
   text-align: center;
 }
 
 .notice::before {
   content: '';
-  width: 208px;
+  width: min(208px, 28vh);
   margin-bottom: var(--space-lg);
   aspect-ratio: 1;
   border: 5px solid var(--color-surface);
@@ -57,6 +58,7 @@
 }
 
 .notice p {
+  text-wrap: balance;
   color: var(--color-text-muted);
 }
 
@@ -86,6 +88,7 @@
   place-items: center;
   width: 48px;
   height: 48px;
+  flex: none;
   border-radius: var(--radius-pill);
   font-size: 21px;
 }
@@ -125,7 +128,7 @@
   border-radius: 50%;
   background: var(--color-primary);
   color: var(--color-on-primary);
-  font: var(--font-subtitle);
+  font: 700 17px var(--typeface);
 }
 
 /* A dl whose div children each hold a label and a large figure. */

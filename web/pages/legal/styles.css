@@ -17,7 +17,7 @@
   display: grid;
   gap: var(--space-sm);
   margin: 0;
-  padding-left: var(--space-xl);
+  padding-left: 1.5em;
 }
 
 .legal li::marker {

@@ -44,13 +44,23 @@
   margin-top: var(--space-xs);
 }
 
+/* Large text or large figures wrap. The divider that starts a row is clipped. */
 .panel .stats {
-  display: grid;
-  grid-template-columns: repeat(3, 1fr);
+  flex-wrap: wrap;
+  gap: var(--space-sm) calc(2 * var(--space-md));
+  overflow: clip;
 }
 
-.panel .stats > div + div {
-  padding-left: var(--space-md);
+.panel .stats > div {
+  position: relative;
+  flex: 1 1 5rem;
+  min-width: fit-content;
+}
+
+.panel .stats > div::before {
+  content: '';
+  position: absolute;
+  inset: 0 auto 0 calc(-1 * var(--space-md));
   border-left: 1px solid var(--color-divider);
 }
 
@@ -106,7 +116,8 @@
 
 .profile text {
   fill: var(--color-text-muted);
-  font: var(--font-caption);
+  /* In the units of the viewBox, which has room for no more. */
+  font: 500 12px var(--typeface);
 }
 
 .profile line {
@@ -133,6 +144,7 @@
 
 .panel-footer {
   display: flex;
+  flex-wrap: wrap;
   align-items: center;
   justify-content: space-between;
   gap: var(--space-lg);
@@ -140,6 +152,7 @@
 }
 
 .panel-footer p {
+  flex: 1 1 10rem;
   color: var(--color-text-muted);
   font: var(--font-caption);
 }

@@ -16,23 +16,19 @@ import { viewPhotos } from './gallery';
 import type { LiveData, LivePhoto, LiveSnapshot } from './liveData';
 import type { LiveStatus } from './status';
 
-const EARLIER_LINE_PAINT = { 'line-color': mapColors.track, 'line-width': 3, 'line-opacity': 0.5 };
-
 export interface LiveMap {
   render(data: LiveData, status: LiveStatus): void;
   /** Shows today's track and the dot, unless the viewer has moved the map. */
   follow(isAnimated: boolean): void;
 }
 
+/** Earlier days have the alternate colour, which sets today apart. */
 function createEarlierOverlay({ earlierLines }: LiveSnapshot): MapOverlay {
   const lines = earlierLines.map(decodePolyline);
-  const { id, data } = createDaysOverlay([{ dayNumber: 1, lines }], mapColors);
-  const layout = { 'line-cap': 'round', 'line-join': 'round' } as const;
-  return {
-    id,
-    data,
-    layers: [{ id, source: id, type: 'line', layout, paint: EARLIER_LINE_PAINT }],
-  };
+  return createDaysOverlay([{ dayNumber: 1, lines }], {
+    ...mapColors,
+    track: mapColors.trackAlternate,
+  });
 }
 
 /** Returns null if the browser cannot draw a map. */

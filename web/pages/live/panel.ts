@@ -4,7 +4,9 @@ import { getElement } from '../../dom/elements';
 
 const MIN_DRAG_PX = 8;
 const MIN_SWITCH_PX = 40;
-const MAX_COLLAPSED_RATIO = 0.55;
+const MAX_COLLAPSED_RATIO = 0.52;
+const COLLAPSED_PART_SELECTOR =
+  '.identity, #connection, .chips, #summary-details, .gallery > :first-child';
 const CARD_MAP_MARGIN: MapPadding = { top: 120, right: 48, bottom: 48, left: 48 };
 const SIDE_PANEL_MAP_MARGIN = { top: 96, bottom: 64, left: 80 };
 /** Of the window's width. It leaves room for the dot's label beside the controls. */
@@ -17,15 +19,16 @@ export interface Panel {
   getMapPadding(): MapPadding;
 }
 
-/** The card shows the summary and the first row of photos until it is expanded. */
+/** The card ends below the last of its parts that leaves room for the map, until it is expanded. */
 function measureCollapsedHeight(): number {
   const content = getElement('panel-content');
-  const lastElement = content.querySelector('.gallery > *') ?? getElement('summary');
   const top = getElement('panel').getBoundingClientRect().top - content.scrollTop;
-  const heightPx = lastElement.getBoundingClientRect().bottom - top;
-  const summaryHeightPx = getElement('summary').getBoundingClientRect().bottom - top;
   const maxHeightPx = innerHeight * MAX_COLLAPSED_RATIO;
-  return heightPx <= maxHeightPx ? heightPx : Math.min(summaryHeightPx, maxHeightPx);
+  const heightsPx = Array.from(
+    content.querySelectorAll(COLLAPSED_PART_SELECTOR),
+    (part) => part.getBoundingClientRect().bottom - top,
+  );
+  return heightsPx.findLast((heightPx) => heightPx <= maxHeightPx) ?? maxHeightPx;
 }
 
 /** Calls `onRelease` with the vertical distance of each drag. A tap is left to be a click. */

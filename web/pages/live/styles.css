@@ -103,7 +103,7 @@
   .live {
     --map-bottom-inset: 0px;
     display: grid;
-    grid-template: 100% / min(400px, 48%) 1fr;
+    grid-template: 100% / min(25rem, 48%) 1fr;
   }
 
   .panel {
@@ -156,7 +156,7 @@
     left: calc(100% + 16px);
     display: flex;
     gap: var(--space-xs);
-    max-width: 164px;
+    max-width: 10.25rem;
     padding: 6px var(--space-md);
     border-radius: var(--radius-pill);
     background: var(--map-marker);

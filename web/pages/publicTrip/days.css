@@ -22,6 +22,7 @@
   width: 3px;
   border-radius: var(--radius-pill);
   background: var(--color-divider);
+  transition: background-color 0.2s;
 }
 
 .day.selected::before {
@@ -37,8 +38,11 @@
   border-radius: 50%;
   background: var(--color-surface-variant);
   color: inherit;
-  font: var(--font-body-strong);
+  font: 700 16px var(--typeface);
   text-decoration: none;
+  transition:
+    background-color 0.2s,
+    color 0.2s;
 }
 
 .day.selected .day-number {
@@ -126,6 +130,12 @@
   background: var(--color-surface-variant);
 }
 
+@media (hover: hover) {
+  .photo:hover img {
+    filter: brightness(1.08);
+  }
+}
+
 .photo:active {
   opacity: 0.7;
 }
@@ -136,6 +146,7 @@
   height: 100%;
   border-radius: inherit;
   object-fit: cover;
+  transition: filter 0.2s;
 }
 
 .day summary {

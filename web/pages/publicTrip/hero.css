@@ -42,7 +42,10 @@
 
 .hero-bar {
   display: flex;
+  flex-wrap: wrap;
+  align-items: start;
   justify-content: space-between;
+  gap: var(--space-sm);
 }
 
 .hero .brand,
@@ -63,7 +66,7 @@
 }
 
 .hero h1 {
-  font: 800 clamp(2.25rem, 1.2rem + 4vw, 4.25rem) / 1.08 var(--typeface);
+  font: 800 clamp(min(2.25rem, 14vw), 1.2rem + 4vw, 4.25rem) / 1.08 var(--typeface);
   letter-spacing: -0.02em;
   text-wrap: balance;
 }
@@ -106,12 +109,25 @@
   height: 56px;
 }
 
+/* The profile fills the cell beside the fifth figure. */
 @media (max-width: 599px) {
-  .totals .stats {
+  .totals {
     display: grid;
-    flex: 1 1 100%;
-    grid-template-columns: repeat(auto-fill, minmax(6rem, 1fr));
-    column-gap: var(--space-sm);
+    grid-template-columns: repeat(auto-fill, minmax(min(8rem, 100%), 1fr));
+    gap: var(--space-md) var(--space-lg);
+  }
+
+  .totals .stats {
+    display: contents;
+  }
+
+  .totals .profile {
+    width: 100%;
+    height: 44px;
+  }
+
+  .totals .withheld {
+    grid-column: 1 / -1;
   }
 }
 

@@ -1,6 +1,6 @@
 /* On a phone the map stays above the days, and from 900 px beside them. */
 :root {
-  --map-height: clamp(15rem, 38vh, 22rem);
+  --map-height: clamp(256px, 38vh, 352px);
 
   scroll-padding-top: calc(var(--map-height) + var(--space-lg));
 }

@@ -29,6 +29,12 @@
   fill-opacity: 0.55;
 }
 
+@media (prefers-color-scheme: dark) {
+  .profile path {
+    fill-opacity: 0.85;
+  }
+}
+
 .profile .profile-line {
   fill: none;
   stroke: var(--color-text);
