@@ -7,6 +7,7 @@ import { getErrorMessage } from '@state/errorMessage';
 import { Button } from '@ui/Button';
 import { Screen } from '@ui/Screen';
 import { Text } from '@ui/Text';
+import { useHaptics } from '@ui/useHaptics';
 import { useSnackbar } from '@ui/useSnackbar';
 import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
@@ -25,6 +26,7 @@ interface CodeStepProps {
 export function CodeStep({ email, onBack }: CodeStepProps): ReactElement {
   const { session } = useServices();
   const showSnackbar = useSnackbar();
+  const playHaptic = useHaptics();
   const { remainingS, restartCountdown } = useCountdown(RESEND_DELAY_S);
   const { control, handleSubmit, setError, setValue, clearErrors, reset, formState } = useForm({
     resolver: zodResolver(codeFormSchema),
@@ -36,7 +38,9 @@ export function CodeStep({ email, onBack }: CodeStepProps): ReactElement {
   const submitForm = handleSubmit(async ({ code }) => {
     try {
       await session.verifyCode(email, code);
+      playHaptic('success');
     } catch (error) {
+      playHaptic('warning');
       // After a connection failure the digits stay, since they may be right.
       if (isRefusal(error)) setValue('code', '');
       setError('code', { message: getErrorMessage(error) });
@@ -65,7 +69,7 @@ export function CodeStep({ email, onBack }: CodeStepProps): ReactElement {
       onBack={onBack}
       footer={<Button label="Sign in" isLoading={formState.isSubmitting} onPress={submitForm} />}
     >
-      <StepIntroduction title="Check your e-mail">
+      <StepIntroduction title="Check your inbox">
         Enter the code we sent to{' '}
         <Text variant="lead" weight={700}>
           {email}

@@ -55,7 +55,7 @@ export function HiddenContentMap({ tripId, hidden }: HiddenContentMapProps): Rea
       )}
       {hidden.zones.length > 0 && (
         <Badge
-          label="Circles are hidden"
+          label="Hidden inside circles"
           icon="eye-off-outline"
           tone="primary"
           style={styles.badge}

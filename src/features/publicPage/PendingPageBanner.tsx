@@ -1,9 +1,7 @@
-import { useServices } from '@features/shell/ServicesContext';
-import { useSessionStatus } from '@features/shell/useSession';
+import { useBlockingCondition } from '@features/share/useBlockingCondition';
 import type { PendingChange, PublicPage } from '@state/publicPage/types';
 import { Banner } from '@ui/Banner';
 import type { ReactElement } from 'react';
-import { useStore } from 'zustand';
 
 function describeCurrentState(page: PublicPage, change: PendingChange): string {
   return {
@@ -16,13 +14,11 @@ function describeCurrentState(page: PublicPage, change: PendingChange): string {
 
 /** Says what readers still see, for each change that the server has yet to confirm. */
 export function PendingPageBanner({ page }: { page: PublicPage }): ReactElement | null {
-  const isOffline = useStore(useServices().sync.store, (state) => state.status === 'offline');
-  const isExpired = useSessionStatus() === 'expired';
+  const blockedUntil = useBlockingCondition();
   if (page.pendingChanges.length === 0) return null;
-  const blockedUntil = isExpired ? 'you sign in again' : isOffline && 'you have signal';
   const sentences = page.pendingChanges.map(
     (change) =>
-      `${describeCurrentState(page, change)} until ${blockedUntil || 'this is confirmed'}.`,
+      `${describeCurrentState(page, change)} until ${blockedUntil ?? 'this is confirmed'}.`,
   );
   return (
     <Banner

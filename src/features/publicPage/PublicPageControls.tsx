@@ -1,4 +1,3 @@
-import { useAdapters } from '@adapters/AdaptersContext';
 import { ShareLink } from '@features/share/ShareLink';
 import { useServices } from '@features/shell/ServicesContext';
 import { useRunAction } from '@features/shell/useRunAction';
@@ -14,7 +13,6 @@ import { PendingPageBanner } from './PendingPageBanner';
 import { PrivacySection } from './PrivacySection';
 
 export function PublicPageControls({ page }: { page: PublicPage }): ReactElement {
-  const { system } = useAdapters();
   const { publicPages } = useServices();
   const runAction = useRunAction();
   const confirm = useConfirm();
@@ -40,9 +38,7 @@ export function PublicPageControls({ page }: { page: PublicPage }): ReactElement
         <HiddenContentMap tripId={tripId} hidden={page.hidden} />
         <SwitchRow
           title={pendingChanges.includes('isEnabled') ? pendingTitle : settledTitle}
-          subtitle={
-            isEnabled ? 'Only people with the link can find it' : 'It keeps its link for later'
-          }
+          subtitle={isEnabled ? 'Only people with the link see it' : 'It keeps its link for later'}
           value={isEnabled}
           onChange={(value) =>
             runAction(() => publicPages.setSwitches(tripId, { isEnabled: value }))
@@ -50,18 +46,7 @@ export function PublicPageControls({ page }: { page: PublicPage }): ReactElement
         />
       </Card>
       <PendingPageBanner page={page} />
-      {isEnabled && !isResetPending && (
-        <>
-          <ShareLink url={page.url} />
-          <Button
-            label="Open page"
-            icon="open-in-new"
-            variant="tonal"
-            size="medium"
-            onPress={() => runAction(() => system.openUrl(page.url))}
-          />
-        </>
-      )}
+      {isEnabled && !isResetPending && <ShareLink url={page.url} />}
       <PrivacySection page={page} />
       <Button
         label="Reset link"

@@ -1,15 +1,12 @@
-import { useServices } from '@features/shell/ServicesContext';
-import { useSessionStatus } from '@features/shell/useSession';
 import type { Share } from '@state/share/types';
 import { Banner } from '@ui/Banner';
 import type { ReactElement } from 'react';
-import { useStore } from 'zustand';
+
+import { useBlockingCondition } from './useBlockingCondition';
 
 /** Says which change the server has yet to confirm, and what it is waiting for. */
 export function PendingShareBanner({ share }: { share: Share }): ReactElement | null {
-  const isOffline = useStore(useServices().sync.store, (state) => state.status === 'offline');
-  const isExpired = useSessionStatus() === 'expired';
-  const blockedUntil = isExpired ? 'you sign in again' : isOffline && 'you have signal';
+  const blockedUntil = useBlockingCondition();
 
   if (share.status === 'revoking') {
     const subject = share.url === null ? 'This is waiting' : 'The link still works';
@@ -18,7 +15,7 @@ export function PendingShareBanner({ share }: { share: Share }): ReactElement | 
         icon="clock-alert-outline"
         tone="warning"
         title="Revoke pending"
-        message={`${subject} until ${blockedUntil || 'this is confirmed'}.`}
+        message={`${subject} until ${blockedUntil ?? 'this is confirmed'}.`}
       />
     );
   }

@@ -77,9 +77,16 @@ function ShareControls({ trip, share }: { trip: Trip; share: Share | undefined }
       {share ? (
         <PendingShareBanner share={share} />
       ) : (
-        <Text variant="secondary" color="textMuted" align="center">
-          Switch it on to get a new link for family and friends.
-        </Text>
+        <>
+          <Button
+            label="Create a link"
+            icon="link-variant"
+            onPress={() => runAction(() => shares.startShare(trip.id))}
+          />
+          <Text variant="secondary" color="textMuted" align="center">
+            Family and friends can then follow you in any browser.
+          </Text>
+        </>
       )}
       {isOn && (
         <>
