@@ -54,6 +54,14 @@ test('trips that do not load', async ({ page, phone, account, captureScreen }) =
   await phone.captureScreen('not-found', 'Nothing here');
 });
 
+test('a screen that fails to render', async ({ page, phone, account }) => {
+  await loadDemoData(account);
+  // The browser's map throws when it cannot get a WebGL context.
+  await page.addInitScript(() => (HTMLCanvasElement.prototype.getContext = () => null));
+  await phone.launchApp({ account });
+  await phone.captureScreen('crash', 'Something went wrong');
+});
+
 test('trip and day', async ({ page, phone, account, captureScreen }) => {
   await loadDemoData(account);
   await phone.launchApp({ account });
@@ -81,7 +89,7 @@ test('trip and day', async ({ page, phone, account, captureScreen }) => {
   await page.getByRole('slider', { name: 'Elevation profile' }).click();
   await expect(page.getByLabel('Selected point')).toBeAttached();
   await captureScreen('day');
-  await phone.captureScreen('day-scrolled', /^Arrived/);
+  await phone.captureScreen('day-scrolled', /^Day 3$/);
   await pressButton(page, /Arrived/);
   await captureScreen('day-edit');
 

@@ -1,4 +1,4 @@
-import { screen } from 'expo-router/testing-library';
+import { fireEvent, screen } from 'expo-router/testing-library';
 
 import { pressButton, renderApp, runInApp } from '../../../test/renderApp';
 import { createRecordingPhone } from '../../../test/support/testPhone';
@@ -38,5 +38,17 @@ test('Try again restores the screens', async () => {
   phone.adapters.MapView.mockImplementation(() => null);
   await pressButton('Try again');
   expect(screen.queryByText('Something went wrong')).toBeNull();
+  expect(screen.getByRole('button', { name: 'Pause' })).toBeOnTheScreen();
+});
+
+test('the tabs remain after a screen has failed', async () => {
+  await crashRecordScreen();
   expect(screen.getByRole('tab', { name: /Trips/ })).toBeOnTheScreen();
+});
+
+test('a screen that has failed can still send an SOS and show its state', async () => {
+  await crashRecordScreen();
+  const slider = screen.getByRole('button', { name: /^Send SOS/ });
+  await runInApp(() => fireEvent(slider, 'accessibilityAction'));
+  expect(screen.getByRole('button', { name: /^Call emergency services/ })).toBeOnTheScreen();
 });
