@@ -55,6 +55,19 @@ test('an unplaced photo uploads at the position that the user taps', async () =>
   expect([...server.photos.values()]).toMatchObject([{ lat: -17, lon: -179 }]);
 });
 
+test('all unplaced photos can be given one position', async () => {
+  const photos = [0, 1, 2].map((index) => createPickedPhoto(index, { position: null }));
+  const { phone, server, tripId } = await renderImport(photos);
+  await pressButton('Place');
+
+  const [{ onPress }] = phone.adapters.MapView.mock.calls.findLast(([props]) => props.onPress);
+  await runInApp(() => onPress({ lat: 43, lon: -2 }));
+  await pressButton('Place all 3 here');
+
+  expect([...server.photos.values()]).toMatchObject(Array(3).fill({ lat: 43, lon: -2 }));
+  expect(screen).toHavePathname(`/trips/${tripId}/photos`);
+});
+
 test('a gallery of 2,000 photos downloads only the first rows', async () => {
   const { phone, tripId } = await createPhoneWithManyPhotos();
   await renderApp(phone, `/trips/${tripId}/photos`);

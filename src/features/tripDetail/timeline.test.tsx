@@ -1,4 +1,3 @@
-import { range } from 'd3-array';
 import { screen } from 'expo-router/testing-library';
 
 import { pressButton, renderApp } from '../../../test/renderApp';
@@ -7,7 +6,7 @@ import { createSignedInPhone } from '../../../test/support/testPhone';
 async function renderTrip(dayCount, isFinished = false) {
   const phone = await createSignedInPhone();
   const tripId = await phone.createTrip();
-  for (const _ of range(dayCount)) await phone.recordDay(3);
+  for (let index = 0; index < dayCount; index += 1) await phone.recordDay(3);
   if (isFinished) await phone.services.trips.finishTrip(tripId);
   await renderApp(phone, `/trips/${tripId}`);
 }

@@ -1,5 +1,5 @@
 import { type ReactElement, useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { AccessibilityInfo, Pressable, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
@@ -14,7 +14,10 @@ import { useOverlayStore } from './overlayStore';
 export const SNACKBAR_DURATION_MS = 5000;
 const ACTION_SNACKBAR_DURATION_MS = 10_000;
 
-/** Shown under the header, clear of Back, the recording controls and the keyboard. */
+/**
+ * Shown under the header, clear of Back, the recording controls and the keyboard. One with an
+ * action covers what is beneath it, so a tap on its message dismisses it.
+ */
 export function Snackbar(): ReactElement | null {
   const colors = useColors();
   const top = useSafeAreaInsets().top + HEADER_HEIGHT;
@@ -43,9 +46,16 @@ export function Snackbar(): ReactElement | null {
         !action && styles.passThrough,
       ]}
     >
-      <Text variant="secondary" weight={500} color="onPrimary" style={styles.message}>
-        {message}
-      </Text>
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        onPress={() => setSnackbar(null)}
+        style={styles.message}
+      >
+        <Text variant="secondary" weight={500} color="onPrimary">
+          {message}
+        </Text>
+      </Pressable>
       {action && (
         <Touchable
           style={styles.action}

@@ -76,6 +76,14 @@ describe('useSnackbar', () => {
     expect(onPress).toHaveBeenCalledTimes(1);
     expect(screen.queryByText('Day ended')).toBeNull();
   });
+
+  test('a tap on the message dismisses it without its action', async () => {
+    const onPress = jest.fn();
+    openOverlay(useSnackbar, 'Day ended', { label: 'Undo', onPress });
+    await userEvent.press(screen.getByText('Day ended'));
+    expect(onPress).not.toHaveBeenCalled();
+    expect(screen.queryByText('Day ended')).toBeNull();
+  });
 });
 
 describe('Sheet', () => {
