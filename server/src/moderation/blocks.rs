@@ -3,11 +3,11 @@ use axum::extract::State;
 use chrono::{DateTime, Utc};
 use garde::Validate;
 use serde::{Deserialize, Serialize};
-use sqlx::PgExecutor;
+use sqlx::{PgConnection, PgExecutor};
 use utoipa::ToSchema;
 use uuid::Uuid;
 
-use super::subject::{ModerationSubject, SubjectType, require_author};
+use super::subject::{Author, ModerationSubject, SubjectType, require_author};
 use crate::auth::AuthUser;
 use crate::error::{ApiError, ApiResult};
 use crate::http::{ValidJson, ValidPath};
@@ -91,7 +91,7 @@ pub async fn create_block(
     .await?
     .ok_or_else(|| ApiError::not_found(BLOCK.0))?;
     insert_unlisted_day(&mut *transaction, user.id, id).await?;
-    close_requests(&mut *transaction, user.id, Some(author.id), None).await?;
+    close_requests_with_author(&mut transaction, user.id, &author).await?;
     transaction.commit().await?;
     Ok(Json(block))
 }
@@ -118,6 +118,34 @@ pub async fn delete_block(
     Ok(Json(
         tombstones::confirm_deletion(&state.pool, BLOCK, user.id, id).await?,
     ))
+}
+
+/// An unaccepted request to another pal id of `author` is taken from its recipient but stays pending
+/// for the blocker, who could otherwise ask any pal and then block to test for a link between ids.
+async fn close_requests_with_author(
+    transaction: &mut PgConnection,
+    blocker_id: Uuid,
+    author: &Author,
+) -> sqlx::Result<()> {
+    let request_ids = sqlx::query_scalar!(
+        r#"WITH unaccepted AS (
+               UPDATE meet_requests SET is_delivered = is_delivered AND answer IS NOT NULL
+               WHERE from_id = $1 AND to_id = $2 AND to_pal_id IS DISTINCT FROM $3
+                 AND answer IS DISTINCT FROM 'accepted'
+               RETURNING id
+           )
+           SELECT id AS "id!" FROM viewed_meet_requests($1, NULL)
+           WHERE other_id = $2 AND id NOT IN (SELECT id FROM unaccepted)"#,
+        blocker_id,
+        author.id,
+        author.pal_id,
+    )
+    .fetch_all(&mut *transaction)
+    .await?;
+    for request_id in request_ids {
+        close_requests(&mut *transaction, blocker_id, None, Some(request_id)).await?;
+    }
+    Ok(())
 }
 
 /// Keeps the traveller whom `block_id` unlists off the blocker's list until their day ends.

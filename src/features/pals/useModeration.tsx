@@ -9,6 +9,10 @@ import { useSnackbar } from '@ui/useSnackbar';
 
 import { ReportSheet } from './ReportSheet';
 
+const PAL_BLOCK_MESSAGE =
+  'You won’t see each other in Pals, or get each other’s nearby alerts. They won’t be told.';
+const CLOSURE_BLOCK_MESSAGE = `You won’t see any of their closures. ${PAL_BLOCK_MESSAGE}`;
+
 /** Returns a function that lists Report and Block for a subject. A closure has no `author`. */
 export function useModerationActions(): (
   subject: ModerationSubject,
@@ -23,8 +27,7 @@ export function useModerationActions(): (
   async function confirmBlock(subject: ModerationSubject, title: string): Promise<void> {
     const isConfirmed = await confirm({
       title: `${title}?`,
-      message:
-        'You won’t see each other in Pals, or each other’s closures and nearby alerts. They won’t be told.',
+      message: subject.type === 'closure' ? CLOSURE_BLOCK_MESSAGE : PAL_BLOCK_MESSAGE,
       confirmLabel: 'Block',
       isDestructive: true,
     });

@@ -152,6 +152,40 @@ async fn blocking_a_closure_does_not_show_who_reported_it() {
 }
 
 #[tokio::test]
+async fn blocking_a_pal_does_not_show_which_closures_are_theirs() {
+    let (_app, maya, jonas) = start_with_pair().await;
+    let route = maya.create_route().await;
+    let closure = jonas.report_closure(&jonas.create_route().await).await;
+
+    maya.block_nearest().await;
+
+    assert_eq!(maya.list_closure_ids(&route).await, json!([closure["id"]]));
+}
+
+#[tokio::test]
+async fn blocking_a_closure_leaves_a_request_to_its_reporter_pending_for_the_asker() {
+    let (_app, maya, jonas) = start_with_pair().await;
+    let closure = jonas.report_closure(&jonas.create_route().await).await;
+    let request = maya.ask_nearest().await;
+
+    maya.block_subject(build_subject("closure", &closure)).await;
+
+    assert_eq!(maya.list_requests().await, json!([request]));
+    assert_eq!(jonas.list_requests().await, json!([]));
+}
+
+#[tokio::test]
+async fn blocking_a_closure_ends_a_meeting_with_its_reporter() {
+    let (_app, maya, jonas) = start_with_pair().await;
+    let closure = jonas.report_closure(&jonas.create_route().await).await;
+    let request = maya.start_meeting(&jonas).await;
+
+    maya.block_subject(build_subject("closure", &closure)).await;
+
+    assert_eq!(jonas.get_meeting(&request).await["state"], "ended");
+}
+
+#[tokio::test]
 async fn the_blocked_list_does_not_merge_a_named_and_an_anonymous_traveller() {
     let (_app, maya, jonas) = start_with_pair().await;
     let cheer = jonas.cheer_nearest().await;
