@@ -7,7 +7,7 @@ import { loadPassiveLine } from '../../dev/demo/passiveLine';
 import { uploadTrip } from '../../dev/demo/uploadTrip';
 import { createLangtangAscent } from '../../dev/simulator/demoTracks';
 import { endDay, openTrip, pressButton, startDay } from '../harness/actions';
-import { captureAtBothSizes } from '../harness/captureSizes';
+import { captureMatrix } from '../harness/displayMatrix';
 import { expect, test } from '../harness/fixtures';
 import { createTripInTripMode, getTripModeSwitch, grantPro } from '../harness/pro';
 
@@ -22,29 +22,30 @@ function createHillyDays(dayCount: number) {
 
 test('paywall', async ({ page, phone, account, createAccount }) => {
   await phone.launchApp({ account, path: '/pro?reason=stats', state: { isOnline: false } });
-  await captureAtBothSizes(phone, 'paywall-offline', 'Can’t reach the store');
+  await phone.captureScreen('paywall-offline', 'Can’t reach the store');
   await phone.setState({ isOnline: true, purchaseOutcome: 'cancelled' });
-  await captureAtBothSizes(phone, 'paywall', /^Save \d+%/);
+  await phone.captureScreen('paywall', /^Save \d+%/);
+  await captureMatrix(page, 'paywall-end', 1);
   await pressButton(page, /^Subscribe for/);
-  await captureAtBothSizes(phone, 'paywall-cancelled', 'Purchase cancelled');
+  await phone.captureScreen('paywall-cancelled', 'Purchase cancelled');
   await phone.setState({ purchaseOutcome: 'failure' });
   await pressButton(page, /^Subscribe for/);
-  await captureAtBothSizes(phone, 'paywall-failed', 'The store could not finish that');
+  await phone.captureScreen('paywall-failed', 'The store could not finish that');
   await pressButton(page, 'Restore purchases');
-  await captureAtBothSizes(phone, 'paywall-nothing-to-restore', 'Nothing to restore');
+  await phone.captureScreen('paywall-nothing-to-restore', 'Nothing to restore');
   await phone.setState({ receiptToken: await grantPro(await createAccount()) });
   await pressButton(page, 'Restore purchases');
-  await captureAtBothSizes(phone, 'paywall-other-account', 'Bought for another account');
+  await phone.captureScreen('paywall-other-account', 'Bought for another account');
 
   await page.route('**/entitlements/verify', (route) => route.abort());
   await phone.setState({ purchaseOutcome: 'purchased' });
   await pressButton(page, /^Subscribe for/);
-  await captureAtBothSizes(phone, 'paywall-pending', 'Confirming your purchase');
+  await phone.captureScreen('paywall-pending', 'Confirming your purchase');
   await page.unrouteAll();
   await pressButton(page, 'Restore purchases');
-  await captureAtBothSizes(phone, 'paywall-restored', 'Daymark Pro is restored');
+  await phone.captureScreen('paywall-restored', 'Daymark Pro is restored');
   await phone.restartApp('/settings');
-  await captureAtBothSizes(phone, 'settings-pro', 'Manage subscription');
+  await phone.captureScreen('settings-pro', 'Manage subscription');
 });
 
 test('lapsed subscription', async ({ page, phone, account }) => {
@@ -58,9 +59,11 @@ test('lapsed subscription', async ({ page, phone, account }) => {
   await pressButton(page, 'Finish and create');
   await openTrip(page, 'Pennine Way');
   await phone.advanceClock(7200);
-  await captureAtBothSizes(phone, 'trip-mode-lapsed', /^Trip mode is paused/);
+  await pressButton(page, 'Trip options');
+  await pressButton(page, /^Trip mode/);
+  await phone.captureScreen('trip-mode-lapsed', /^Trip mode is paused/);
   await pressButton(page, 'Renew');
-  await captureAtBothSizes(phone, 'paywall-lapsed', /^Pro ended on/);
+  await phone.captureScreen('paywall-lapsed', /^Pro ended on/);
 });
 
 test('trip mode', async ({ page, phone, account, captureScreen }) => {
@@ -77,18 +80,20 @@ test('trip mode', async ({ page, phone, account, captureScreen }) => {
   await endDay(page);
   await openTrip(page, 'Langtang Valley');
   await captureScreen('trip-mode-map');
-  await captureAtBothSizes(phone, 'trip-mode-trip', /^Drawing a thin line/);
+  await pressButton(page, 'Trip options');
+  await pressButton(page, /^Trip mode/);
+  await phone.captureScreen('trip-mode-trip', /^Drawing a thin line/);
 
   await phone.setPermissions({ background: 'denied' });
   await phone.restartApp('/trips/new');
-  await captureAtBothSizes(phone, 'trip-mode-new-trip', 'Trip mode');
+  await phone.captureScreen('trip-mode-new-trip', 'Trip mode');
   await grantPro(account);
   await phone.restartApp('/trips/new');
   await expect(page.getByText('Pro', { exact: true })).toBeHidden();
   await getTripModeSwitch(page).click();
-  await captureAtBothSizes(phone, 'trip-mode-permission', 'Allow location all the time');
+  await phone.captureScreen('trip-mode-permission', 'Allow location all the time');
   await pressButton(page, 'Not now');
-  await captureAtBothSizes(phone, 'trip-mode-denied', /^Trip mode draws nothing/);
+  await phone.captureScreen('trip-mode-denied', /^Trip mode draws nothing/);
 });
 
 test('passive line from the server', async ({ page, phone, account, captureScreen }) => {
@@ -102,14 +107,14 @@ test('passive line from the server', async ({ page, phone, account, captureScree
 test('trip stats', async ({ page, phone, account }) => {
   await loadLangtangTrip(account);
   await phone.launchApp({ account, path: `/trips/${createDemoId(account, LANGTANG_TRIP_NAME)}` });
-  await captureAtBothSizes(phone, 'stats-locked', 'Unlock with Pro');
+  await phone.captureScreen('stats-locked', 'Unlock with Pro');
   await grantPro(account);
   await page.route('**/stats', (route) => route.abort());
   await phone.restartApp(page.url());
-  await captureAtBothSizes(phone, 'stats-offline', 'Stats need signal the first time.');
+  await phone.captureScreen('stats-offline', 'Stats need signal the first time.');
   await page.unrouteAll();
   await pressButton(page, 'Try again');
-  await captureAtBothSizes(phone, 'stats', 'Altitude, m');
+  await phone.captureScreen('stats', 'Altitude, m');
 });
 
 for (const dayCount of [1, 12, 140]) {
@@ -124,6 +129,6 @@ for (const dayCount of [1, 12, 140]) {
     await grantPro(account);
     await phone.launchApp({ account, path: `/trips/${createDemoId(account, trip.name)}/stats` });
     await page.getByRole('slider', { name: 'Distance per day' }).click();
-    await captureAtBothSizes(phone, `stats-${dayCount}-days`, /^Distance per day/);
+    await phone.captureScreen(`stats-${dayCount}-days`, /^Distance per day/);
   });
 }

@@ -20,6 +20,13 @@ test('the chosen plan is bought at the store’s price', async () => {
   expect(screen.getByText('You have Daymark Pro')).toBeTruthy();
 });
 
+test('scrolling puts a titled bar behind the close button', async () => {
+  await renderPaywall();
+  const scrollEvent = { nativeEvent: { contentOffset: { y: 40 } } };
+  await runInApp(() => fireEvent.scroll(screen.getByText('Trip stats'), scrollEvent));
+  expect(screen.getByRole('heading', { name: 'Daymark Pro' })).toBeTruthy();
+});
+
 test('a cancelled purchase says that nothing was charged', async () => {
   const { billing } = await renderPaywall();
   billing.purchase.mockResolvedValue({ status: 'cancelled' });

@@ -2,7 +2,6 @@ import { useAdapters } from '@adapters/AdaptersContext';
 import { navigateBack } from '@features/shell/navigateBack';
 import { Banner } from '@ui/Banner';
 import { Button } from '@ui/Button';
-import { IconButton } from '@ui/IconButton';
 import { useColors } from '@ui/theme';
 import { radii, spacing } from '@ui/tokens';
 import { type ReactElement, useRef, useState } from 'react';
@@ -10,6 +9,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { BenefitList } from './BenefitList';
+import { PaywallAppBar } from './PaywallAppBar';
 import { PaywallHeader } from './PaywallHeader';
 import { PaywallLinks } from './PaywallLinks';
 import { PlanChooser } from './PlanChooser';
@@ -44,10 +44,7 @@ export function PaywallScreen({ reason }: { reason?: string }): ReactElement {
           <PaywallLinks purchase={purchase} />
         </View>
       </ScrollView>
-      {isScrolled && <View style={[styles.statusBar, { backgroundColor, height: insets.top }]} />}
-      <View style={[styles.close, { top: insets.top + spacing.sm }]}>
-        <IconButton icon="close" label="Close" variant="floating" onPress={navigateBack} />
-      </View>
+      <PaywallAppBar isScrolled={isScrolled} />
     </View>
   );
 }
@@ -97,6 +94,4 @@ const styles = StyleSheet.create({
     borderTopRightRadius: radii.xl,
   },
   column: { gap: spacing.md },
-  statusBar: { position: 'absolute', width: '100%' },
-  close: { position: 'absolute', right: spacing.lg },
 });

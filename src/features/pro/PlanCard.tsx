@@ -5,7 +5,7 @@ import { useColors } from '@ui/theme';
 import { radii, spacing } from '@ui/tokens';
 import { Touchable } from '@ui/Touchable';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { PLAN_NAMES } from './proText';
 
@@ -15,6 +15,7 @@ interface PlanCardProps {
   savingPercent: number;
   isSelected: boolean;
   onPress: () => void;
+  style: StyleProp<ViewStyle>;
 }
 
 export function PlanCard({
@@ -22,6 +23,7 @@ export function PlanCard({
   savingPercent,
   isSelected,
   onPress,
+  style,
 }: PlanCardProps): ReactElement {
   const colors = useColors();
   const { period, priceText } = offering;
@@ -34,7 +36,7 @@ export function PlanCard({
       aria-checked={isSelected}
       aria-label={`${name}, ${priceText} a ${period}`}
       onPress={onPress}
-      style={[styles.card, { backgroundColor: colors.surface, borderColor }]}
+      style={[styles.card, { backgroundColor: colors.surface, borderColor }, style]}
     >
       <View style={styles.heading}>
         <Text variant="bodyStrong">{name}</Text>
@@ -66,7 +68,7 @@ export function PlanCard({
 }
 
 const styles = StyleSheet.create({
-  card: { flex: 1, gap: 2, padding: spacing.md, borderWidth: 2, borderRadius: radii.lg },
+  card: { gap: 2, padding: spacing.md, borderWidth: 2, borderRadius: radii.lg },
   heading: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
   price: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.xs },
 });

@@ -6,6 +6,7 @@ import { Button } from '@ui/Button';
 import { Skeleton } from '@ui/Skeleton';
 import { Text } from '@ui/Text';
 import { radii, spacing } from '@ui/tokens';
+import { useIsLargeText } from '@ui/useFontScale';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -23,6 +24,7 @@ interface PlanChooserProps {
 export function PlanChooser({ purchase, notice }: PlanChooserProps): ReactElement {
   const { billing } = useAdapters();
   const query = useQuery({ queryKey: ['offerings'], queryFn: () => billing.offerings() });
+  const isLargeText = useIsLargeText();
   const [selectedId, setSelectedId] = useState<string | null>(null);
 
   if (!query.data && (query.isPending || query.isFetching)) {
@@ -58,7 +60,11 @@ export function PlanChooser({ purchase, notice }: PlanChooserProps): ReactElemen
     yearly && monthly ? computeYearlySavingPercent(monthly.price, yearly.price) : 0;
   return (
     <View style={styles.column}>
-      <View role="radiogroup" aria-label="Plan" style={styles.plans}>
+      <View
+        role="radiogroup"
+        aria-label="Plan"
+        style={[styles.plans, !isLargeText && styles.planRow]}
+      >
         {offerings.map((offering) => (
           <PlanCard
             key={offering.id}
@@ -66,19 +72,20 @@ export function PlanChooser({ purchase, notice }: PlanChooserProps): ReactElemen
             savingPercent={offering === yearly ? savingPercent : 0}
             isSelected={offering === selected}
             onPress={() => setSelectedId(offering.id)}
+            style={!isLargeText && styles.planColumn}
           />
         ))}
       </View>
       {notice}
       <Button
-        label={`Subscribe for ${selected.priceText} a ${selected.period}`}
+        label={`Subscribe for ${selected.priceText}\u00a0a\u00a0${selected.period}`}
         isLoading={purchase.runningAction === 'purchase'}
         isDisabled={purchase.runningAction === 'restore'}
         onPress={() => purchase.purchasePlan(selected.id)}
       />
       <Text variant="caption" color="textMuted" align="center">
-        Renews automatically until you cancel in the store.{'\n'}Recording, live sharing, Guardian
-        and pals are free.
+        Renews automatically until you cancel in the store. Recording, live sharing, Guardian and
+        pals are free.
       </Text>
     </View>
   );
@@ -86,5 +93,7 @@ export function PlanChooser({ purchase, notice }: PlanChooserProps): ReactElemen
 
 const styles = StyleSheet.create({
   column: { gap: spacing.md },
-  plans: { flexDirection: 'row', gap: spacing.sm },
+  plans: { gap: spacing.sm },
+  planColumn: { flex: 1 },
+  planRow: { flexDirection: 'row' },
 });

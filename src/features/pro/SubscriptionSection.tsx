@@ -8,22 +8,18 @@ import { Section } from '@ui/Section';
 import { Spinner } from '@ui/Spinner';
 import { useSnackbar } from '@ui/useSnackbar';
 import { type ReactElement, useState } from 'react';
-import { Platform } from 'react-native';
 
 import { openPaywall } from './openPaywall';
 import { describeSubscription, OUTCOME_NOTICES } from './proText';
+import { useOpenSubscriptions } from './useOpenSubscriptions';
 import { useProState } from './usePro';
 
-const MANAGEMENT_URL =
-  Platform.OS === 'android'
-    ? 'https://play.google.com/store/account/subscriptions'
-    : 'https://apps.apple.com/account/subscriptions';
-
 export function SubscriptionSection(): ReactElement {
-  const { clock, system } = useAdapters();
+  const { clock } = useAdapters();
   const { pro } = useServices();
   const state = useProState();
   const showSnackbar = useSnackbar();
+  const openSubscriptions = useOpenSubscriptions();
   const [isRestoring, setIsRestoring] = useState(false);
   const isPro = state.status === 'active';
   const subtitle =
@@ -37,10 +33,6 @@ export function SubscriptionSection(): ReactElement {
     const { title, message } = OUTCOME_NOTICES[await pro.restorePurchase()];
     setIsRestoring(false);
     showSnackbar(`${title}. ${message}`);
-  }
-
-  function openStore(): void {
-    system.openUrl(MANAGEMENT_URL).catch(() => showSnackbar('The store could not be opened.'));
   }
 
   return (
@@ -58,7 +50,7 @@ export function SubscriptionSection(): ReactElement {
             icon="open-in-new"
             title="Manage subscription"
             subtitle="Change or cancel it in the store"
-            onPress={openStore}
+            onPress={openSubscriptions}
           />
         ) : (
           <ListRow

@@ -1,5 +1,6 @@
 import { useServices } from '@features/shell/ServicesContext';
 import type { PurchaseOutcome } from '@state/pro/types';
+import { useHaptics } from '@ui/useHaptics';
 import { useState } from 'react';
 
 export interface Purchase {
@@ -12,6 +13,7 @@ export interface Purchase {
 
 export function usePurchase(): Purchase {
   const { pro } = useServices();
+  const playHaptic = useHaptics();
   const [runningAction, setRunningAction] = useState<Purchase['runningAction']>(null);
   const [result, setResult] = useState<Purchase['result']>(null);
 
@@ -22,7 +24,9 @@ export function usePurchase(): Purchase {
     if (runningAction) return;
     setRunningAction(action);
     setResult(null);
-    setResult({ action, outcome: await getOutcome() });
+    const outcome = await getOutcome();
+    if (outcome === 'activated') playHaptic('success');
+    setResult({ action, outcome });
     setRunningAction(null);
   }
 

@@ -38,9 +38,19 @@ test('offline, the screen asks for a connection and an attempt fails', async () 
   expect(phone.getSession().status).toBe('signedIn');
 });
 
+test('an account that never had Pro is not told about subscriptions', async () => {
+  await openDeletion();
+  expect(screen.queryByText(/cancel a subscription/)).toBeNull();
+});
+
 test('a subscriber is told to cancel in the store', async () => {
   const phone = await openDeletion();
   phone.server.users.get(TEST_EMAIL).isPro = true;
   await runInApp(() => phone.services.session.refreshUser());
   expect(screen.getByRole('alert')).toHaveTextContent(/Cancel Daymark Pro first/);
+
+  await pressButton('Open store');
+  expect(phone.adapters.system.openUrl).toHaveBeenCalledWith(
+    expect.stringMatching(/subscriptions$/),
+  );
 });

@@ -1,3 +1,5 @@
+import { useOpenSubscriptions } from '@features/pro/useOpenSubscriptions';
+import { useProState } from '@features/pro/usePro';
 import { navigateBack } from '@features/shell/navigateBack';
 import { useServices } from '@features/shell/ServicesContext';
 import { useUser } from '@features/shell/useSession';
@@ -37,6 +39,8 @@ const CONSEQUENCES: ListRowProps[] = [
 export function DeleteAccountScreen(): ReactElement {
   const { recording, session, sync } = useServices();
   const user = useUser();
+  const { status, hasPendingPurchase } = useProState();
+  const openSubscriptions = useOpenSubscriptions();
   const isOnline = useStore(sync.store, (state) => state.isOnline);
   const confirm = useConfirm();
   const showSnackbar = useSnackbar();
@@ -91,12 +95,15 @@ export function DeleteAccountScreen(): ReactElement {
         </Text>{' '}
         from Daymark and from this phone. It can’t be undone.
       </Text>
-      <Banner
-        tone={user?.isPro ? 'warning' : 'neutral'}
-        icon="credit-card-outline"
-        title={user?.isPro ? 'Cancel Daymark Pro first' : undefined}
-        message="Deleting your account doesn’t cancel a subscription. Cancel it in the App Store or Google Play."
-      />
+      {(status !== 'free' || hasPendingPurchase || user?.isPro) && (
+        <Banner
+          tone={user?.isPro ? 'warning' : 'neutral'}
+          icon="credit-card-outline"
+          title={user?.isPro ? 'Cancel Daymark Pro first' : undefined}
+          message="Deleting your account doesn’t cancel a subscription."
+          action={{ label: 'Open store', onPress: openSubscriptions }}
+        />
+      )}
       <ListGroup>
         {CONSEQUENCES.map((consequence) => (
           <ListRow key={consequence.title} {...consequence} />

@@ -8,6 +8,7 @@ import { Avatar } from '@ui/Avatar';
 import { Card } from '@ui/Card';
 import { Icon } from '@ui/Icon';
 import { ListRow } from '@ui/ListRow';
+import { Text } from '@ui/Text';
 import { type ReactElement, useState } from 'react';
 import { useForm } from 'react-hook-form';
 
@@ -20,13 +21,18 @@ export function ProfileSection(): ReactElement | null {
     <Card isPadded={false}>
       <ListRow
         title={displayName}
-        subtitle={email ?? undefined}
         accessibilityLabel={`${displayName}. Change your name`}
         leading={<Avatar name={displayName} tone="highlight" size={56} />}
         trailing={<Icon name="pencil-outline" color="textMuted" />}
         hasChevron={false}
         onPress={() => setIsEditing(true)}
-      />
+      >
+        {email !== null && (
+          <Text variant="secondary" color="textMuted" numberOfLines={1} ellipsizeMode="middle">
+            {email}
+          </Text>
+        )}
+      </ListRow>
       {isEditing && (
         <DisplayNameSheet profile={{ displayName, units }} onClose={() => setIsEditing(false)} />
       )}

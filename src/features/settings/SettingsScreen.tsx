@@ -19,10 +19,10 @@ export function SettingsScreen(): ReactElement {
     <Screen title="Settings" onBack={navigateBack} contentStyle={styles.content}>
       <ProfileSection />
       <UnitsSection />
+      <RecordingSection />
+      <SyncSection />
       <AnonymitySection />
       <PalsSection />
-      <SyncSection />
-      <RecordingSection />
       <SubscriptionSection />
       <AccountSection />
       <AboutSection />
