@@ -3,6 +3,6 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
 export default function RouteDetailRoute(): ReactElement {
-  const { routeId } = useLocalSearchParams<{ routeId: string }>();
-  return <RouteDetailScreen routeId={routeId} />;
+  const { routeId, closureId } = useLocalSearchParams<{ routeId: string; closureId?: string }>();
+  return <RouteDetailScreen routeId={routeId} openClosureId={closureId} />;
 }

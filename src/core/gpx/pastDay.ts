@@ -1,3 +1,4 @@
+import { formatDate, formatTime } from '@core/format/dateTime';
 import type { Day } from '@core/trip/trip';
 
 import type { GpxDocument } from './gpxDocument';
@@ -28,6 +29,16 @@ export function findOverlappingDay(days: readonly Day[], pastDay: PastDay): Day 
     ({ startedAtMs, endedAtMs }) =>
       startedAtMs < pastDay.endedAtMs && (endedAtMs ?? Infinity) > pastDay.startedAtMs,
   );
+}
+
+/** "07:10 to 16:45", with the end's date if it differs from the start's. */
+export function formatPastDayTimes(
+  { startedAtMs, endedAtMs }: Pick<PastDay, 'startedAtMs' | 'endedAtMs'>,
+  timeZone: string,
+): string {
+  const times = `${formatTime(startedAtMs, timeZone)} to ${formatTime(endedAtMs, timeZone)}`;
+  const endDate = formatDate(endedAtMs, timeZone);
+  return endDate === formatDate(startedAtMs, timeZone) ? times : `${times} on ${endDate}`;
 }
 
 /** GPX holds no time zone, so a past day takes that of the trip's nearest day. */

@@ -2,7 +2,7 @@ import { toCoordinate } from '@core/geometry/line';
 
 import { createFix, createPosition, createWalk } from '../../../test/fixtures/fixes';
 import { followRoute, INITIAL_FOLLOW_STATE } from './followRoute';
-import { isOffRoute, muteOffRoute } from './offRoute';
+import { isOffRoute } from './offRoute';
 import { buildRouteIndex } from './routeIndex';
 
 const outward = createWalk({ lengthM: 5000 });
@@ -55,7 +55,7 @@ describe('the off-route nudge', () => {
   it('does not fire while muted', () => {
     const muted = {
       ...INITIAL_FOLLOW_STATE,
-      offRoute: muteOffRoute(INITIAL_FOLLOW_STATE.offRoute),
+      offRoute: { ...INITIAL_FOLLOW_STATE.offRoute, isMuted: true },
     };
     expect(
       getNudgeIndices(followFixes(createOffsetFixes([0, 150, 150, 150]), straightRoute, muted)),

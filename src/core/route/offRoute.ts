@@ -47,7 +47,3 @@ export function advanceOffRoute(
 export function isOffRoute(state: OffRouteState): boolean {
   return state.distantFixCount >= OFF_ROUTE_FIX_COUNT;
 }
-
-export function muteOffRoute(state: OffRouteState): OffRouteState {
-  return { ...state, isMuted: true };
-}

@@ -14,7 +14,6 @@ import { countries } from 'countries-list';
 import type { Route } from './route';
 import type { RouteMatch } from './routeMatch';
 
-const MAX_NAMED_COUNTRY_COUNT = 3;
 const COUNTRIES_BY_CODE: Record<string, { name: string } | undefined> = countries;
 
 export const OFF_ROUTE_TITLE = 'You’re off the route';
@@ -35,10 +34,13 @@ export function getCountryName(code: string): string {
 }
 
 /** "Caminos de Santiago · France, Spain" or "EuroVelo · 10 countries". */
-export function formatRouteOrigin({ source, network, countries: codes }: Route): string {
+export function formatRouteOrigin(
+  { source, network, countries: codes }: Route,
+  maxNamedCountryCount = 3,
+): string {
   if (source === 'gpx') return 'Imported · Only you can see it';
   const countryText =
-    codes.length > MAX_NAMED_COUNTRY_COUNT
+    codes.length > maxNamedCountryCount
       ? formatCountWithNoun(codes.length, 'country', 'countries')
       : codes.map(getCountryName).join(', ');
   return [network, countryText].filter(Boolean).join(' · ');

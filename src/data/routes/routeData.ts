@@ -34,6 +34,8 @@ export async function loadRouteData(
       photos,
       repository,
       getPendingWrites: () => queue.getPending(),
+      // A failure must not repeat the upload. The route's next load fetches the closures.
+      onRouteUploaded: (routeId) => fetcher.fetchClosures(routeId).catch(() => undefined),
     }),
     async onSent(write) {
       if (write.kind !== 'closureReport') return;
@@ -41,6 +43,6 @@ export async function loadRouteData(
     },
     onChange,
   });
-  const fetcher = createRouteFetcher({ api, photos, queue, repository });
+  const fetcher: RouteFetcher = createRouteFetcher({ api, photos, queue, repository });
   return { fetcher, photos, queue, repository };
 }

@@ -33,6 +33,7 @@ export interface RouteFetcher {
   fetchPage(filter: RouteFilter, offset: number): Promise<RoutePage>;
   /** Stores the route's closures, and its lines unless the stored ones are current. */
   fetchRoute(routeId: string): Promise<void>;
+  fetchClosures(routeId: string): Promise<void>;
 }
 
 interface RouteFetcherOptions {
@@ -120,5 +121,5 @@ export function createRouteFetcher(options: RouteFetcherOptions): RouteFetcher {
     }
   }
 
-  return { fetchPage, fetchRoute };
+  return { fetchPage, fetchRoute, fetchClosures };
 }

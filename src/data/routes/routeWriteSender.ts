@@ -23,13 +23,14 @@ interface RouteWriteSenderOptions {
   photos: ClosurePhotos;
   repository: RouteRepository;
   getPendingWrites(): RouteWrite[];
+  onRouteUploaded(routeId: string): Promise<void>;
 }
 
 /** Returns a function that resolves once the server has acknowledged or refused a write. */
 export function createRouteWriteSender(
   options: RouteWriteSenderOptions,
 ): (write: RouteWrite) => Promise<void> {
-  const { adapters, account, photos, repository, getPendingWrites } = options;
+  const { adapters, account, photos, repository, getPendingWrites, onRouteUploaded } = options;
   const { api, refusals } = account;
 
   async function changeClosures(
@@ -56,6 +57,7 @@ export function createRouteWriteSender(
       },
       { timeoutMs: ROUTE_UPLOAD_TIMEOUT_MS },
     );
+    await onRouteUploaded(id);
   }
 
   async function uploadClosure({ routeId, closure, photoByteCount }: ClosureReport): Promise<void> {
@@ -106,7 +108,11 @@ export function createRouteWriteSender(
           : `Your closure report could not be posted. ${describeImageRefusal(error)}`,
       );
     } else if (write.kind === 'routeUpload' && !isDeletedError(error)) {
-      await refusals.add('A route could not be uploaded. It is still on this phone.');
+      await refusals.add(
+        error.code === 'quota_exceeded'
+          ? 'Your account has no room for more routes, so this one is only on this phone. Delete some, then open it again.'
+          : 'A route could not be uploaded. It is still on this phone.',
+      );
     }
   }
 

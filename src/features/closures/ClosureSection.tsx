@@ -1,8 +1,9 @@
 import type { Closure } from '@core/route/route';
 import { useServices } from '@features/shell/ServicesContext';
-import type { RouteContent } from '@state/routes/types';
+import type { RouteContent, RouteStatus } from '@state/routes/types';
 import { Banner } from '@ui/Banner';
 import { Button } from '@ui/Button';
+import type { IconName } from '@ui/Icon';
 import { Skeleton } from '@ui/Skeleton';
 import { Text } from '@ui/Text';
 import { radii, spacing } from '@ui/tokens';
@@ -48,6 +49,23 @@ export function ClosureSection({ content, closures, onOpen }: ClosureSectionProp
   );
 }
 
+function describeMissingClosures(status: RouteStatus): { icon: IconName; message: string } {
+  switch (status) {
+    case 'offline':
+      return {
+        icon: 'cloud-off-outline',
+        message: 'New closures will appear when you have signal.',
+      };
+    case 'loaded':
+      return {
+        icon: 'cloud-upload-outline',
+        message: 'Closures will appear once this route has uploaded.',
+      };
+    default:
+      return { icon: 'alert-outline', message: 'Couldn’t check for new closures.' };
+  }
+}
+
 /** Says that there are no closures only when the server has just said so. */
 function ClosureStatus(props: { content: RouteContent; isEmpty: boolean }): ReactElement | null {
   const { route, hasFetchedClosures } = props.content;
@@ -55,16 +73,10 @@ function ClosureStatus(props: { content: RouteContent; isEmpty: boolean }): Reac
   const status = useStore(routes.store, (state) => state.statusByRouteId[route.id]);
   const isPending = status === undefined || status === 'loading';
   if (!isPending && (status !== 'loaded' || !hasFetchedClosures)) {
-    const isOffline = status === 'offline' || status === 'loaded';
     return (
       <Banner
-        icon={isOffline ? 'cloud-off-outline' : 'alert-outline'}
+        {...describeMissingClosures(status)}
         tone="neutral"
-        message={
-          isOffline
-            ? 'New closures will appear when you have signal.'
-            : 'Couldn’t check for new closures.'
-        }
         action={{ label: 'Retry', onPress: () => void routes.loadRoute(route.id) }}
       />
     );

@@ -1,4 +1,4 @@
-import { formatCoordinates, formatShortDistance } from '@core/format/quantity';
+import { formatShortDistance } from '@core/format/quantity';
 import type { ReportPosition } from '@core/route/reportPosition';
 import { useServices } from '@features/shell/ServicesContext';
 import { useRunAction } from '@features/shell/useRunAction';
@@ -13,8 +13,13 @@ export function PositionStatus({ report }: { report: ReportPosition }): ReactEle
   const runAction = useRunAction();
   const hasLocation = useStore(permissions.store, (state) => state.canRecord);
   if (report.status === 'ready') {
-    const message = formatCoordinates(report.position);
-    return <Banner icon="map-marker-check-outline" title="At your position" message={message} />;
+    return (
+      <Banner
+        icon="map-marker-check-outline"
+        title="The pin goes where you stand"
+        message="Post it from the closure, not from where you sleep."
+      />
+    );
   }
   if (!hasLocation) {
     const allowLocation = (): void =>

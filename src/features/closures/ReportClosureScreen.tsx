@@ -17,6 +17,7 @@ import { Button } from '@ui/Button';
 import { FormTextField } from '@ui/FormTextField';
 import { Screen } from '@ui/Screen';
 import { Text } from '@ui/Text';
+import { useHaptics } from '@ui/useHaptics';
 import { useSnackbar } from '@ui/useSnackbar';
 import { type ReactElement, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
@@ -32,6 +33,7 @@ export function ReportClosureScreen({ routeId }: { routeId: string }): ReactElem
 
 function ReportForm({ content }: { content: RouteContent }): ReactElement {
   const { routes, sync } = useServices();
+  const playHaptic = useHaptics();
   const runAction = useRunAction();
   const showSnackbar = useSnackbar();
   const report = useReportPosition(content);
@@ -54,6 +56,7 @@ function ReportForm({ content }: { content: RouteContent }): ReactElement {
       note,
       photo,
     });
+    playHaptic('success');
     navigateBack();
     showSnackbar(
       sync.store.getState().isOnline

@@ -1,6 +1,11 @@
 import { useAdapters } from '@adapters/AdaptersContext';
-import { formatDate, formatTime } from '@core/format/dateTime';
-import { findNearestTimeZone, findOverlappingDay, type PastDay } from '@core/gpx/pastDay';
+import { formatDate } from '@core/format/dateTime';
+import {
+  findNearestTimeZone,
+  findOverlappingDay,
+  formatPastDayTimes,
+  type PastDay,
+} from '@core/gpx/pastDay';
 import { computeCameraBounds } from '@core/map/cameraBounds';
 import { createRouteOverlay } from '@core/route/routeOverlay';
 import { buildTrackLines } from '@core/track/trackLines';
@@ -16,12 +21,14 @@ import { Button } from '@ui/Button';
 import { Card } from '@ui/Card';
 import { Screen } from '@ui/Screen';
 import { mapColors } from '@ui/tokens';
+import { useHaptics } from '@ui/useHaptics';
 import { useSnackbar } from '@ui/useSnackbar';
 import { type ReactElement, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 
 import { GpxReaderScreen } from './GpxReaderScreen';
 import { MapCard } from './MapCard';
+import { usePastDayImport } from './usePastDayImport';
 
 const TITLE = 'Add a past day';
 const TRACK_COLORS = { route: mapColors.track, routeCasing: mapColors.trackCasing };
@@ -40,11 +47,13 @@ export function PastDayScreen({ tripId }: { tripId: string }): ReactElement {
 function PastDayPreview({ tripId, pastDay }: { tripId: string; pastDay: PastDay }): ReactElement {
   const { gpx, trips } = useServices();
   const { clock } = useAdapters();
+  const playHaptic = useHaptics();
   const runAction = useRunAction();
   const showSnackbar = useSnackbar();
+  const importPastDay = usePastDayImport(tripId);
   const [isSaving, setIsSaving] = useState(false);
   const days = useStore(trips.store, (state) => getAllDays(state, tripId));
-  const { points, totals, startedAtMs, endedAtMs } = pastDay;
+  const { points, totals, startedAtMs } = pastDay;
   const timeZone = findNearestTimeZone(days ?? [], startedAtMs) ?? clock.getTimeZone();
   // Once saved, the day overlaps itself.
   const overlappingDay = days && !isSaving ? findOverlappingDay(days, pastDay) : undefined;
@@ -63,7 +72,8 @@ function PastDayPreview({ tripId, pastDay }: { tripId: string; pastDay: PastDay 
       throw error;
     }
     navigateBack();
-    showSnackbar('Day added');
+    playHaptic('success');
+    showSnackbar('Day added', { label: 'Add another', onPress: importPastDay });
   }
 
   return (
@@ -71,12 +81,19 @@ function PastDayPreview({ tripId, pastDay }: { tripId: string; pastDay: PastDay 
       title={TITLE}
       onClose={navigateBack}
       footer={
-        <Button
-          label="Add day"
-          isDisabled={!days || overlappingDay !== undefined}
-          isLoading={isSaving}
-          onPress={() => runAction(addDay)}
-        />
+        overlappingDay ? (
+          <Button
+            label="Choose another file"
+            onPress={() => runAction(gpx.pastDayReader.pickDocument)}
+          />
+        ) : (
+          <Button
+            label="Add day"
+            isDisabled={!days}
+            isLoading={isSaving}
+            onPress={() => runAction(addDay)}
+          />
+        )
       }
     >
       {overlappingDay && (
@@ -98,7 +115,7 @@ function PastDayPreview({ tripId, pastDay }: { tripId: string; pastDay: PastDay 
       <MapCard map={map} />
       <DetailHeading
         title={formatDate(startedAtMs, timeZone)}
-        subtitle={`${formatTime(startedAtMs, timeZone)} to ${formatTime(endedAtMs, timeZone)}`}
+        subtitle={formatPastDayTimes(pastDay, timeZone)}
       />
       <Card>
         <TotalsRow totals={totals} hasDividers />

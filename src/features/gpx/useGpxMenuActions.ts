@@ -3,7 +3,8 @@ import { useServices } from '@features/shell/ServicesContext';
 import { useRunAction } from '@features/shell/useRunAction';
 import type { MenuAction } from '@ui/useActionMenu';
 import { useSnackbar } from '@ui/useSnackbar';
-import { router } from 'expo-router';
+
+import { usePastDayImport } from './usePastDayImport';
 
 function useExportActions(hasTrack: boolean, exportFile: () => Promise<void>): MenuAction[] {
   const runAction = useRunAction();
@@ -22,19 +23,15 @@ export function useDayGpxActions(day: Day): MenuAction[] {
 
 export function useTripGpxActions(trip: Trip): MenuAction[] {
   const { gpx } = useServices();
-  const runAction = useRunAction();
+  const importPastDay = usePastDayImport(trip.id);
   const exportActions = useExportActions(trip.dayCount > 0, () => gpx.exportTrip(trip));
-
-  async function pickRecording(): Promise<void> {
-    if (await gpx.pastDayReader.pickDocument()) router.navigate(`/trips/${trip.id}/past-day`);
-  }
 
   return [
     {
       label: 'Add a past day',
       description: 'From a GPX recording',
       icon: 'calendar-plus',
-      onPress: () => runAction(pickRecording),
+      onPress: importPastDay,
     },
     ...exportActions,
   ];

@@ -19,8 +19,11 @@ export function OffRouteBanner(): ReactElement | null {
   if (message === null) return null;
 
   async function muteNudges(): Promise<void> {
-    await following.muteForDay();
-    showSnackbar('No more off-route nudges today');
+    await following.setMuted(true);
+    showSnackbar('No more off-route nudges today', {
+      label: 'Undo',
+      onPress: () => runAction(() => following.setMuted(false)),
+    });
   }
 
   return (

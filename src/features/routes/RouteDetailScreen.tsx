@@ -5,7 +5,8 @@ import { MapDetailLayout } from '@features/map/MapDetailLayout';
 import { useServices } from '@features/shell/ServicesContext';
 import type { RouteContent } from '@state/routes/types';
 import { Text } from '@ui/Text';
-import { type ReactElement, useState } from 'react';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
 import { FollowButton } from './FollowButton';
@@ -15,15 +16,37 @@ import { useLoadedRouteContent, useUnexpiredClosures } from './useRouteContent';
 import { useRouteMap } from './useRouteMap';
 import { useRouteMenuAction } from './useRouteMenuAction';
 
-export function RouteDetailScreen({ routeId }: { routeId: string }): ReactElement {
-  const content = useLoadedRouteContent(routeId);
-  return content ? <RouteDetail content={content} /> : <RoutePlaceholderScreen routeId={routeId} />;
+interface RouteDetailScreenProps {
+  routeId: string;
+  /** The closure whose sheet is open. It is a route parameter, so that a link can open it. */
+  openClosureId?: string;
 }
 
-function RouteDetail({ content }: { content: RouteContent }): ReactElement {
+function setOpenClosureId(closureId: string | undefined): void {
+  router.setParams({ closureId });
+}
+
+export function RouteDetailScreen({
+  routeId,
+  openClosureId,
+}: RouteDetailScreenProps): ReactElement {
+  const content = useLoadedRouteContent(routeId);
+  return content ? (
+    <RouteDetail content={content} openClosureId={openClosureId} />
+  ) : (
+    <RoutePlaceholderScreen routeId={routeId} />
+  );
+}
+
+function RouteDetail({
+  content,
+  openClosureId,
+}: {
+  content: RouteContent;
+  openClosureId?: string;
+}): ReactElement {
   const { route, lines, hasFetchedClosures } = content;
   const isFollowed = useStore(useServices().following.store, (state) => state.routeId === route.id);
-  const [openClosureId, setOpenClosureId] = useState<string | null>(null);
   const closures = useUnexpiredClosures(content);
   const map = useRouteMap(lines, isFollowed);
   const menuAction = useRouteMenuAction(route);
@@ -55,7 +78,7 @@ function RouteDetail({ content }: { content: RouteContent }): ReactElement {
         <ClosureSheet
           content={content}
           closure={openClosure}
-          onClose={() => setOpenClosureId(null)}
+          onClose={() => setOpenClosureId(undefined)}
         />
       )}
     </>

@@ -18,6 +18,9 @@ interface RouteFiltersProps {
 /** An imported route has no network or country, so Mine and those filters exclude each other. */
 export function RouteFilters({ filter, list, onChange }: RouteFiltersProps): ReactElement {
   const { search, network, country, isMineOnly } = filter;
+  // The values come from the server. A chosen one stays, so that it can be cleared.
+  const hasFacets =
+    list.status === 'loading' || list.status === 'loaded' || list.countries.length > 0;
   const searchOnlyFilter = { ...EMPTY_ROUTE_FILTER, search };
   return (
     <View>
@@ -38,21 +41,25 @@ export function RouteFilters({ filter, list, onChange }: RouteFiltersProps): Rea
           isSelected={network === null && country === null && !isMineOnly}
           onPress={() => onChange(searchOnlyFilter)}
         />
-        <FacetChip
-          label="Network"
-          anyLabel="Any network"
-          facets={list.networks}
-          value={network}
-          onChange={(value) => onChange({ ...filter, network: value, isMineOnly: false })}
-        />
-        <FacetChip
-          label="Country"
-          anyLabel="Any country"
-          facets={list.countries}
-          value={country}
-          formatValue={getCountryName}
-          onChange={(value) => onChange({ ...filter, country: value, isMineOnly: false })}
-        />
+        {(hasFacets || network !== null) && (
+          <FacetChip
+            label="Network"
+            anyLabel="Any network"
+            facets={list.networks}
+            value={network}
+            onChange={(value) => onChange({ ...filter, network: value, isMineOnly: false })}
+          />
+        )}
+        {(hasFacets || country !== null) && (
+          <FacetChip
+            label="Country"
+            anyLabel="Any country"
+            facets={list.countries}
+            value={country}
+            formatValue={getCountryName}
+            onChange={(value) => onChange({ ...filter, country: value, isMineOnly: false })}
+          />
+        )}
         <Chip
           label="Mine"
           isSelected={isMineOnly}

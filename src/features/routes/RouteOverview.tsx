@@ -6,6 +6,7 @@ import {
   getCountryName,
   getRouteDistanceParts,
 } from '@core/route/routeText';
+import { useRouteImport } from '@features/gpx/useRouteImport';
 import { useUnits } from '@features/shell/useSession';
 import { DetailHeading } from '@features/trips/DetailHeading';
 import { Badge } from '@ui/Badge';
@@ -34,6 +35,7 @@ export function RouteOverview({
   closureCount,
   isFollowed,
 }: RouteOverviewProps): ReactElement {
+  const importRoute = useRouteImport();
   const figures: Figure[] = [
     { label: 'Length', parts: getRouteDistanceParts(route.lengthM, route.isOverview, useUnits()) },
     ...getCountryFigures(route),
@@ -47,7 +49,9 @@ export function RouteOverview({
     <>
       <DetailHeading
         title={route.name}
-        subtitle={[formatRouteEnds(route), formatRouteOrigin(route)].filter(Boolean).join('\n')}
+        subtitle={[formatRouteEnds(route), formatRouteOrigin(route, Infinity)]
+          .filter(Boolean)
+          .join('\n')}
         badge={isFollowed && <Badge label="Following" icon="navigation-variant" />}
       />
       <FigureCard figures={figures} />
@@ -56,7 +60,8 @@ export function RouteOverview({
           icon="vector-polyline"
           tone="neutral"
           title="Overview line"
-          message="It joins the main stops with straight lines, so don’t navigate by it. For the exact path and nudges, import a GPX file."
+          message="Straight lines between the main stops: don’t navigate by it. A GPX file gives the exact path and nudges."
+          action={{ label: 'Import', onPress: importRoute }}
         />
       )}
       {route.isPartial && (

@@ -8,6 +8,7 @@ import { Icon, type IconName } from '@ui/Icon';
 import { ListRow } from '@ui/ListRow';
 import { Text } from '@ui/Text';
 import { mapColors, spacing } from '@ui/tokens';
+import { useIsLargeText } from '@ui/useFontScale';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -25,6 +26,7 @@ interface RouteRowProps {
 
 export function RouteRow({ route, isFollowed, isSelected, onPress }: RouteRowProps): ReactElement {
   const length = getRouteDistanceParts(route.lengthM, route.isOverview, useUnits());
+  const isLargeText = useIsLargeText();
   const icon = route.activity ? ACTIVITY_ICONS[route.activity] : 'map-marker-distance';
   return (
     <ListRow
@@ -39,7 +41,7 @@ export function RouteRow({ route, isFollowed, isSelected, onPress }: RouteRowPro
         />
       }
       trailing={isSelected && <Icon name="check-circle" color="accent" />}
-      hasChevron={isSelected === undefined}
+      hasChevron={isSelected === undefined && !isLargeText}
       onPress={onPress}
       style={styles.row}
     >

@@ -1,3 +1,4 @@
+import { getClosurePath } from '@core/route/closurePath';
 import { screen } from 'expo-router/testing-library';
 
 import { createPosition } from '../../../test/fixtures/fixes';
@@ -9,6 +10,8 @@ import {
 import { pressButton, renderApp, runInApp, typeText } from '../../../test/renderApp';
 import { addRouteEndpoints } from '../../../test/support/fakeRouteEndpoints';
 import { createSignedInPhone } from '../../../test/support/testPhone';
+
+const QUERY_RETRY_DELAY_MS = 1000;
 
 async function setUp() {
   const phone = await createSignedInPhone();
@@ -38,6 +41,38 @@ test('Follow with no trip opens New trip with the route and its name', async () 
   await pressButton('Follow');
   await pressButton('Create trip');
   expect(phone.getTrips().activeTrip).toMatchObject({ name: 'Ridge Way', routeId });
+});
+
+test('Undo after Stop following restores the trip’s route', async () => {
+  const { phone, routeId } = await setUp();
+  await phone.services.trips.createTrip({ name: 'Camino', tripMode: false, routeId });
+  await renderApp(phone, `/routes/${routeId}`);
+  await pressButton('Stop following');
+  await pressButton('Undo');
+  expect(phone.getTrips().activeTrip).toMatchObject({ routeId });
+});
+
+test('a route’s screen names every country, however many there are', async () => {
+  const { phone, library } = await setUp();
+  const routeId = library.addLibraryRoute(phone.position, { countries: ['FR', 'CH', 'DE', 'AT'] });
+  await renderApp(phone, `/routes/${routeId}`);
+  expect(screen.getByText(/France, Switzerland, Germany, Austria/)).toBeOnTheScreen();
+});
+
+test('offline, the list offers no filter that has no values', async () => {
+  const { phone } = await setUp();
+  await phone.setOnline(false);
+  await renderApp(phone, '/routes');
+  await runInApp(() => jest.advanceTimersByTimeAsync(QUERY_RETRY_DELAY_MS));
+  await screen.findByText('You’re offline');
+  expect(screen.queryByText('Country')).toBeNull();
+});
+
+test('a closure’s link opens its sheet', async () => {
+  const { phone, library, routeId } = await setUp();
+  const closure = library.addClosure(routeId, { ...phone.position, note: 'Bridge down' });
+  await renderApp(phone, getClosurePath(routeId, closure.id));
+  expect(screen.getByRole('heading', { name: /^Closed/ })).toBeOnTheScreen();
 });
 
 test('a stored closure is hidden once it has expired, also offline', async () => {

@@ -49,7 +49,7 @@ export function RoutesScreen(): ReactElement {
         icon="map-search-outline"
         tone="neutral"
         title="No routes found"
-        message="Try another name or place, or import your route as a GPX file."
+        message="Try another name or place, or import a GPX file."
         action={{ label: 'Show all routes', onPress: () => setFilter(EMPTY_ROUTE_FILTER) }}
       />
     );

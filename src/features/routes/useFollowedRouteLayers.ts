@@ -1,3 +1,4 @@
+import { getClosurePath } from '@core/route/closurePath';
 import { createFollowedRouteOverlays } from '@core/route/routeOverlay';
 import { createClosureMarker } from '@features/closures/closureMarker';
 import type { TrackMapProps } from '@features/map/TrackMap';
@@ -9,9 +10,9 @@ import { useStore } from 'zustand';
 
 import { useRouteContent, useUnexpiredClosures } from './useRouteContent';
 
-type RouteLayers = Pick<TrackMapProps, 'overlays' | 'upperOverlays' | 'markers'>;
+type RouteLayers = Required<Pick<TrackMapProps, 'overlays' | 'upperOverlays' | 'markers'>>;
 
-/** The dashed line and the closures of the active trip's route, for the Record map. */
+/** The dashed line and the closures of the active trip's route. */
 export function useFollowedRouteLayers(): RouteLayers {
   const routeId = useStore(useServices().following.store, (state) => state.routeId);
   const content = useRouteContent(routeId);
@@ -21,8 +22,12 @@ export function useFollowedRouteLayers(): RouteLayers {
     () => createFollowedRouteOverlays(lines ?? [], mapColors),
     [lines],
   );
-  const markers = useUnexpiredClosures(content).map((closure) =>
-    createClosureMarker(closure, () => router.navigate(`/routes/${routeId}`)),
-  );
+  const closures = useUnexpiredClosures(content);
+  const markers =
+    routeId === null
+      ? []
+      : closures.map((closure) =>
+          createClosureMarker(closure, () => router.navigate(getClosurePath(routeId, closure.id))),
+        );
   return { overlays: [casing], upperOverlays: [dashes], markers };
 }

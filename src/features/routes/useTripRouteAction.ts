@@ -3,20 +3,26 @@ import type { Trip } from '@core/trip/trip';
 import { useServices } from '@features/shell/ServicesContext';
 import { useRunAction } from '@features/shell/useRunAction';
 import type { MenuAction } from '@ui/useActionMenu';
+import { useHaptics } from '@ui/useHaptics';
 import { useSnackbar } from '@ui/useSnackbar';
 import { useStore } from 'zustand';
 
 import { useRoutePicker } from './useRoutePicker';
 
-/** Returns a function that sets a trip's route and confirms it in the snackbar. */
+/** Returns a function that sets a trip's route and confirms it in the snackbar, with Undo. */
 export function useSetTripRoute(): (trip: Trip, route: Route | null) => void {
   const { trips } = useServices();
+  const playHaptic = useHaptics();
   const runAction = useRunAction();
   const showSnackbar = useSnackbar();
   return (trip, route) =>
     runAction(async () => {
       await trips.setTripRoute(trip.id, route?.id ?? null);
-      showSnackbar(route ? `Following “${route.name}”` : 'No longer following a route');
+      playHaptic('selection');
+      showSnackbar(route ? `Following “${route.name}”` : 'No longer following a route', {
+        label: 'Undo',
+        onPress: () => runAction(() => trips.setTripRoute(trip.id, trip.routeId)),
+      });
     });
 }
 

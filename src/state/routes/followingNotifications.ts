@@ -1,3 +1,4 @@
+import { getClosurePath } from '@core/route/closurePath';
 import type { LocalNotification } from '@adapters/notifications';
 import { formatShortDistance } from '@core/format/quantity';
 import type { ClosureAnnouncement } from '@core/route/closures';
@@ -27,6 +28,6 @@ export function createClosureNotification(
     title: `Closure ${formatShortDistance(distanceM, units)} away`,
     body: closure.note || 'A traveller has reported a closure on your route.',
     priority: 'normal',
-    link: `/routes/${routeId}`,
+    link: getClosurePath(routeId, closure.id),
   };
 }

@@ -6,7 +6,6 @@ import {
   isStorageDue,
   resumeFollowSession,
 } from '@core/route/followSession';
-import { muteOffRoute } from '@core/route/offRoute';
 import type { Units } from '@core/units';
 import { reportFailure } from '@data/async/reportFailure';
 import { loadPersistedValue, type PersistedValue } from '@data/storage/persistedValue';
@@ -130,10 +129,10 @@ export function createFollowingService(
 
   return {
     store,
-    async muteForDay() {
+    async setMuted(isMuted) {
       const followSession = getFollowed()?.followSession;
       if (!followSession) return;
-      await saveSession({ ...followSession, offRoute: muteOffRoute(followSession.offRoute) });
+      await saveSession({ ...followSession, offRoute: { ...followSession.offRoute, isMuted } });
     },
   };
 }

@@ -101,6 +101,16 @@ test('a refused report leaves the queue and the user is told why', async () => {
   expect(phone.getSync().refusals[0].message).toMatch(/too far from the route/);
 });
 
+test('a route over the account’s quota stays on the phone and the user is told why', async () => {
+  const { phone } = await setUp();
+  phone.server.routes['PUT /routes/{id}'] = () => {
+    throw createError(422, 'quota_exceeded');
+  };
+  const routeId = await importRoute(phone);
+  expect(getRoutes(phone).storedRoutes).toMatchObject([{ id: routeId }]);
+  expect(phone.getSync().refusals[0].message).toMatch(/no room for more routes/);
+});
+
 test('a rate-limited report does not delay the removal of a posted one', async () => {
   const { phone, library } = await setUp();
   const routeId = await importRoute(phone);
@@ -187,6 +197,12 @@ test('a report whose photo is lost does not block later writes', async () => {
 
   expect(library.routes.size).toBe(2);
   expect(phone.getSync().refusals[0].message).toMatch(/photo is missing/);
+});
+
+test('an imported route’s closures are fetched as soon as it has uploaded', async () => {
+  const { phone } = await setUp();
+  const routeId = await importRoute(phone);
+  expect(getRoutes(phone).contentByRouteId[routeId].hasFetchedClosures).toBe(true);
 });
 
 test('an imported route that the server does not have is uploaded when it is opened', async () => {

@@ -74,8 +74,8 @@ export interface FollowingState {
 
 export interface FollowingService {
   store: StoreApi<FollowingState>;
-  /** Stops the nudges and hides `offRoute` until the next day. */
-  muteForDay(): Promise<void>;
+  /** Muting stops the nudges and hides `offRoute` until the next day. */
+  setMuted(isMuted: boolean): Promise<void>;
 }
 
 export type GpxReaderState<Result> =
