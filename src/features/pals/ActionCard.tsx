@@ -1,5 +1,6 @@
 import { Button } from '@ui/Button';
 import { Card } from '@ui/Card';
+import { FadeInView } from '@ui/FadeInView';
 import { spacing } from '@ui/tokens';
 import type { ComponentProps, PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -15,13 +16,15 @@ interface ActionCardProps extends PropsWithChildren {
 /** A card about one traveller, above a row of buttons that ends with Block and Report. */
 export function ActionCard({ buttons, name, onOpenMenu, children }: ActionCardProps): ReactElement {
   return (
-    <Card style={styles.card}>
-      {children}
-      <View style={styles.footer}>
-        <View style={styles.buttons}>{buttons}</View>
-        <ModerationButton name={name} onPress={onOpenMenu} />
-      </View>
-    </Card>
+    <FadeInView>
+      <Card style={styles.card}>
+        {children}
+        <View style={styles.footer}>
+          <View style={styles.buttons}>{buttons}</View>
+          <ModerationButton name={name} onPress={onOpenMenu} />
+        </View>
+      </Card>
+    </FadeInView>
   );
 }
 

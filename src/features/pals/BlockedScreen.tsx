@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@core/durations';
 import { formatTimeAgo } from '@core/format/dateTime';
 import { type Block, getBlockTitle } from '@core/pals/moderation';
 import { useNowMs } from '@features/alerts/useNowMs';
@@ -27,7 +28,7 @@ export function BlockedScreen(): ReactElement {
     refetchInterval: false,
   });
   const blocks = usePals((state) => state.blocks);
-  const nowMs = useNowMs(60_000);
+  const nowMs = useNowMs(MINUTE_MS);
   const confirm = useConfirm();
   const runAction = useRunAction();
 

@@ -91,7 +91,7 @@ export function InboxScreen(): ReactElement {
                 key={cheer.id}
                 pal={cheer}
                 title={`${formatPalSubject(cheer)} cheered you on`}
-                subtitle={formatTimeAgo(cheer.createdAtMs, nowMs)}
+                subtitle={`Sent ${formatTimeAgo(cheer.createdAtMs, nowMs)}`}
                 onOpenMenu={() => showModerationMenu({ type: 'cheer', id: cheer.id }, cheer)}
               />
             ))}

@@ -10,6 +10,7 @@ import { APP_BAR_HEIGHT } from '@features/map/MapAppBar';
 import { MapRail } from '@features/map/MapRail';
 import { createPositionMarker } from '@features/map/markers';
 import { useMapCamera } from '@features/map/useMapCamera';
+import { useFollowedRouteLayers } from '@features/routes/useFollowedRouteLayers';
 import type { MeetingPosition } from '@state/pals/types';
 import { mapColors, radii, shadows } from '@ui/tokens';
 import { type ReactElement, useMemo } from 'react';
@@ -45,7 +46,8 @@ export function MeetingMap({
     () => (palPosition?.isRounded ? createCellOutline(palPosition) : null),
     [palPosition],
   );
-  const overlays = useMemo(
+  const route = useFollowedRouteLayers();
+  const areaOverlays = useMemo(
     () => (outline ? [createAreaOverlay(outline, mapColors.trackAlternate)] : []),
     [outline],
   );
@@ -65,7 +67,7 @@ export function MeetingMap({
     <>
       <BaseMap
         isInteractive
-        overlays={overlays}
+        overlays={[...route.overlays, ...route.upperOverlays, ...areaOverlays]}
         markers={[
           ...(palPosition ? [createPalMarker(pal, palPosition)] : []),
           ...(ownPosition ? [createPositionMarker(ownPosition)] : []),

@@ -43,14 +43,11 @@ export function MeetingView({ request, query, nowMs, onOpenMenu }: MeetingViewPr
   const ownPosition = useFocusedRecording((state) => state.position);
   const palPosition = (isPresent && query.data) || null;
 
-  function describePosition(): string {
+  function describeStatus(): string {
     if (!isVisible) return 'Paused while you’re hidden from pals';
     if (!isPresent) return 'Paused until you start a day';
     if (!palPosition) return query.isSuccess ? 'Not out right now' : 'Looking for them…';
-    const age = `Seen ${formatTimeAgo(Date.parse(palPosition.updatedAt), nowMs)}`;
-    return ownPosition
-      ? `${describeRelativePosition(ownPosition, palPosition, units)} · ${age}`
-      : age;
+    return `Seen ${formatTimeAgo(Date.parse(palPosition.updatedAt), nowMs)}`;
   }
 
   return (
@@ -69,18 +66,23 @@ export function MeetingView({ request, query, nowMs, onOpenMenu }: MeetingViewPr
           <ListRow
             leading={<PalAvatar pal={request} isHighlighted />}
             title={request.name}
-            subtitle={describePosition()}
+            subtitle={describeStatus()}
             trailing={<ModerationButton name={request.name} onPress={onOpenMenu} />}
             style={styles.heading}
           />
+          {ownPosition && palPosition && (
+            <Text variant="headline">
+              {describeRelativePosition(ownPosition, palPosition, units)}
+            </Text>
+          )}
           <QueryProblem query={query} contentName="their position" hasContent />
-          {request.message !== '' && <Text numberOfLines={6}>“{request.message}”</Text>}
           <View style={styles.status}>
             <Badge icon="clock-outline" label={formatTimeLeft(request, nowMs)} />
             <Text variant="caption" color="textMuted" style={styles.fill}>
-              You see each other only while you both have a day open.
+              Only while you both have a day open.
             </Text>
           </View>
+          {request.message !== '' && <Text numberOfLines={10}>“{request.message}”</Text>}
         </ScrollView>
         <Button
           label="Stop sharing"
@@ -103,6 +105,6 @@ const styles = StyleSheet.create({
     borderTopRightRadius: radii.xl,
   },
   details: { gap: spacing.md },
-  heading: { paddingHorizontal: 0, paddingVertical: 0 },
+  heading: { marginRight: -spacing.sm, paddingHorizontal: 0, paddingVertical: 0 },
   status: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
 });

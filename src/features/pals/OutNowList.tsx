@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@core/durations';
 import { isOpen, type MeetRequest } from '@core/pals/meetRequest';
 import type { Block } from '@core/pals/moderation';
 import { useServices } from '@features/shell/ServicesContext';
@@ -26,7 +27,7 @@ interface OutNowListProps {
 
 /** Ages the list, so that one that cannot be refreshed does not keep saying "just now". */
 function selectPals({ pals, fetchedAtMs }: PalList, blocks: Block[], nowMs: number): Pal[] {
-  const ageMin = Math.max(0, Math.floor((nowMs - fetchedAtMs) / 60_000));
+  const ageMin = Math.max(0, Math.floor((nowMs - fetchedAtMs) / MINUTE_MS));
   return pals
     .filter(({ id }) => !blocks.some(({ subjectId }) => subjectId === id))
     .map((pal) => ({ ...pal, lastSeenMin: pal.lastSeenMin + ageMin }));

@@ -1,8 +1,8 @@
-import { useAdapters } from '@adapters/AdaptersContext';
 import type { MeetRequest } from '@core/pals/meetRequest';
 import { formatPalReference } from '@core/pals/pal';
 import { useServices } from '@features/shell/ServicesContext';
 import type { Pal } from '@state/pals/types';
+import { useHaptics } from '@ui/useHaptics';
 import { useSnackbar } from '@ui/useSnackbar';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
@@ -28,11 +28,11 @@ export function PalCard({
   onOpenMenu,
 }: PalCardProps): ReactElement {
   const { pals } = useServices();
-  const { system } = useAdapters();
+  const playHaptic = useHaptics();
   const showSnackbar = useSnackbar();
   const cheer = usePalAction(async () => {
     await pals.sendCheer(pal.id);
-    system.playHaptic('success');
+    playHaptic('success');
     showSnackbar(`You cheered ${formatPalReference(pal)} on`);
     await refreshList();
   });

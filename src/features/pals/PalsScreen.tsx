@@ -1,7 +1,10 @@
 import { needsAnswer } from '@core/pals/meetRequest';
 import { SettingsButton } from '@features/settings/SettingsButton';
+import { useServices } from '@features/shell/ServicesContext';
+import { useRunAction } from '@features/shell/useRunAction';
 import { useUser } from '@features/shell/useSession';
 import { useQueryClient } from '@tanstack/react-query';
+import { Button } from '@ui/Button';
 import { EmptyState } from '@ui/EmptyState';
 import { IconButton } from '@ui/IconButton';
 import { PullToRefresh } from '@ui/PullToRefresh';
@@ -46,6 +49,7 @@ export function PalsScreen(): ReactElement {
           <SettingsButton />
         </>
       }
+      footer={!isVisible && <AppearButton />}
       refreshControl={
         <PullToRefresh onRefresh={() => queryClient.refetchQueries({ queryKey: ['pals'] })} />
       }
@@ -67,6 +71,18 @@ export function PalsScreen(): ReactElement {
         <VisibilityIntroduction />
       )}
     </Screen>
+  );
+}
+
+function AppearButton(): ReactElement {
+  const { session } = useServices();
+  const runAction = useRunAction();
+  return (
+    <Button
+      label="Appear to pals"
+      icon="eye-outline"
+      onPress={() => runAction(() => session.updateProfile({ isVisibleToPals: true }))}
+    />
   );
 }
 

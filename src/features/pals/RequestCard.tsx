@@ -6,6 +6,7 @@ import { useRunAction } from '@features/shell/useRunAction';
 import { ListRow } from '@ui/ListRow';
 import { Text } from '@ui/Text';
 import { useConfirm } from '@ui/useConfirm';
+import { useHaptics } from '@ui/useHaptics';
 import { useSnackbar } from '@ui/useSnackbar';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
@@ -52,13 +53,16 @@ export function RequestCard({ request, nowMs, onOpenMenu }: RequestCardProps): R
 
 function AnswerButtons({ request }: { request: MeetRequest }): ReactElement {
   const { pals } = useServices();
+  const playHaptic = useHaptics();
   const confirm = useConfirm();
   const runAction = useRunAction();
   const showSnackbar = useSnackbar();
   const sharingNotice = useSharingNotice();
   const acceptance = usePalAction(async () => {
-    if (await pals.acceptRequest(request.id)) router.navigate(`/meet/${request.id}`);
-    else showSnackbar('That request is no longer open');
+    if (!(await pals.acceptRequest(request.id)))
+      return showSnackbar('That request is no longer open');
+    playHaptic('success');
+    router.navigate(`/meet/${request.id}`);
   });
 
   async function confirmAcceptance(): Promise<void> {

@@ -40,7 +40,7 @@ export function RequestHighlight({ request, nowMs }: RequestHighlightProps): Rea
       <ContourTexture color="onPrimary" opacity={0.16} />
       <PalAvatar pal={request} isHighlighted />
       <View style={styles.lines}>
-        <Text variant="bodyStrong" color="onPrimary" numberOfLines={2}>
+        <Text variant="bodyStrong" color="onPrimary">
           {title}
         </Text>
         <Text variant="secondary" color="onPrimary" numberOfLines={2}>

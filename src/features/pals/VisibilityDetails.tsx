@@ -12,9 +12,9 @@ import { StyleSheet, View } from 'react-native';
 import { PalPreview } from './PalPreview';
 
 const FACTS: { icon: IconName; text: string }[] = [
-  { icon: 'map-marker-off-outline', text: 'A rough distance only, unless you agree to meet.' },
-  { icon: 'weather-night', text: 'You show from Start day and disappear at End day.' },
-  { icon: 'alarm-light-outline', text: 'You hear if someone within 10 km needs help.' },
+  { icon: 'map-marker-off-outline', text: 'Only a rough distance, unless you meet.' },
+  { icon: 'weather-night', text: 'You show only from Start day to End day.' },
+  { icon: 'alarm-light-outline', text: 'You hear if someone nearby needs help.' },
   { icon: 'shield-account-outline', text: 'Hide, or block anyone, at any time.' },
 ];
 

@@ -1,6 +1,3 @@
-import { useServices } from '@features/shell/ServicesContext';
-import { useRunAction } from '@features/shell/useRunAction';
-import { Button } from '@ui/Button';
 import { Text } from '@ui/Text';
 import { spacing } from '@ui/tokens';
 import type { ReactElement } from 'react';
@@ -9,8 +6,6 @@ import { StyleSheet, View } from 'react-native';
 import { VisibilityDetails } from './VisibilityDetails';
 
 export function VisibilityIntroduction(): ReactElement {
-  const { session } = useServices();
-  const runAction = useRunAction();
   return (
     <View style={styles.container}>
       <View style={styles.heading}>
@@ -23,11 +18,6 @@ export function VisibilityIntroduction(): ReactElement {
         </Text>
       </View>
       <VisibilityDetails />
-      <Button
-        label="Appear to pals"
-        icon="eye-outline"
-        onPress={() => runAction(() => session.updateProfile({ isVisibleToPals: true }))}
-      />
     </View>
   );
 }
