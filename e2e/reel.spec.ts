@@ -70,3 +70,16 @@ test('acceptance 11: a 12 s, 1080×1920 reel has the watermark only without Pro'
   expect(computeDarkening(WATERMARK_CROP)).toBeGreaterThan(20);
   expect(Math.abs(computeDarkening(MAP_CROP))).toBeLessThan(2);
 });
+
+test('a tap on the scrubber moves the preview to that time', async ({ page, phone, account }) => {
+  test.setTimeout(360_000);
+  await loadLangtangTrip(account);
+  await phone.launchApp({ account });
+  await openTrip(page, LANGTANG_TRIP_NAME);
+  await pressButton(page, 'Make reel');
+  await waitForReel(page);
+  await page.getByRole('slider', { name: 'Preview position' }).click();
+  const getTimeS = () =>
+    page.locator('video').evaluate((video: HTMLVideoElement) => video.currentTime);
+  await expect.poll(getTimeS).toBeCloseTo(6, 0);
+});

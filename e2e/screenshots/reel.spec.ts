@@ -3,7 +3,6 @@ import { loadLangtangPhotos } from '../../dev/demo/langtangPhotos';
 import { LANGTANG_TRIP_NAME, loadLangtangTrip } from '../../dev/demo/langtangTrip';
 import { createTrip, endDay, openTrip, pressButton, startDay } from '../harness/actions';
 import { expect, test } from '../harness/fixtures';
-import { captureAtBothSizes } from '../harness/captureSizes';
 import { waitForReel } from '../harness/pro';
 
 const HAVE_ENOUGH_DATA = 4;
@@ -15,20 +14,25 @@ test('reel editor', async ({ page, phone, account }) => {
     account,
     path: `/trips/${createDemoId(account, LANGTANG_TRIP_NAME)}/reel`,
   });
-  await captureAtBothSizes(phone, 'reel-rendering', /^Making your reel/);
+  await phone.captureScreen('reel-rendering', /^Making your reel/);
   await waitForReel(page);
-  await page.locator('video').evaluate((video: HTMLVideoElement) => (video.currentTime = 6));
+  await page.getByRole('slider', { name: 'Preview position' }).click();
   await expect(page.locator('video')).toHaveJSProperty('readyState', HAVE_ENOUGH_DATA);
-  await captureAtBothSizes(phone, 'reel-ready', 'Your reel is ready');
+  await phone.captureScreen('reel-ready', 'Your reel is ready');
+
+  await page.getByText('One day').click();
+  await page.getByText(/^Making your reel/).waitFor();
+  await waitForReel(page);
+  await phone.captureScreen('reel-day');
 
   await phone.setState({ isOnline: false });
-  await page.getByText('One day').click();
-  await captureAtBothSizes(phone, 'reel-offline', 'Reels need signal');
+  await page.getByText('Whole trip').click();
+  await phone.captureScreen('reel-offline', 'Reels need signal');
   await page.route('**/reels', (route) =>
     route.fulfill({ status: 500, json: { code: 'internal', message: '' } }),
   );
   await phone.setState({ isOnline: true });
-  await captureAtBothSizes(phone, 'reel-failed', 'Couldn’t make your reel');
+  await phone.captureScreen('reel-failed', 'Couldn’t make your reel');
 });
 
 test('reel of a new trip', async ({ page, phone, account }) => {
@@ -36,7 +40,7 @@ test('reel of a new trip', async ({ page, phone, account }) => {
   await createTrip(page, 'Pennine Way');
   await openTrip(page, 'Pennine Way');
   await pressButton(page, 'Make reel');
-  await captureAtBothSizes(phone, 'reel-empty', 'Nothing to show yet');
+  await phone.captureScreen('reel-empty', 'Nothing to show yet');
 
   await phone.restartApp('/record');
   await page.route('**/points', () => undefined);
@@ -45,5 +49,5 @@ test('reel of a new trip', async ({ page, phone, account }) => {
   await endDay(page);
   await openTrip(page, 'Pennine Way');
   await pressButton(page, 'Make reel');
-  await captureAtBothSizes(phone, 'reel-uploading', 'Make it without them');
+  await phone.captureScreen('reel-uploading', 'Make it without them');
 });

@@ -1,10 +1,17 @@
-import type { ComponentType } from 'react';
+import type { ComponentType, Ref } from 'react';
+
+export interface VideoPlayerHandle {
+  seekTo(timeS: number): void;
+}
 
 export interface VideoPlayerProps {
+  ref?: Ref<VideoPlayerHandle>;
   /** From `MediaFileService.getDisplayUri`. */
   uri: string;
   isPlaying: boolean;
   accessibilityLabel: string;
+  /** Called several times a second during playback. */
+  onTimeChange?: (timeS: number) => void;
   /** The video could not be loaded or decoded. */
   onError?: () => void;
 }

@@ -1,8 +1,8 @@
 import type { VideoPlayerProps } from '@adapters/videoPlayer';
-import { useEffect, useRef, type ReactElement } from 'react';
+import { useEffect, useImperativeHandle, useRef, type ReactElement } from 'react';
 
 export function BrowserVideoPlayer(props: VideoPlayerProps): ReactElement {
-  const { uri, isPlaying } = props;
+  const { ref, uri, isPlaying, accessibilityLabel, onTimeChange, onError } = props;
   const videoRef = useRef<HTMLVideoElement>(null);
 
   useEffect(() => {
@@ -11,12 +11,19 @@ export function BrowserVideoPlayer(props: VideoPlayerProps): ReactElement {
     else videoRef.current?.pause();
   }, [uri, isPlaying]);
 
+  useImperativeHandle(ref, () => ({
+    seekTo(timeS) {
+      if (videoRef.current) videoRef.current.currentTime = timeS;
+    },
+  }));
+
   return (
     <video
       ref={videoRef}
       src={uri}
-      aria-label={props.accessibilityLabel}
-      onError={props.onError}
+      aria-label={accessibilityLabel}
+      onTimeUpdate={(event) => onTimeChange?.(event.currentTarget.currentTime)}
+      onError={onError}
       style={{ position: 'absolute', width: '100%', height: '100%' }}
       loop
       muted

@@ -1,5 +1,6 @@
 import { render } from '@testing-library/react-native';
 import { useVideoPlayer } from 'expo-video';
+import { createRef } from 'react';
 
 import { NativeVideoPlayer } from './NativeVideoPlayer';
 
@@ -23,6 +24,10 @@ function createPlayer(props = {}) {
   );
 }
 
+function emitEvent(name, event) {
+  mockPlayer.addListener.mock.calls.findLast(([eventName]) => eventName === name)[1](event);
+}
+
 it('plays the video in a muted loop', () => {
   render(createPlayer());
   expect(useVideoPlayer.mock.lastCall[0]).toBe('file:///reel.mp4');
@@ -38,7 +43,20 @@ it('pauses when isPlaying becomes false', () => {
 it('reports only the error status', () => {
   const onError = jest.fn();
   render(createPlayer({ onError }));
-  const emitStatus = mockPlayer.addListener.mock.lastCall[1];
-  ['loading', 'error'].forEach((status) => emitStatus({ status }));
+  ['loading', 'error'].forEach((status) => emitEvent('statusChange', { status }));
   expect(onError).toHaveBeenCalledTimes(1);
+});
+
+it('reports the playback time', () => {
+  const onTimeChange = jest.fn();
+  render(createPlayer({ onTimeChange }));
+  emitEvent('timeUpdate', { currentTime: 2.5 });
+  expect(onTimeChange).toHaveBeenCalledWith(2.5);
+});
+
+it('seeks through its ref', () => {
+  const ref = createRef();
+  render(createPlayer({ ref }));
+  ref.current.seekTo(6);
+  expect(mockPlayer.currentTime).toBe(6);
 });

@@ -4,21 +4,19 @@ import { openPaywall } from '@features/pro/openPaywall';
 import { useIsPro } from '@features/pro/usePro';
 import { navigateBack } from '@features/shell/navigateBack';
 import { Button } from '@ui/Button';
-import { Card } from '@ui/Card';
-import { Mark } from '@ui/illustrations/Mark';
-import { ListRow } from '@ui/ListRow';
+import { EmptyState } from '@ui/EmptyState';
 import { Screen } from '@ui/Screen';
 import { spacing } from '@ui/tokens';
 import { useSnackbar } from '@ui/useSnackbar';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { ReelFrame } from './ReelFrame';
 import { ReelPlaceholder } from './ReelPlaceholder';
 import { ReelPreview } from './ReelPreview';
+import { ReelPrivacyNote } from './ReelPrivacyNote';
 import { ReelProblemState } from './ReelProblemState';
+import { ReelProgress } from './ReelProgress';
 import { ReelScopePicker } from './ReelScopePicker';
-import { ReelStatus } from './ReelStatus';
 import { useReel } from './useReel';
 
 export const REEL_SCREEN_TITLE = 'Make a reel';
@@ -40,45 +38,57 @@ export function ReelEditor({ trip, days }: { trip: Trip; days: readonly Day[] })
       .catch(() => showSnackbar('The reel could not be shared. Try again.'));
   }
 
+  function renderContent(): ReactElement {
+    switch (state.phase) {
+      case 'problem':
+        return <ReelProblemState problem={state.problem} onRetry={startNow} />;
+      case 'uploading':
+        return (
+          <EmptyState
+            icon="cloud-upload-outline"
+            title="Uploading first"
+            message="The reel starts once your latest days and photos have uploaded."
+            secondaryAction={{ label: 'Make it without them', onPress: startNow }}
+          />
+        );
+      case 'rendering':
+        return <ReelPlaceholder status={<ReelProgress progress={state.progress} />} />;
+      case 'ready':
+        return <ReelPreview key={state.reel.uri} uri={state.reel.uri} />;
+    }
+  }
+
+  const hasFrame = state.phase === 'rendering' || state.phase === 'ready';
+  const footer = (
+    <>
+      <ReelPrivacyNote tripId={trip.id} isReady={reel !== null} />
+      <Button
+        label="Export and share"
+        icon="export-variant"
+        isDisabled={!reel}
+        onPress={exportReel}
+      />
+    </>
+  );
   return (
     <Screen
       title={REEL_SCREEN_TITLE}
       onClose={navigateBack}
       contentStyle={styles.content}
-      footer={
-        state.phase !== 'problem' && (
-          <>
-            <ReelStatus state={state} onSkipUploads={startNow} />
-            <Button
-              label="Export and share"
-              icon="export-variant"
-              isDisabled={!reel}
-              onPress={exportReel}
-            />
-          </>
-        )
-      }
+      footer={hasFrame && footer}
     >
-      <ReelScopePicker days={days} selectedDay={selectedDay} onChange={setDayId} />
-      {state.phase === 'problem' ? (
-        <ReelProblemState problem={state.problem} onRetry={startNow} />
-      ) : (
-        <>
-          <ReelFrame>
-            {reel ? <ReelPreview key={reel.uri} uri={reel.uri} /> : <ReelPlaceholder />}
-          </ReelFrame>
-          {(reel?.hasWatermark ?? !isPro) && (
-            <Card isPadded={false}>
-              <ListRow
-                leading={<Mark size={32} />}
-                title="Remove the watermark"
-                subtitle="With Daymark Pro"
-                onPress={() => openPaywall('reel')}
-                style={styles.watermark}
-              />
-            </Card>
-          )}
-        </>
+      {days.length > 1 && (
+        <ReelScopePicker days={days} selectedDay={selectedDay} onChange={setDayId} />
+      )}
+      {renderContent()}
+      {hasFrame && (reel?.hasWatermark ?? !isPro) && (
+        <Button
+          label="Remove the watermark with Pro"
+          variant="text"
+          size="small"
+          onPress={() => openPaywall('reel')}
+          style={styles.watermark}
+        />
       )}
     </Screen>
   );
@@ -86,5 +96,5 @@ export function ReelEditor({ trip, days }: { trip: Trip; days: readonly Day[] })
 
 const styles = StyleSheet.create({
   content: { paddingBottom: 0 },
-  watermark: { paddingVertical: spacing.sm },
+  watermark: { marginTop: -spacing.lg },
 });

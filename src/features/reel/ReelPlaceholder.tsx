@@ -1,14 +1,18 @@
 import { SignInIllustration } from '@ui/illustrations/SignInIllustration';
-import { StyleSheet, View } from 'react-native';
 import { opacities } from '@ui/tokens';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-/** Stands in the frame until the video is ready. */
-export function ReelPlaceholder(): ReactElement {
+import { ReelFrame } from './ReelFrame';
+
+/** Shown instead of the preview until the video is ready. */
+export function ReelPlaceholder({ status }: { status?: ReactNode }): ReactElement {
   return (
-    <View style={styles.picture}>
-      <SignInIllustration />
-    </View>
+    <ReelFrame controls={status}>
+      <View style={styles.picture}>
+        <SignInIllustration />
+      </View>
+    </ReelFrame>
   );
 }
 

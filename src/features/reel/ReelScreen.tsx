@@ -9,7 +9,6 @@ import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
 import { REEL_SCREEN_TITLE, ReelEditor } from './ReelEditor';
-import { ReelFrame } from './ReelFrame';
 import { ReelPlaceholder } from './ReelPlaceholder';
 import { ReelProblemState } from './ReelProblemState';
 
@@ -26,7 +25,7 @@ function TripReel({ trip }: { trip: Trip }): ReactElement {
       {days ? (
         <EmptyState
           title="Nothing to show yet"
-          message="End your first day, and Daymark turns it into a 12-second video."
+          message="End your first day, and Daymark turns it into a video to share."
           action={{ label: 'Back to the trip', onPress: navigateBack }}
         />
       ) : (
@@ -42,9 +41,5 @@ function UnknownDays({ tripId }: { tripId: string }): ReactElement {
   if (status === 'offline' || status === 'failed') {
     return <ReelProblemState problem={status} onRetry={() => void trips.loadTrip(tripId)} />;
   }
-  return (
-    <ReelFrame>
-      <ReelPlaceholder />
-    </ReelFrame>
-  );
+  return <ReelPlaceholder />;
 }
