@@ -47,6 +47,8 @@ export function createAlertUploader(options: AlertUploaderOptions): AlertUploade
   let deliveryPollCount = 0;
   let cancelTimeout: (() => void) | null = null;
   let isStopped = false;
+  /** The start of the oldest device reading that has not settled. */
+  let readingStartMs: number | null = null;
 
   function scheduleAttempt(delayMs: number): void {
     cancelTimeout?.();
@@ -60,7 +62,12 @@ export function createAlertUploader(options: AlertUploaderOptions): AlertUploade
       location.getLastKnownFix().then((fix) => fixes.push(fix)),
       system.getBatteryPercent().then((percent) => (batteryPercent = percent)),
     ]);
-    await waitWithTimeout(clock, readings, READING_TIMEOUT_MS);
+    readingStartMs ??= clock.getNowMs();
+    void readings.then(() => (readingStartMs = null));
+    // Android suspends the timeout in the background, so a retry does not wait for a hung reading.
+    if (!hasElapsed(clock, readingStartMs, READING_TIMEOUT_MS)) {
+      await waitWithTimeout(clock, readings, READING_TIMEOUT_MS);
+    }
     const [fix = null] = fixes
       .filter((candidate) => candidate !== null)
       .sort((first, second) => second.timeMs - first.timeMs);

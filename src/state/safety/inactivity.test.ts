@@ -102,6 +102,14 @@ test('prompts and escalates from the location task while timers are suspended', 
   expect(safety.listRaisedAlerts()).toHaveLength(1);
 });
 
+test('a position request that hangs while timers are suspended does not stop the alert', async () => {
+  const { phone, safety } = await createGuardedPhone();
+  phone.clock.areTimersSuspended = true;
+  phone.adapters.location.getLastKnownFix = () => new Promise(() => undefined);
+  await holdPosition(phone, 20);
+  expect(safety.listRaisedAlerts()).toMatchObject([{ fix: phone.position }]);
+});
+
 test('missing fixes lead to the prompt', async () => {
   const { phone } = await createGuardedPhone();
   await phone.clock.advance(15 * MINUTE_MS);
