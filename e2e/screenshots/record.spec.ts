@@ -1,18 +1,16 @@
 import { loadDemoData } from '../../dev/demo/loadDemoData';
 import { expect, test } from '../harness/fixtures';
+import { PHONE_SIZES } from '../harness/phoneSizes';
 
-const SMALL_PHONE = { width: 360, height: 640 };
+const [, [, SMALL_PHONE]] = PHONE_SIZES;
 
 function getButton(page, name) {
   return page.getByRole('button', { name, exact: true });
 }
 
-for (const [suffix, viewport] of [
-  ['', undefined],
-  ['-small', SMALL_PHONE],
-]) {
+for (const [suffix, viewport] of PHONE_SIZES) {
   test(`a day${suffix}`, async ({ page, phone, account, captureScreen }) => {
-    if (viewport) await page.setViewportSize(viewport);
+    await page.setViewportSize(viewport);
     await loadDemoData(account);
     await phone.launchApp({ account, path: '/record' });
     await expect(getButton(page, 'Start day 5')).toBeVisible();
@@ -26,8 +24,8 @@ for (const [suffix, viewport] of [
     await getButton(page, 'Full-screen map').click();
     await getButton(page, /^Show (topo|standard) map$/).click();
     await captureScreen(`record-full-screen${suffix}`);
-    await getButton(page, 'Leave full screen').click();
     await getButton(page, /^Show (topo|standard) map$/).click();
+    await getButton(page, 'Leave full screen').click();
 
     await phone.setState({ isOnline: false, hasGpsSignal: false });
     await phone.holdPosition(300);

@@ -4,6 +4,7 @@ import { signInThroughOutbox } from '../../dev/demo/apiSession';
 import { createLangtangDescent } from '../../dev/simulator/demoTracks';
 import { createTrip, endDay, openTab, openTrip, pressButton } from '../harness/actions';
 import { createEmailAddress, expect, test } from '../harness/fixtures';
+import { PHONE_SIZES } from '../harness/phoneSizes';
 import {
   addGuardian,
   dragSosHandle,
@@ -12,22 +13,19 @@ import {
   waitForMessage,
 } from '../harness/safety';
 
-const SMALL_PHONE = { width: 360, height: 640 };
-
-for (const [suffix, viewport] of [
-  ['', undefined],
-  ['-small', SMALL_PHONE],
-]) {
+for (const [suffix, viewport] of PHONE_SIZES) {
   test(`safety${suffix}`, async ({ page, phone, backend, account, captureScreen }) => {
     const capture = (name) => captureScreen(`safety-${name}${suffix}`);
     const waitForText = (text) => expect(page.getByText(text).last()).toBeVisible();
-    if (viewport) await page.setViewportSize(viewport);
+    await page.setViewportSize(viewport);
     const traveller = await signInThroughOutbox(backend.apiUrl, createEmailAddress(), 'Maya');
     await phone.launchApp({ account: traveller, permissions: { background: 'denied' } });
     await createTrip(page, 'Langtang Valley');
     await pressButton(page, 'Add a Guardian');
     await pressButton(page, 'Save Guardian');
     await capture('guardian-errors');
+    await page.getByRole('checkbox', { name: '1 week' }).scrollIntoViewIfNeeded();
+    await capture('guardian-return-date');
     await pressButton(page, 'Back');
     await phone.setPermissions({ background: 'granted' });
     await phone.restartApp('/record');
@@ -102,7 +100,7 @@ for (const [suffix, viewport] of [
     createBrowserPage,
   }) => {
     const capture = (name) => captureScreen(`safety-${name}${suffix}`);
-    if (viewport) await page.setViewportSize(viewport);
+    await page.setViewportSize(viewport);
     await phone.launchApp({ account, path: '/record', state: { hasGpsSignal: false } });
     await slideSos(page);
     await expect(page.getByRole('heading', { name: 'Nobody reached' })).toBeVisible();
