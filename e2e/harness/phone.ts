@@ -88,7 +88,7 @@ export class Phone {
     return this.page.evaluate(
       ([duration, batchDuration]) =>
         window.daymarkSimulator!.moveAlongTrack(duration, batchDuration),
-      [durationS, batchDurationS],
+      [durationS, batchDurationS] as const,
     );
   }
 

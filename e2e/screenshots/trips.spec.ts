@@ -54,12 +54,13 @@ test('trips that do not load', async ({ page, phone, account, captureScreen }) =
   await phone.captureScreen('not-found', 'Nothing here');
 });
 
-test('a screen that fails to render', async ({ page, phone, account }) => {
+test('a screen that fails to render', async ({ page, phone, account, pageErrors }) => {
   await loadDemoData(account);
   // The browser's map throws when it cannot get a WebGL context.
   await page.addInitScript(() => (HTMLCanvasElement.prototype.getContext = () => null));
   await phone.launchApp({ account });
   await phone.captureScreen('crash', 'Something went wrong');
+  expect(pageErrors.splice(0).join()).toContain('WebGL');
 });
 
 test('trip and day', async ({ page, phone, account, captureScreen }) => {

@@ -9,6 +9,8 @@ import { EmptyStateIllustration } from './illustrations/EmptyStateIllustration';
 import { Text } from './Text';
 import type { Tone } from './theme';
 import { spacing } from './tokens';
+import { useIsLargeText } from './useFontScale';
+import { useIsShortScreen } from './useIsShortScreen';
 
 interface EmptyStateProps {
   title: string;
@@ -28,9 +30,12 @@ export function EmptyState({
   action,
   secondaryAction,
 }: EmptyStateProps): ReactElement {
+  const isLargeText = useIsLargeText();
+  const hasRoomForIcon = !useIsShortScreen() || !isLargeText;
   return (
     <FadeInView style={styles.container}>
-      {icon ? <Avatar icon={icon} tone={tone} size={88} /> : <EmptyStateIllustration />}
+      {!icon && <EmptyStateIllustration />}
+      {icon && hasRoomForIcon && <Avatar icon={icon} tone={tone} size={88} />}
       <View style={styles.group}>
         <Text role="heading" variant="headline" align="center">
           {title}

@@ -73,8 +73,8 @@ const styles = StyleSheet.create({
   touchTransparent: { pointerEvents: 'none' },
   footer: {
     position: 'absolute',
-    left: spacing.sm,
-    right: spacing.sm,
+    left: spacing.xs,
+    right: spacing.xs,
     flexDirection: 'row',
     alignItems: 'flex-end',
     flexWrap: 'wrap',
@@ -84,7 +84,7 @@ const styles = StyleSheet.create({
   attribution: {
     flexShrink: 1,
     marginLeft: 'auto',
-    paddingHorizontal: 6,
+    paddingHorizontal: spacing.xs,
     opacity: 0.85,
     borderRadius: radii.sm,
     overflow: 'hidden',

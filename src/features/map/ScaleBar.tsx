@@ -23,6 +23,6 @@ export function ScaleBar({ viewport }: { viewport: MapViewport }): ReactElement 
 }
 
 const styles = StyleSheet.create({
-  scale: { marginLeft: spacing.sm, marginBottom: spacing.xs },
+  scale: { marginLeft: spacing.md, marginBottom: spacing.xs },
   bar: { height: 6, borderWidth: 1.5, borderTopWidth: 0 },
 });

@@ -71,11 +71,11 @@ export function TrackMap({
   );
   const passiveOverlay = usePassiveOverlay(days[0]?.tripId);
   const trackOverlays = useTrackOverlays(geometry, isFollowMode);
-  const trackMarkers = useTrackMarkers(geometry, zoom, position);
-  const { photoMarkers, photoBounds, setViewport } = usePhotoMarkers(
+  const { photoMarkers, photoBounds, roundedCenter, setViewport } = usePhotoMarkers(
     photos,
     mode !== 'preview' && !onPress,
   );
+  const trackMarkers = useTrackMarkers(geometry, zoom, roundedCenter, position);
   const trackBounds = useTrackBounds(geometry);
   const bounds = fixedBounds ?? trackBounds ?? photoBounds;
   const topClearances = {

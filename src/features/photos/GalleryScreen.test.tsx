@@ -76,6 +76,17 @@ test('a gallery of 2,000 photos downloads only the first rows', async () => {
   expect(phone.adapters.mediaFiles.downloadFile.mock.calls.length).toBeLessThan(60);
 });
 
+test('the gallery reuses the list that the trip’s screen fetched', async () => {
+  const { phone, tripId } = await createPhoneWithManyPhotos();
+  await renderApp(phone, `/trips/${tripId}`);
+  const loadPhotos = jest.spyOn(phone.services.photos, 'loadPhotos');
+
+  await runInApp(() => router.navigate(`/trips/${tripId}/photos`));
+
+  expect(screen).toHavePathname(`/trips/${tripId}/photos`);
+  expect(loadPhotos).not.toHaveBeenCalled();
+});
+
 test('a map of 2,000 photos has pins only near its viewport', async () => {
   const { phone } = await createPhoneWithManyPhotos();
   await renderApp(phone, '/record');

@@ -19,6 +19,8 @@ interface PhotoMarkers {
   photoMarkers: MapMarker[];
   /** The area of all placed photos, or null when there is none. */
   photoBounds: MapBounds | null;
+  /** The viewport's centre on a coarse grid, or null until the map has reported it. */
+  roundedCenter: Position | null;
   setViewport: (viewport: MapViewport) => void;
 }
 
@@ -71,6 +73,7 @@ export function usePhotoMarkers(photos: readonly Photo[], isPressable: boolean):
   return {
     photoMarkers,
     photoBounds,
+    roundedCenter: viewport,
     setViewport(nextViewport) {
       const rounded = roundViewport(nextViewport);
       setViewport((current) => (shallow(current, rounded) ? current : rounded));

@@ -15,12 +15,20 @@ export function useLoadedPhotos(tripId: string | undefined): readonly Photo[] {
   );
 }
 
-/** Loads a trip's photos and returns them, oldest first. */
+/** The trip's photos, oldest first. They are fetched unless another screen has done that. */
 export function useTripPhotos(tripId: string | undefined): readonly Photo[] {
   const { photos } = useServices();
   useEffect(() => {
-    if (tripId !== undefined) void photos.loadPhotos(tripId);
+    if (tripId === undefined || photos.store.getState().statusByTripId[tripId] === 'loaded') return;
+    void photos.loadPhotos(tripId);
   }, [photos, tripId]);
+  return useLoadedPhotos(tripId);
+}
+
+/** Fetches the trip's photos on each mount, since another phone may have changed them. */
+export function useRefreshedPhotos(tripId: string): readonly Photo[] {
+  const { photos } = useServices();
+  useEffect(() => void photos.loadPhotos(tripId), [photos, tripId]);
   return useLoadedPhotos(tripId);
 }
 

@@ -1,7 +1,7 @@
 import type { Day, Trip } from '@core/trip/trip';
 import { useActiveTripId } from '@features/guardian/useTripGuardian';
 import { MapDetailLayout } from '@features/map/MapDetailLayout';
-import { useTripPhotos } from '@features/photos/useTripPhotos';
+import { useRefreshedPhotos } from '@features/photos/useTripPhotos';
 import { TripLoader } from '@features/trips/TripLoader';
 import { useDayOrder } from '@features/trips/useDayOrder';
 import { NO_DAYS, useTripDays } from '@features/trips/useTripDays';
@@ -25,7 +25,7 @@ function TripDetail({ trip }: { trip: Trip }): ReactElement {
   const days = useTripDays(trip.id);
   const order = useDayOrder(trip.id, days);
   const isActiveTrip = useActiveTripId() === trip.id;
-  const photos = useTripPhotos(trip.id);
+  const photos = useRefreshedPhotos(trip.id);
   const [isRenaming, setIsRenaming] = useState(false);
   const showMenu = useActionMenu();
   const actions = useTripMenuActions(trip, () => setIsRenaming(true));
