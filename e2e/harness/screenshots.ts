@@ -7,10 +7,10 @@ import { BUILD_DIRECTORY } from '../../dev/launcher/paths';
 
 const SCREENSHOT_DIRECTORY = path.join(BUILD_DIRECTORY, 'screenshots');
 
-/** The path of NAME.png, in a directory that exists. */
-export function getScreenshotPath(name: string) {
+/** The path of NAME.EXTENSION, in a directory that exists. */
+export function getScreenshotPath(name: string, extension = 'png') {
   mkdirSync(SCREENSHOT_DIRECTORY, { recursive: true });
-  return path.join(SCREENSHOT_DIRECTORY, `${name}.png`);
+  return path.join(SCREENSHOT_DIRECTORY, `${name}.${extension}`);
 }
 
 /** React commits after one frame, and a map starts loading in the effect that follows. */

@@ -3,9 +3,12 @@ import { LANGTANG_TRIP_NAME } from '../../dev/demo/langtangTrip';
 import { loadDemoData } from '../../dev/demo/loadDemoData';
 import { getDayRow, openTab, openTrip, pressButton, startDay } from '../harness/actions';
 import { test } from '../harness/fixtures';
+import { writeReadmeImage } from '../harness/readmeImage';
 import { LANGTANG_ROUTE_NAME } from '../harness/routeActions';
 
+// Run it with SCREENSHOT_SCALE=2, then copy build/screenshots/screens.jpg to docs/images.
 test('the screens of docs/images/screens.jpg', async ({ page, phone, account, captureScreen }) => {
+  test.skip(Boolean(process.env.SCREENSHOT_MATRIX), 'It needs light and dark screenshots');
   await loadDemoData(account);
   await loadDemoGuardian(account);
   await phone.launchApp({ account });
@@ -30,4 +33,11 @@ test('the screens of docs/images/screens.jpg', async ({ page, phone, account, ca
   await phone.holdPosition(120);
   await page.getByRole('heading', { name: 'Are you OK?' }).waitFor();
   await captureScreen('readme-4-prompt');
+  await writeReadmeImage([
+    'readme-1-trips-light',
+    'readme-2-record-light',
+    'readme-3-trip-dark',
+    'readme-4-prompt-light',
+    'readme-5-routes-light',
+  ]);
 });
