@@ -33,7 +33,6 @@ pub async fn publish_trip(
     let lines = days.iter().flat_map(|day| &day.lines);
     let corridor = Vicinity::from_lines(lines, MAX_TRACK_DISTANCE_M);
     let photos = photos::queries::list_photos(pool, rules.trip_id).await?;
-    let stored_photo_count = photos.len();
     publish_photos(rules, &corridor, photos, &mut days);
     let passive_lines = if rules.is_active || day_id.is_some() {
         Vec::new()
@@ -44,11 +43,11 @@ pub async fn publish_trip(
         is_active: rules.is_active,
         days,
         passive_lines,
-        stored_photo_count,
     })
 }
 
-async fn publish_days(
+/// The days have no photos yet.
+pub(super) async fn publish_days(
     pool: &PgPool,
     rules: &PrivacyRules,
     day_id: Option<Uuid>,

@@ -11,8 +11,6 @@ pub struct PublishedTrip {
     /// The days that are ended and fully uploaded, in order.
     pub days: Vec<PublishedDay>,
     pub passive_lines: Vec<LineString>,
-    /// Includes the hidden photos, so it is for the owner alone.
-    pub(super) stored_photo_count: usize,
 }
 
 pub struct PublishedDay {

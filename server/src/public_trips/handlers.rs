@@ -7,7 +7,7 @@ use super::{format_page_url, queries};
 use crate::auth::AuthUser;
 use crate::error::{ApiError, ApiResult};
 use crate::http::{ValidJson, ValidPath};
-use crate::privacy::{PrivacyRules, describe_hidden_content, publish_trip};
+use crate::privacy::{PrivacyRules, describe_hidden_content};
 use crate::state::AppState;
 use crate::trips::require_locked_trip;
 
@@ -58,7 +58,6 @@ async fn prepare_page(
         .await?
         .ok_or_else(|| ApiError::not_found("trip"))?;
     let rules = PrivacyRules::load(&state.pool, trip_id).await?;
-    let trip = publish_trip(&state.pool, &rules, None).await?;
     Ok(Json(PublicPage {
         trip_id,
         url: format_page_url(state, &page.slug),
@@ -66,6 +65,6 @@ async fn prepare_page(
         is_enabled: page.is_enabled,
         has_zones: page.has_zones,
         anonymous: page.anonymous,
-        hidden: describe_hidden_content(&rules, &trip)?,
+        hidden: describe_hidden_content(&state.pool, &rules).await?,
     }))
 }
