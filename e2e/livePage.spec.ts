@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { LANGTANG_VERTICES } from '../dev/simulator/demoTracks';
-import { expectAccessiblePage, triggerPoll } from './harness/browserPages';
+import { expectAccessiblePage, setTextSize, triggerPoll } from './harness/browserPages';
 import { expect, test as base } from './harness/fixtures';
 import { waitUntilDrawn } from './harness/screenshots';
 import { SharedTrip } from './harness/sharedTrip';
@@ -171,4 +171,33 @@ test('the page and the photo viewer have no axe finding', async ({ trip, viewer 
   await viewer.getByRole('button', { name: /^Photo, / }).click();
 
   await expectAccessiblePage(viewer);
+});
+
+test('on a small phone the collapsed card shows today’s figures', async ({ viewer }) => {
+  await viewer.setViewportSize({ width: 360, height: 640 });
+
+  await expect(viewer.getByRole('term').first()).toBeInViewport({ ratio: 1 });
+});
+
+test('at 200% text every figure can be scrolled into view', async ({ viewer }) => {
+  await setTextSize(viewer, 200);
+  await viewer.getByRole('button', { name: 'Show more' }).click();
+
+  for (const figure of await viewer.getByRole('definition').all()) {
+    await figure.evaluate((element) => element.scrollIntoView({ block: 'center' }));
+    await expect(figure).toBeInViewport({ ratio: 1 });
+  }
+});
+
+test('at 200% text the photo viewer shows both arrows', async ({ trip, viewer }) => {
+  await trip.addPhoto('life', 0.5);
+  await trip.addPhoto('sunset', 0.505);
+  await triggerPoll(viewer);
+  await viewer.getByRole('button', { name: 'Open 2 photos' }).click();
+
+  await setTextSize(viewer, 200);
+
+  for (const name of ['Previous photo', 'Next photo']) {
+    await expect(viewer.getByRole('button', { name })).toBeInViewport({ ratio: 1 });
+  }
 });

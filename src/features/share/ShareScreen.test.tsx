@@ -31,6 +31,18 @@ test('switching the link off asks first', async () => {
   expect(server.shares.has(tripId)).toBe(true);
 });
 
+test('after a revocation, Create a link makes a new one', async () => {
+  const { phone, server, tripId } = await createRecordingPhone();
+  await renderApp(phone, `/trips/${tripId}`);
+  await pressButton('Share live map');
+  await pressButton('Revoke link');
+  await pressButton('Revoke');
+
+  await pressButton('Create a link');
+
+  expect(server.shares.has(tripId)).toBe(true);
+});
+
 test('a trip finished over a day ago gets no link', async () => {
   const { phone, server, tripId } = await createRecordingPhone();
   await phone.services.trips.finishTrip(tripId);

@@ -70,6 +70,11 @@
   gap: 6px;
 }
 
+.chips .chip {
+  gap: 3px;
+  padding-left: var(--space-sm);
+}
+
 .skeleton {
   height: 88px;
   border-radius: var(--radius-md);

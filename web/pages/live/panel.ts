@@ -1,4 +1,5 @@
 import type { MapPadding } from '@adapters/map';
+import { max } from 'd3-array';
 
 import { getElement } from '../../dom/elements';
 
@@ -28,7 +29,7 @@ function measureCollapsedHeight(): number {
     content.querySelectorAll(COLLAPSED_PART_SELECTOR),
     (part) => part.getBoundingClientRect().bottom - top,
   );
-  return heightsPx.findLast((heightPx) => heightPx <= maxHeightPx) ?? maxHeightPx;
+  return max(heightsPx.filter((heightPx) => heightPx <= maxHeightPx)) ?? maxHeightPx;
 }
 
 /** Calls `onRelease` with the vertical distance of each drag. A tap is left to be a click. */

@@ -19,6 +19,7 @@
 
 .map-brand {
   position: absolute;
+  display: flex;
   top: max(var(--space-lg), env(safe-area-inset-top));
   left: var(--space-lg);
   padding: var(--space-sm) var(--space-lg) var(--space-sm) var(--space-md);
