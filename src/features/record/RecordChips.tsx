@@ -8,15 +8,20 @@ import { StyleSheet, View } from 'react-native';
 
 export function RecordChips(): ReactElement {
   return (
-    <View style={styles.row}>
-      <LiveChip />
-      <GuardianChip />
-      <TripModeChip />
-      <SyncStatus isProblemOnly isFloating />
+    <View style={styles.rows}>
+      <View style={styles.row}>
+        <LiveChip />
+        <GuardianChip />
+      </View>
+      <View style={styles.row}>
+        <TripModeChip />
+        <SyncStatus isProblemOnly isFloating />
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  rows: { pointerEvents: 'box-none' },
   row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm, pointerEvents: 'box-none' },
 });
