@@ -92,10 +92,15 @@ pub fn draw_route(days: &[PublishedDay]) -> Vec<DayPath> {
         .collect()
 }
 
+#[expect(
+    clippy::cast_possible_truncation,
+    reason = "points lie within the view, and integers format faster than floats"
+)]
 fn format_path(points: impl Iterator<Item = Coord>) -> String {
-    let mut pairs: Vec<String> = points
-        .map(|Coord { x, y }| format!("{x:.0},{y:.0}"))
+    let mut pixels: Vec<_> = points
+        .map(|Coord { x, y }| (x.round() as i32, y.round() as i32))
         .collect();
-    pairs.dedup();
+    pixels.dedup();
+    let pairs: Vec<String> = pixels.iter().map(|(x, y)| format!("{x},{y}")).collect();
     format!("M{}", pairs.join(" "))
 }

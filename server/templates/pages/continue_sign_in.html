@@ -5,7 +5,7 @@
 {% block content %}
 <div class="notice">
   <h1>Nearly there</h1>
-  <p>If Daymark doesn’t open, close this page and sign in with your e-mail address instead.</p>
+  <p>If Daymark doesn’t open, close this page and sign in another way.</p>
   <a class="button" href="{{ app_link }}">Open Daymark</a>
 </div>
 {% endblock %}
