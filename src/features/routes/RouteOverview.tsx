@@ -11,6 +11,7 @@ import { useUnits } from '@features/shell/useSession';
 import { DetailHeading } from '@features/trips/DetailHeading';
 import { Badge } from '@ui/Badge';
 import { Banner } from '@ui/Banner';
+import { useIsLargeText } from '@ui/useFontScale';
 import type { ReactElement } from 'react';
 
 import { type Figure, FigureCard } from './FigureCard';
@@ -36,9 +37,11 @@ export function RouteOverview({
   isFollowed,
 }: RouteOverviewProps): ReactElement {
   const importRoute = useRouteImport();
+  const isLargeText = useIsLargeText();
   const figures: Figure[] = [
     { label: 'Length', parts: getRouteDistanceParts(route.lengthM, route.isOverview, useUnits()) },
-    ...getCountryFigures(route),
+    // A country's name would clip the other figures, and the subtitle has it too.
+    ...(isLargeText ? [] : getCountryFigures(route)),
     {
       label: closureCount === 1 ? 'Closure' : 'Closures',
       parts: { value: closureCount === null ? '–' : formatCount(closureCount) },
