@@ -169,3 +169,25 @@ test('a double tap enlarges a photo, until another is shown', async ({ page, pho
   await pressButton(page, 'Next photo');
   await expect.poll(getScale).toBeCloseTo(1);
 });
+
+test('the viewer keeps its photo when the screen’s width changes', async ({
+  page,
+  phone,
+  account,
+}) => {
+  await loadLangtangTrip(account);
+  await loadLangtangPhotos(account);
+  const tripId = createDemoId(account, LANGTANG_TRIP_NAME);
+  await phone.launchApp({ account, path: `/trips/${tripId}/photos` });
+  await page
+    .getByRole('button', { name: /^Photo, / })
+    .nth(5)
+    .click();
+  await page.getByRole('img', { name: 'Trip photo' }).first().waitFor();
+
+  await page.setViewportSize({ width: 700, height: 844 });
+  await waitUntilDrawn(page);
+  await pressButton(page, 'Next photo');
+
+  await expect(page.getByRole('heading', { name: '7 of 12' })).toBeVisible();
+});

@@ -9,7 +9,7 @@ import { spacing } from '@ui/tokens';
 import { useConfirm } from '@ui/useConfirm';
 import { useSnackbar } from '@ui/useSnackbar';
 import { type ReactElement, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { MissingPhotoScreen } from './MissingPhotoScreen';
 import { PhotoCaption } from './PhotoCaption';
@@ -29,6 +29,7 @@ export function PhotoViewerScreen({ tripId, photoId }: PhotoViewerScreenProps): 
   const runAction = useRunAction();
   const confirm = useConfirm();
   const showSnackbar = useSnackbar();
+  const { width } = useWindowDimensions();
   const [currentId, setCurrentId] = useState(photoId);
   const index = photos.findIndex(({ id }) => id === currentId);
   const photo = photos[index];
@@ -100,7 +101,8 @@ export function PhotoViewerScreen({ tripId, photoId }: PhotoViewerScreenProps): 
         </>
       }
     >
-      <PhotoPager photos={photos} index={index} onIndexChange={showPhoto} />
+      {/* At another width, as on unfolding a phone, the scroll offset would be another photo's. */}
+      <PhotoPager key={width} photos={photos} index={index} onIndexChange={showPhoto} />
     </Screen>
   );
 }
