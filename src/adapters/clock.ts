@@ -2,7 +2,7 @@ export interface Clock {
   getNowMs(): number;
   /**
    * Milliseconds from an arbitrary origin, unaffected by changes to the wall clock. Readings are
-   * comparable only within one process, and on Android it stops while the phone sleeps.
+   * comparable only within one process, and it stops while the phone sleeps.
    */
   getMonotonicMs(): number;
   /** The phone's IANA time zone. */

@@ -92,11 +92,14 @@ export interface ClockChange {
 export function applyClockChange(
   state: SafetyState,
   { shiftMs, mayBeSleep }: ClockChange,
+  nowMs: number,
+  isOnline: boolean,
 ): SafetyState {
   const next = updatePrompt(state, (alert) => {
-    // The server raises a confirmed prompt on time, so mistaking sleep for a change delays nothing.
-    if (mayBeSleep && alert.confirmation === null) return alert;
-    const { occurredAtMs, deadlineMs } = alert;
+    const { confirmation, occurredAtMs, deadlineMs } = alert;
+    // Possible sleep counts as elapsed time, unless the next response will say if the alert is due.
+    const canServerDecide = isOnline && confirmation !== null && nowMs >= deadlineMs;
+    if (mayBeSleep && !canServerDecide) return alert;
     return { ...alert, occurredAtMs: occurredAtMs + shiftMs, deadlineMs: deadlineMs + shiftMs };
   });
   const { timer } = state;

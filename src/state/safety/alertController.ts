@@ -57,7 +57,7 @@ function hasNewUpload(previous: Alert[], alerts: Alert[]): boolean {
 }
 
 export async function loadAlertController(
-  { adapters }: ServiceContext,
+  { adapters, store: contextStore }: ServiceContext,
   { api, storage }: Account,
   { guardians, recording, store, sync, tracking }: AlertControllerOptions,
 ): Promise<AlertController> {
@@ -110,7 +110,9 @@ export async function loadAlertController(
   /** The stored state, with its deadlines corrected for a change of the wall clock. */
   function getCorrectedState(): SafetyState {
     const change = clockMonitor.detectChange();
-    return change ? applyClockChange(repository.get(), change) : repository.get();
+    if (!change) return repository.get();
+    const { isOnline } = contextStore.getState();
+    return applyClockChange(repository.get(), change, clock.getNowMs(), isOnline);
   }
 
   function publishState({ alerts, lastFix, timer }: SafetyState, day: GuardedDay | null): void {

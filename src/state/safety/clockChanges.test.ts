@@ -47,6 +47,22 @@ test('after sleeping through the deadline, the phone learns of the alert from th
   expect(getAlerts(phone)).toMatchObject([{ state: 'sent' }]);
 });
 
+test('after a short sleep, the countdown shows the time left until the server raises the alert', async () => {
+  const { phone } = await createPromptedPhone({ isOnline: true, isInForeground: false });
+  shiftWallClock(phone, 2 * MINUTE_MS);
+  await phone.setForeground(true);
+  expect(getAlerts(phone)[0].deadlineMs - phone.clock.getNowMs()).toBe(MINUTE_MS);
+});
+
+test('after sleeping offline through the server’s deadline, movement does not end the alert', async () => {
+  const { phone, safety } = await createPromptedPhone({ isOnline: true, isInForeground: false });
+  await phone.setOnline(false);
+  shiftWallClock(phone, 10 * MINUTE_MS);
+  await phone.walk(8);
+  await phone.setOnline(true);
+  expect(safety.listAlerts()).toMatchObject([{ state: 'sent' }]);
+});
+
 test('setting the clock back does not postpone the prompt', async () => {
   const { phone } = await createGuardedPhone();
   await holdPosition(phone, 10);
