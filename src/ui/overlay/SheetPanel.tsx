@@ -1,4 +1,4 @@
-import type { PropsWithChildren, ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -13,9 +13,11 @@ import { useDismissGesture } from './useDismissGesture';
 export interface SheetPanelProps extends PropsWithChildren {
   title: string;
   onClose: () => void;
+  /** Stays in view while the children scroll. */
+  footer?: ReactNode;
 }
 
-export function SheetPanel({ title, onClose, children }: SheetPanelProps): ReactElement {
+export function SheetPanel({ title, onClose, footer, children }: SheetPanelProps): ReactElement {
   const colors = useColors();
   const paddingBottom = useSafeAreaInsets().bottom + spacing.lg;
   const { gesture, dragY } = useDismissGesture(onClose);
@@ -43,10 +45,14 @@ export function SheetPanel({ title, onClose, children }: SheetPanelProps): React
       </GestureDetector>
       <ScrollView
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[styles.content, { paddingBottom }]}
+        contentContainerStyle={[
+          styles.content,
+          { paddingBottom: footer ? spacing.sm : paddingBottom },
+        ]}
       >
         {children}
       </ScrollView>
+      {footer && <View style={[styles.footer, { paddingBottom }]}>{footer}</View>}
     </ModalFrame>
   );
 }
@@ -64,4 +70,5 @@ const styles = StyleSheet.create({
   handle: { width: 36, height: 4, borderRadius: radii.pill },
   title: { flex: 1 },
   content: { gap: spacing.lg, paddingHorizontal: spacing.lg },
+  footer: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
 });
