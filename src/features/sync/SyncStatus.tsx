@@ -1,4 +1,5 @@
 import { Chip } from '@ui/Chip';
+import { useIsLargeText } from '@ui/useFontScale';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -17,14 +18,16 @@ export function SyncStatus({
   isProblemOnly = false,
   isFloating = false,
 }: SyncStatusProps): ReactElement | null {
-  const { kind, icon, tone, label } = useSyncSummary();
+  const { kind, icon, tone, label, shortLabel = label } = useSyncSummary();
+  const isLargeText = useIsLargeText();
   if (isProblemOnly && (kind === 'saved' || kind === 'uploading')) return null;
   return (
     <View style={styles.row}>
       <Chip
         icon={icon}
         tone={tone}
-        label={label}
+        label={isFloating && isLargeText ? shortLabel : label}
+        accessibilityLabel={label}
         isFloating={isFloating}
         onPress={() => router.navigate(kind === 'expired' ? '/sign-in' : '/settings')}
       />

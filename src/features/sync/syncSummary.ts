@@ -7,6 +7,8 @@ export interface SyncSummary {
   icon: IconName;
   tone: 'accent' | 'neutral' | 'warning';
   label: string;
+  /** Replaces a `label` that large text would cut off. */
+  shortLabel?: string;
   detail: string;
 }
 
@@ -72,6 +74,7 @@ export function summarizeSync(state: SyncState, isSessionExpired: boolean): Sync
         icon: 'cloud-off-outline',
         tone: 'neutral',
         label: 'Offline, saved on this phone',
+        shortLabel: 'Offline',
         detail: `${pendingItems || 'Anything new'} will upload when you have signal.`,
       };
     case 'uploading':
