@@ -1,3 +1,4 @@
+import { range } from 'd3-array';
 import fc from 'fast-check';
 
 import { insertTravellers } from '../../bench/data/travellers';
@@ -14,6 +15,7 @@ const { batchCount, batchSize } = selectByScale({
   full: { batchCount: 8, batchSize: 30 },
 });
 const BAD_WEIGHTS = [6, 2, 0];
+const SEEDS_PER_ACCOUNT = 1000;
 
 /** The server's answers when it has no keys for Apple or the stores, so that it calls neither. */
 const UNCONFIGURED_CODES = ['apple_unavailable', 'store_not_configured'];
@@ -56,11 +58,13 @@ test('no generated request causes a server error, and none makes a later read fa
     const failures: string[] = [];
     const succeeded = new Set<string>();
     const counts = { operations: OPERATIONS.length, requests: 0, accepted: 0 };
-    let seed = SEED;
+    const seeds = new Map<Entities, number>();
 
     async function sendRequests(operation: Operation, entities: Entities, badWeight, numRuns) {
+      const seed = Number(seeds.get(entities));
+      seeds.set(entities, seed + 1);
       const arbitrary = generateRequest(operation, { entities, images, badWeight });
-      for (const request of fc.sample(arbitrary, { seed: seed++, numRuns })) {
+      for (const request of fc.sample(arbitrary, { seed, numRuns })) {
         const { status, code } = await sendRequest(stack.server.url, request);
         counts.requests += 1;
         if (status < 400) {
@@ -84,21 +88,28 @@ test('no generated request causes a server error, and none makes a later read fa
       2 * batchCount * (writes.length + 1),
       'all',
     );
-    const createNextEntities = () => {
-      const [owner, pal] = travellers.splice(0, 2);
-      return createEntities(stack, { owner, pal }, images[0]);
-    };
 
-    for (let batchIndex = 0; batchIndex < batchCount; batchIndex++) {
-      const sharedEntities = await createNextEntities();
+    /** The seed depends only on `index`, and not on the order in which concurrent work runs. */
+    async function createSeededEntities(index: number) {
+      const [owner, pal] = travellers.slice(2 * index);
+      const entities = await createEntities(stack, { owner, pal }, images[0]);
+      seeds.set(entities, SEED + index * SEEDS_PER_ACCOUNT);
+      return entities;
+    }
+
+    async function runAllOperations(batchIndex: number) {
+      let index = batchIndex * (writes.length + 1);
+      const sharedEntities = await createSeededEntities(index++);
       for (const read of OPERATIONS.filter(isRead)) await runBatch(read, sharedEntities);
       for (const write of writes) {
-        const entities = await createNextEntities();
+        const entities = await createSeededEntities(index++);
         await runBatch(write, entities);
         if (!write.requestBody) continue;
         for (const read of OPERATIONS.filter(isRead)) await sendRequests(read, entities, 0, 1);
       }
     }
+
+    await Promise.all(range(batchCount).map(runAllOperations));
 
     // SIGTERM would wait for the render in progress.
     await stack.server.stop('SIGKILL');
