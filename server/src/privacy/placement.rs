@@ -21,8 +21,9 @@ const MAX_SHIFT_RATIO: f64 = 0.5;
 pub const SAME_SITE_M: f64 = 100.0;
 /// A shorter segment at either end of a day may be a bad fix, far from the real start or end.
 const MIN_TERMINAL_SEGMENT_M: f64 = 100.0;
-/// About 5 km. An account's zones in one cell share an offset.
-const OFFSET_CELL_DEG: f64 = 0.05;
+/// About 1 km. An account's zones in one cell share an offset. A larger cell would often hold both
+/// a home and a known site, and a smaller one would often split the positions of one home.
+const OFFSET_CELL_DEG: f64 = 0.01;
 
 /// What zone placement needs to know about a day, published or not.
 pub struct DayOutline {
@@ -175,14 +176,22 @@ fn create_zone(kind: ZoneKind, site: Coord, radius_m: f64, seed: Uuid) -> Privac
 /// site, such as a hut or yesterday's camp, reveals its offset, which must not hold elsewhere. Camp
 /// zones have their own, since two circles of different radii with one offset would give the site.
 fn derive_unit_offset(seed: Uuid, kind: ZoneKind, site: Coord) -> Coord {
-    let cell = [site.x, site.y].map(|degrees| (degrees / OFFSET_CELL_DEG).floor().to_le_bytes());
+    // The grid's origin is secret, or two circles at one site would place it on a known cell edge.
+    let grid_origin = Coord::from(derive_fractions(seed, &[]));
+    let cell = site / OFFSET_CELL_DEG - grid_origin;
+    let key = [cell.x, cell.y, f64::from(kind == ZoneKind::Camp)];
+    let key_bytes = key.map(|value| value.floor().to_le_bytes());
+    let [turn, area] = derive_fractions(seed, key_bytes.as_flattened());
+    Coord::from((turn * TAU).sin_cos()) * area.sqrt()
+}
+
+/// Returns two uniform values from 0 to 1, which are unpredictable without `seed`.
+fn derive_fractions(seed: Uuid, key: &[u8]) -> [f64; 2] {
     let digest = Sha256::new()
         .chain_update(seed)
-        .chain_update([u8::from(kind == ZoneKind::Camp)])
-        .chain_update(cell.as_flattened())
+        .chain_update(key)
         .finalize();
-    let [turn, area] = [0, 2].map(|index| {
+    [0, 2].map(|index| {
         f64::from(u16::from_le_bytes([digest[index], digest[index + 1]])) / f64::from(u16::MAX)
-    });
-    Coord::from((turn * TAU).sin_cos()) * area.sqrt()
+    })
 }

@@ -146,6 +146,35 @@ async fn the_shift_at_a_known_end_does_not_hold_for_the_home() {
 }
 
 #[tokio::test]
+async fn the_shift_at_a_station_across_town_does_not_hold_for_the_home() {
+    let app = TestApp::start().await;
+    let mut journey = start_seeded_journey(&app).await;
+    let (home, station) = ((500.0, 500.0), (2000.0, 500.0));
+    journey.record_day(&[home, HUT, station]).await;
+    journey.finish_trip().await;
+
+    let home_shift_m = measure_shift_m(&journey, 0, home).await;
+    let station_shift_m = measure_shift_m(&journey, 1, station).await;
+
+    assert!(Euclidean.distance(home_shift_m, station_shift_m) > 20.0);
+}
+
+/// Two circles at one site would otherwise show that it lies on a known meridian or parallel.
+#[tokio::test]
+async fn the_shift_does_not_change_at_round_coordinates() {
+    let app = TestApp::start().await;
+    let mut journey = start_seeded_journey(&app).await;
+    let (start, end) = ((-5.0, -5.0), (5.0, 5.0));
+    journey.record_day(&[start, HUT, end]).await;
+    journey.finish_trip().await;
+
+    let start_shift_m = measure_shift_m(&journey, 0, start).await;
+    let end_shift_m = measure_shift_m(&journey, 1, end).await;
+
+    assert!(Euclidean.distance(start_shift_m, end_shift_m) < 2.0);
+}
+
+#[tokio::test]
 async fn the_camp_zone_is_a_tenth_of_the_day_within_its_limits() {
     let app = TestApp::start().await;
     for (distance_m, expected) in [(3000.0, 500.0), (12_000.0, 1200.0), (30_000.0, 2000.0)] {
