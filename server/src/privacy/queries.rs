@@ -7,7 +7,7 @@ use sqlx::PgPool;
 use sqlx::types::Json;
 use uuid::Uuid;
 
-use super::stays::Stay;
+use super::stays::{Stay, list_gap_stays};
 use crate::geometry::{DayGeometry, Resolution};
 
 pub struct TripPrivacy {
@@ -60,25 +60,15 @@ pub async fn list_other_terminal_days(
         .await
 }
 
-/// Returns the stays after the days of each other finished trip of the owner that has zones.
+/// Returns the stays of the owner's other trips with zones, up to where each was last finished.
 pub async fn list_other_stays(pool: &PgPool, trip_id: Uuid) -> sqlx::Result<Vec<Stay>> {
-    let rows = sqlx::query!(
-        r#"SELECT fix_lon AS "lon!", fix_lat AS "lat!", days.ended_at,
-                  lead(days.started_at) OVER (PARTITION BY trips.id ORDER BY days.started_at)
-                      AS next_started_at
-           FROM trips JOIN days ON days.trip_id = trips.id
-           LEFT JOIN public_pages ON public_pages.trip_id = trips.id
-           WHERE trips.owner_id = (SELECT owner_id FROM trips WHERE id = $1) AND trips.id <> $1
-             AND trips.state = 'finished' AND has_zones IS NOT false AND fix_lat IS NOT NULL"#,
-        trip_id,
-    )
-    .fetch_all(pool)
-    .await?;
-    let stays = rows.into_iter().filter_map(|row| {
-        Some(Stay {
-            site: (row.lon, row.lat).into(),
-            duration: row.next_started_at? - row.ended_at?,
-        })
+    let gaps = sqlx::query_file!("src/privacy/list_day_gaps.sql", trip_id)
+        .fetch_all(pool)
+        .await?;
+    let stays = gaps.into_iter().flat_map(|gap| {
+        let positions = [(gap.end_lon, gap.end_lat), (gap.start_lon, gap.start_lat)];
+        let duration = gap.started_at - gap.ended_at;
+        list_gap_stays(positions.into_iter().map(Coord::from), duration)
     });
     Ok(stays.collect())
 }

@@ -14,7 +14,7 @@ use crate::geometry::Resolution;
 use crate::geometry::lines::decode_lines;
 use crate::media::photos::Photo;
 
-/// A trip's zones and published days. Loading them reads no points, so each image request can.
+/// A trip's zones and published days. Loading them scans no track, so each image request can.
 pub struct PrivacyRules {
     pub(super) trip_id: Uuid,
     pub(super) is_active: bool,

@@ -11,9 +11,9 @@ const MIN_NIGHT: TimeDelta = TimeDelta::hours(6);
 
 #[derive(Clone, Copy)]
 pub struct Stay {
-    pub site: Coord,
+    site: Coord,
     /// From the end of a day to the start of the next.
-    pub duration: TimeDelta,
+    duration: TimeDelta,
 }
 
 impl Stay {
@@ -42,13 +42,21 @@ pub fn list_long_stay_sites(days: &[DayOutline], other_trip_stays: &[Stay]) -> V
         .collect()
 }
 
-/// If a day starts elsewhere than the previous one ended, the nights may have been at either site.
+/// `positions` are a day's end and the next day's start. If they differ, the nights may have been
+/// at either.
+pub fn list_gap_stays(
+    positions: impl Iterator<Item = Coord>,
+    duration: TimeDelta,
+) -> impl Iterator<Item = Stay> {
+    (merge_sites(positions).into_iter()).map(move |site| Stay { site, duration })
+}
+
 fn list_stays(days: &[DayOutline]) -> Vec<Stay> {
     let located_days: Vec<_> = days.iter().filter(|day| !day.lines.is_empty()).collect();
     let stays = located_days.array_windows().flat_map(|[day, next_day]| {
         let duration = next_day.started_at - day.ended_at.unwrap_or(next_day.started_at);
-        let sites = day.list_ends().into_iter().chain(next_day.list_starts());
-        (merge_sites(sites).into_iter()).map(move |site| Stay { site, duration })
+        let positions = day.list_ends().into_iter().chain(next_day.list_starts());
+        list_gap_stays(positions, duration)
     });
     stays.collect()
 }

@@ -24,7 +24,7 @@
 <h2>Who can see where you are</h2>
 <ul>
   <li><b>People with your live link</b> see your exact position, track and photos. The link ends when you stop sharing, or 24 hours after the trip finishes.</li>
-  <li><b>People with your public page’s link</b> see finished days and their photos. Unless you switch privacy zones off, the page and your reels hide the trip’s start and end, anywhere you stayed more than one night, and your latest stop while you travel. You can switch the page off.</li>
+  <li><b>People with your public page’s link</b> see finished days and their photos. Unless you switch privacy zones off, the page and your reels hide the trip’s start and end, anywhere you stayed more than one night between recorded days, and your latest stop while you travel. You can switch the page off.</li>
   <li><b>Your Guardian</b> sees your name, trip and return time, and your position only during an alert.</li>
   <li><b>Pals</b> see you only if you choose to be visible, and only while a day is open. They get a rough distance. If you both agree to meet, they see your position for up to 24 hours.</li>
   <li><b>Pals within about 10 km</b> see your position during an alert if you chose that, or if you send an SOS with no Guardian.</li>

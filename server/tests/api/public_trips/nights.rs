@@ -116,6 +116,45 @@ async fn a_single_night_is_hidden_once_another_trip_spends_one_there() {
 }
 
 #[tokio::test]
+async fn a_night_at_a_days_start_counts_on_other_trips() {
+    let app = TestApp::start().await;
+    record_last_day(&mut record_first_day(&app).await, &[HOUSE, EAST]).await;
+
+    let mut journey = record_first_day(&app).await;
+    record_last_day(&mut journey, &[HOUSE, EAST]).await;
+
+    assert!(journey.measure_clearance_m(HOUSE).await > 200.0);
+}
+
+#[tokio::test]
+async fn reopening_a_trip_keeps_its_nights_counted_on_other_trips() {
+    let app = TestApp::start().await;
+    let mut reopened_journey = record_first_day(&app).await;
+    record_last_day(&mut reopened_journey, &[STOP, EAST]).await;
+    let mut journey = record_first_day(&app).await;
+    record_last_day(&mut journey, &[STOP, EAST]).await;
+
+    reopened_journey.reopen_trip().await;
+
+    assert!(journey.measure_clearance_m(STOP).await > 200.0);
+}
+
+#[tokio::test]
+async fn a_night_since_a_trip_was_reopened_leaves_no_gap_in_another_page() {
+    let app = TestApp::start().await;
+    let mut journey = record_first_day(&app).await;
+    record_last_day(&mut journey, &[STOP, EAST]).await;
+    let mut reopened_journey = Journey::start(&app).await;
+    record_last_day(&mut reopened_journey, &[WEST, HOUSE]).await;
+    reopened_journey.reopen_trip().await;
+
+    reopened_journey.record_day(&[HOUSE, STOP]).await;
+    reopened_journey.record_day(&[STOP, EAST]).await;
+
+    assert!(journey.measure_clearance_m(STOP).await < 5.0);
+}
+
+#[tokio::test]
 async fn the_former_end_of_a_reopened_trip_stays_hidden() {
     let app = TestApp::start().await;
     let mut journey = record_first_day(&app).await;
