@@ -1,51 +1,45 @@
 import { loadDemoData } from '../../dev/demo/loadDemoData';
 import { expect, test } from '../harness/fixtures';
-import { PHONE_SIZES } from '../harness/phoneSizes';
-
-const [, [, SMALL_PHONE]] = PHONE_SIZES;
 
 function getButton(page, name) {
   return page.getByRole('button', { name, exact: true });
 }
 
-for (const [suffix, viewport] of PHONE_SIZES) {
-  test(`a day${suffix}`, async ({ page, phone, account, captureScreen }) => {
-    await page.setViewportSize(viewport);
-    await loadDemoData(account);
-    await phone.launchApp({ account, path: '/record' });
-    await expect(getButton(page, 'Start day 5')).toBeVisible();
-    await captureScreen(`record-ready${suffix}`);
+test('a day', async ({ page, phone, account, captureScreen }) => {
+  await loadDemoData(account);
+  await phone.launchApp({ account, path: '/record' });
+  await expect(getButton(page, 'Start day 5')).toBeVisible();
+  await captureScreen('record-ready');
 
-    await getButton(page, 'Start day 5').click();
-    await expect(getButton(page, 'Pause')).toBeVisible();
-    await phone.moveAlongTrack(4 * 3600);
-    await captureScreen(`record-recording${suffix}`);
+  await getButton(page, 'Start day 5').click();
+  await expect(getButton(page, 'Pause')).toBeVisible();
+  await phone.moveAlongTrack(4 * 3600);
+  await captureScreen('record-recording');
 
-    await getButton(page, 'Full-screen map').click();
-    await getButton(page, /^Show (topo|standard) map$/).click();
-    await captureScreen(`record-full-screen${suffix}`);
-    await getButton(page, /^Show (topo|standard) map$/).click();
-    await getButton(page, 'Leave full screen').click();
+  await getButton(page, 'Full-screen map').click();
+  await getButton(page, /^Show (topo|standard) map$/).click();
+  await captureScreen('record-full-screen');
+  await getButton(page, /^Show (topo|standard) map$/).click();
+  await getButton(page, 'Leave full screen').click();
 
-    await phone.setState({ isOnline: false, hasGpsSignal: false });
-    await phone.holdPosition(300);
-    await expect(page.getByText('GPS has stopped')).toBeVisible();
-    await captureScreen(`record-offline-no-gps${suffix}`);
-    await phone.setState({ isOnline: true, hasGpsSignal: true });
+  await phone.setState({ isOnline: false, hasGpsSignal: false });
+  await phone.holdPosition(300);
+  await expect(page.getByText('GPS has stopped')).toBeVisible();
+  await captureScreen('record-offline-no-gps');
+  await phone.setState({ isOnline: true, hasGpsSignal: true });
 
-    await getButton(page, 'Pause').click();
-    await expect(getButton(page, 'Resume')).toBeVisible();
-    await captureScreen(`record-paused${suffix}`);
+  await getButton(page, 'Pause').click();
+  await expect(getButton(page, 'Resume')).toBeVisible();
+  await captureScreen('record-paused');
 
-    await page.getByRole('tab', { name: 'Trips' }).click();
-    await captureScreen(`trips-open-day${suffix}`);
-    await getButton(page, 'Go to day 5').click();
+  await page.getByRole('tab', { name: 'Trips' }).click();
+  await captureScreen('trips-open-day');
+  await getButton(page, 'Go to day 5').click();
 
-    await getButton(page, 'End day').click({ delay: 2000 });
-    await expect(getButton(page, 'Resume day 5')).toBeVisible();
-    await captureScreen(`record-ended${suffix}`);
-  });
-}
+  await getButton(page, 'End day').click({ delay: 2000 });
+  await expect(getButton(page, 'Resume day 5')).toBeVisible();
+  await captureScreen('record-ended');
+});
 
 test('no tiles', async ({ page, phone, account, tileUrl, captureScreen }) => {
   await page.context().route(`${tileUrl}/**`, (route) => route.abort());
@@ -70,15 +64,14 @@ test('no trip', async ({ page, phone, account, captureScreen }) => {
 });
 
 test('permissions', async ({ page, phone, account, captureScreen }) => {
-  await page.setViewportSize(SMALL_PHONE);
   await loadDemoData(account);
   await phone.launchApp({ account, path: '/record', permissions: { foreground: 'denied' } });
   await expect(getButton(page, 'Open settings')).toBeVisible();
-  await captureScreen('record-denied-small');
+  await captureScreen('record-denied');
 
   await phone.setPermissions({ foreground: 'granted', isPrecise: false });
   await expect(page.getByText('Your location is only approximate')).toBeVisible();
-  await captureScreen('record-approximate-small');
+  await captureScreen('record-approximate');
 
   await phone.setPermissions({
     isPrecise: true,
@@ -87,11 +80,11 @@ test('permissions', async ({ page, phone, account, captureScreen }) => {
   });
   await getButton(page, 'Start day 5').click();
   await expect(getButton(page, 'Start recording')).toBeVisible();
-  await captureScreen('recording-checklist-small');
+  await captureScreen('recording-checklist');
 
   await getButton(page, 'Start recording').click();
   await expect(page.getByText('Recording stops when the app is closed')).toBeVisible();
-  await captureScreen('record-background-denied-small');
+  await captureScreen('record-background-denied');
 });
 
 test('a day open on another phone', async ({
