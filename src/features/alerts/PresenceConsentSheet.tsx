@@ -29,23 +29,25 @@ export function PresenceConsentSheet(): ReactElement {
       isVisible={isRecording && user?.isVisibleToPals === null && answeredUserId !== user.id}
       title="Let other travellers see you?"
       onClose={() => saveAnswer(false)}
+      footer={
+        <View style={styles.answers}>
+          <Button
+            label="Stay hidden"
+            variant="tonal"
+            size="medium"
+            onPress={() => saveAnswer(false)}
+            style={styles.answer}
+          />
+          <Button
+            label="Be visible"
+            size="medium"
+            onPress={() => saveAnswer(true)}
+            style={styles.answer}
+          />
+        </View>
+      }
     >
       <VisibilityDetails />
-      <View style={styles.answers}>
-        <Button
-          label="Stay hidden"
-          variant="tonal"
-          size="medium"
-          onPress={() => saveAnswer(false)}
-          style={styles.answer}
-        />
-        <Button
-          label="Be visible"
-          size="medium"
-          onPress={() => saveAnswer(true)}
-          style={styles.answer}
-        />
-      </View>
       <Text variant="caption" color="textMuted" align="center">
         Your day is recording. You can change this in Settings.
       </Text>
