@@ -41,6 +41,14 @@ impl Camera {
         Self { transform, scale }
     }
 
+    fn round_translation(self) -> Self {
+        let translation = self.transform.translation().round();
+        Self {
+            transform: self.transform.with_translation(translation),
+            ..self
+        }
+    }
+
     /// Returns the visible rectangle in world coordinates.
     pub fn get_viewport(&self) -> Rect {
         self.transform.inverse().transform_rect_bbox(FRAME_RECT)
@@ -71,11 +79,17 @@ pub fn plan_cameras(route: &Route) -> Vec<Camera> {
             overview_scale * drift,
         );
         let weight = get_follow_weight(time_s);
-        Camera::new(
+        let camera = Camera::new(
             target,
             (overview.transform * target).lerp(FOLLOW_AREA.center(), weight),
             overview.scale * (follow_scale / overview.scale).powf(weight),
-        )
+        );
+        // Panning by whole pixels lets the backdrop be copied, which is sharper and much faster.
+        if weight < 1.0 {
+            camera
+        } else {
+            camera.round_translation()
+        }
     };
     targets.into_iter().enumerate().map(plan_camera).collect()
 }

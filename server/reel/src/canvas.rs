@@ -5,7 +5,7 @@ use std::sync::Arc;
 use anyhow::{Context, Result};
 use parley::PositionedLayoutItem;
 use vello_cpu::kurbo::{Affine, BezPath, Cap, Circle, Point, Rect, Shape, Stroke};
-use vello_cpu::peniko::{Color, Gradient, ImageSampler};
+use vello_cpu::peniko::{Color, ImageSampler};
 use vello_cpu::{
     Glyph, Image, ImageSource, Pixmap, PixmapMut, RasterizerSettings, RenderContext, Resources,
     TargetInit,
@@ -13,9 +13,11 @@ use vello_cpu::{
 
 use crate::raster::get_size;
 use crate::text::Text;
-use crate::theme::{FRAME_RECT, SCRIM};
+use crate::theme::SCRIM;
 
 const CURVE_TOLERANCE_PX: f64 = 0.1;
+/// In standard deviations of the blur.
+const SHADOW_EXTENT: f64 = 2.5;
 
 pub struct Canvas {
     context: RenderContext,
@@ -87,22 +89,6 @@ impl Canvas {
         self.context.stroke_path(path);
     }
 
-    /// Fills the frame's width with `color`, at the alpha that `stops` gives for each y in pixels.
-    pub fn fill_gradient(&mut self, color: Color, stops: &[(f64, f64)], opacity: f64) {
-        if opacity <= 0.0 {
-            return;
-        }
-        for pair in stops.windows(2) {
-            let [(start_y, start_alpha), (end_y, end_alpha)] = [pair[0], pair[1]];
-            let gradient = Gradient::new_linear((0.0, start_y), (0.0, end_y)).with_stops(
-                [start_alpha, end_alpha].map(|alpha| color.with_alpha((alpha * opacity) as f32)),
-            );
-            self.context.set_paint(gradient);
-            self.context
-                .fill_rect(&Rect::new(0.0, start_y, FRAME_RECT.x1, end_y));
-        }
-    }
-
     /// Fills `shape` with `image`, which is stretched over `image_rect`.
     pub fn fill_image(&mut self, shape: &impl Shape, image: &Arc<Pixmap>, image_rect: Rect) {
         let size = get_size(image);
@@ -120,10 +106,19 @@ impl Canvas {
         self.context.reset_paint_transform();
     }
 
-    pub fn draw_shadow(&mut self, rect: Rect, corner_radius: f64, blur_px: f64) {
+    /// Leaves out `covered_rect`, which the caller must fill, since blurred pixels are costly.
+    pub fn draw_shadow(&mut self, rect: Rect, covered_rect: Rect, radius: f64, blur_px: f64) {
+        let extent = SHADOW_EXTENT * blur_px;
+        let mut path = rect.inflate(extent, extent).to_path(CURVE_TOLERANCE_PX);
+        path.extend(covered_rect.to_path(CURVE_TOLERANCE_PX).reverse_subpaths());
         self.context.set_paint(SCRIM.with_alpha(0.38));
-        self.context
-            .fill_blurred_rounded_rect(&rect, corner_radius as f32, blur_px as f32);
+        self.context.fill_blurred_rounded_rect_in(
+            &path,
+            &rect,
+            radius as f32,
+            blur_px as f32,
+            false,
+        );
     }
 
     /// `origin` is the left end of the first baseline.

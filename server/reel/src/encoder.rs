@@ -4,7 +4,7 @@ use std::ffi::OsString;
 use std::io::{self, Read, Seek, Write};
 use std::path::{self, Path, PathBuf};
 use std::process::{Child, ChildStdin, Command, ExitStatus, Stdio};
-use std::sync::mpsc::sync_channel;
+use std::sync::mpsc::{channel, sync_channel};
 use std::time::{Duration, Instant};
 use std::{fs::File, panic, thread};
 
@@ -19,14 +19,18 @@ use crate::theme::{FRAME_HEIGHT, FRAME_WIDTH};
 use crate::timeline::{FRAME_COUNT, FRAME_RATE};
 
 const INPUT_OPTIONS: &str = "-hide_banner -loglevel error -y -f rawvideo -pixel_format yuv420p";
-/// The rate limit keeps 12 seconds under 12 MB, and the thread count bounds the memory.
+/// The rate limit keeps 12 seconds under 12 MB. The thread count and the length of the lookahead
+/// thread's queue bound the memory.
 const OUTPUT_OPTIONS: &str = "-c:v libx264 -preset veryfast -crf 21 -maxrate 7M -bufsize 7M \
-    -threads 4 -pix_fmt yuv420p -movflags +faststart -f mp4";
+    -threads 5 -x264-params sync-lookahead=1 -pix_fmt yuv420p -movflags +faststart -f mp4";
 /// Given for both input and output, so that ffmpeg tags the frames and does not convert them.
 const COLOR_OPTIONS: &str =
     "-color_range tv -colorspace bt709 -color_primaries bt709 -color_trc bt709";
 const LOWEST_PRIORITY: i32 = 19;
 const QUEUED_FRAME_COUNT: usize = 3;
+/// The most that Linux allows by default. At 64 KiB, a frame takes about 50 thread switches.
+#[cfg(target_os = "linux")]
+const PIPE_SIZE_BYTES: usize = 1 << 20;
 const MAX_LOG_BYTES: u64 = 2000;
 const EXIT_POLL_INTERVAL: Duration = Duration::from_millis(20);
 
@@ -73,6 +77,10 @@ pub fn encode_video(
         .stdin
         .take()
         .context("ffmpeg has no standard input")?;
+    #[cfg(target_os = "linux")]
+    if let Err(error) = rustix::pipe::fcntl_setpipe_size(&stdin, PIPE_SIZE_BYTES) {
+        tracing::debug!(%error, "cannot enlarge the pipe to ffmpeg");
+    }
     let (stream_result, exit_result) = thread::scope(|scope| {
         let supervisor = scope.spawn(|| wait_for_exit(ffmpeg, encoder.timeout));
         (stream_frames(stdin, draw_frame), supervisor.join())
@@ -143,19 +151,24 @@ fn stream_frames(
     let (width, height) = (u32::from(FRAME_WIDTH), u32::from(FRAME_HEIGHT));
     thread::scope(|scope| {
         let (sender, receiver) = sync_channel::<YuvPlanarImageMut<u8>>(QUEUED_FRAME_COUNT);
+        let (spare_sender, spare_images) = channel();
         let writer = scope.spawn(move || {
-            receiver.into_iter().try_for_each(|image| {
-                let planes = [&image.y_plane, &image.u_plane, &image.v_plane];
-                planes
-                    .iter()
-                    .try_for_each(|plane| stdin.write_all(plane.borrow()))
-            })
+            for image in receiver {
+                for plane in [&image.y_plane, &image.u_plane, &image.v_plane] {
+                    stdin.write_all(plane.borrow())?;
+                }
+                // This fails only once drawing has failed, and that error is the one reported.
+                spare_sender.send(image).ok();
+            }
+            Ok(())
         });
 
         let mut rgba = vec![0; (width * height * 4) as usize];
         for frame_index in 0..FRAME_COUNT {
             draw_frame(frame_index, &mut rgba)?;
-            let mut image = YuvPlanarImageMut::alloc(width, height, YuvChromaSubsampling::Yuv420);
+            let mut image = spare_images.try_recv().unwrap_or_else(|_| {
+                YuvPlanarImageMut::alloc(width, height, YuvChromaSubsampling::Yuv420)
+            });
             let (range, matrix) = (YuvRange::Limited, YuvStandardMatrix::Bt709);
             rgba_to_yuv420(
                 &mut image,

@@ -5,7 +5,7 @@ use anyhow::{Context, Result};
 use crate::backdrop::Backdrop;
 use crate::canvas::Canvas;
 use crate::description::ReelDescription;
-use crate::raster::FrameScaler;
+use crate::frame_scaler::FrameScaler;
 use crate::scenes::{
     Cover, DayMarkers, Footer, Header, PhotoCards, Title, TotalsCard, draw_ring_label, scrims,
     track,
@@ -37,10 +37,16 @@ impl<'a> FrameRenderer<'a> {
     /// Decodes the tiles and photos. Those that cannot be read are logged and left out.
     pub fn new(description: &'a ReelDescription, tile_images: &TileImages) -> Result<Self> {
         let storyboard = Storyboard::new(description)?;
-        let cover = Cover::load(&description.photos);
-        let photo_cards = PhotoCards::load(description, &storyboard);
-        let backdrop = Backdrop::new(&storyboard, tile_images)?;
-        let mut typesetter = Typesetter::new();
+        let load_photos = || {
+            rayon::join(
+                || Cover::load(&description.photos),
+                || PhotoCards::load(description, &storyboard),
+            )
+        };
+        let load_backdrop = || Backdrop::new(&storyboard, tile_images);
+        let (backdrop, ((cover, photo_cards), mut typesetter)) =
+            rayon::join(load_backdrop, || rayon::join(load_photos, Typesetter::new));
+        let backdrop = backdrop?;
         Ok(Self {
             day_markers: DayMarkers::new(description, &storyboard, &mut typesetter),
             title: Title::new(description, cover.is_some(), &mut typesetter),
@@ -75,9 +81,9 @@ impl<'a> FrameRenderer<'a> {
                 .draw(&mut self.scaler, rgba, &camera, time_s)?;
             let (canvas, route) = (&mut self.canvas, &self.storyboard.route);
             if self.cover.is_none() {
-                scrims::draw_map_title_scrim(canvas, time_s);
+                scrims::draw_map_title_scrim(rgba, time_s);
             }
-            scrims::draw_totals_scrim(canvas, time_s);
+            scrims::draw_totals_scrim(rgba, time_s);
             track::draw_lines(canvas, route, &camera, time_s, self.cover.is_none());
             if !route.is_geographic {
                 let days = &self.description.days;
@@ -85,14 +91,15 @@ impl<'a> FrameRenderer<'a> {
             }
             self.day_markers.draw(canvas, &camera, time_s);
             self.photo_cards.draw_pins(canvas, &camera, time_s);
-            scrims::draw_header_scrim(canvas, time_s);
+            canvas.composite(rgba)?;
+            scrims::draw_header_scrim(rgba, time_s);
             track::draw_head(canvas, route, &camera, time_s);
             self.photo_cards.draw_cards(canvas, &camera, time_s);
         }
         if let Some(cover) = self.cover.as_ref().filter(|_| cover_opacity > 0.0) {
             self.canvas.composite(rgba)?;
             cover.draw(&mut self.scaler, rgba, time_s)?;
-            scrims::draw_cover_scrim(&mut self.canvas, time_s);
+            scrims::draw_cover_scrim(rgba, time_s);
         }
         self.draw_captions(time_s, cover_opacity);
         self.canvas.composite(rgba)

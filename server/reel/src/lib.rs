@@ -19,6 +19,7 @@ pub mod figures;
 #[cfg(test)]
 mod fixtures;
 mod frame;
+mod frame_scaler;
 mod link_preview;
 mod photo_schedule;
 mod projection;

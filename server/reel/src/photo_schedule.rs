@@ -9,8 +9,9 @@ use crate::projection::project_position;
 use crate::route::{Route, RouteDay};
 use crate::timeline::{TITLE_END_S, TOTALS_START_S, find_arrival_time_s, interpolate};
 
-/// From a card's arrival until it has become a pin.
-pub const CARD_DURATION_S: f64 = 1.5;
+/// A card closes this long after the next one arrives.
+const OVERLAP_S: f64 = 0.35;
+const MAX_CARD_DURATION_S: f64 = 2.4;
 const FIRST_ARRIVAL_S: f64 = TITLE_END_S + 0.5;
 const LAST_ARRIVAL_S: f64 = TOTALS_START_S - 1.4;
 const MIN_INTERVAL_S: f64 = 1.15;
@@ -18,6 +19,8 @@ const MIN_INTERVAL_S: f64 = 1.15;
 pub struct ScheduledPhoto<'a> {
     pub path: &'a Path,
     pub arrival_s: f64,
+    /// When the card has become a pin.
+    pub end_s: f64,
     /// Where it was taken, in world coordinates.
     pub point: Option<Point>,
 }
@@ -46,6 +49,7 @@ pub fn schedule_photos<'a>(
             ScheduledPhoto {
                 path: &photo.path,
                 arrival_s,
+                end_s: TOTALS_START_S,
                 point,
             }
         })
@@ -53,7 +57,7 @@ pub fn schedule_photos<'a>(
     candidates.sort_by(|left, right| left.arrival_s.total_cmp(&right.arrival_s));
 
     // Of the photos that the line has passed, the latest is the nearest to the head.
-    let mut schedule = Vec::new();
+    let mut schedule: Vec<ScheduledPhoto> = Vec::new();
     let mut candidates = candidates.into_iter().peekable();
     let mut available_s = FIRST_ARRIVAL_S;
     while let Some(photo) = candidates.next() {
@@ -63,7 +67,14 @@ pub fn schedule_photos<'a>(
                 .is_some_and(|next| next.arrival_s <= available_s);
         let arrival_s = photo.arrival_s.max(available_s);
         if !is_superseded && arrival_s <= LAST_ARRIVAL_S {
-            schedule.push(ScheduledPhoto { arrival_s, ..photo });
+            if let Some(previous) = schedule.last_mut() {
+                previous.end_s = previous.end_s.min(arrival_s + OVERLAP_S);
+            }
+            schedule.push(ScheduledPhoto {
+                arrival_s,
+                end_s: photo.end_s.min(arrival_s + MAX_CARD_DURATION_S),
+                ..photo
+            });
             available_s = arrival_s + MIN_INTERVAL_S;
         }
     }
@@ -126,6 +137,15 @@ mod tests {
                 .windows(2)
                 .all(|pair| pair[1].arrival_s - pair[0].arrival_s > 1.1)
         );
+    }
+
+    #[test]
+    fn a_card_stays_open_until_the_next_one_has_arrived() {
+        let mut description = build_trip(1, 0.05);
+        let day = &description.days[0];
+        description.photos = vec![build_photo(day, 10), build_photo(day, 17)];
+        let schedule = schedule_photos(&description, &Route::new(&description));
+        assert!((schedule[0].end_s - schedule[1].arrival_s - OVERLAP_S).abs() < 1e-9);
     }
 
     #[test]

@@ -1,16 +1,14 @@
-//! Decoding, scaling and blending of opaque RGBA images.
+//! Decoding, scaling and copying of opaque RGBA images.
 
 use std::io::Cursor;
 
 use anyhow::Result;
 use fast_image_resize::images::{TypedImage, TypedImageRef};
 use fast_image_resize::pixels::U8x4;
-use fast_image_resize::{FilterType, ResizeAlg, ResizeOptions, Resizer};
+use fast_image_resize::{ResizeOptions, Resizer};
 use image::{ImageReader, Limits};
-use vello_cpu::kurbo::{Rect, Size};
+use vello_cpu::kurbo::{Point, Rect, Size};
 use vello_cpu::{PixelMetadata, Pixmap};
-
-use crate::theme::{FRAME_HEIGHT, FRAME_WIDTH};
 
 const MAX_IMAGE_SIDE_PX: u32 = 8192;
 
@@ -46,19 +44,41 @@ pub fn get_size(image: &Pixmap) -> Size {
 
 /// Returns the centre of `source`, scaled to fill `width` by `height`.
 pub fn resize_to_fill(source: &Pixmap, width: u16, height: u16) -> Result<Pixmap> {
-    let mut rgba = vec![0; usize::from(width) * usize::from(height) * 4];
     let options = ResizeOptions::new().fit_into_destination(None);
-    resize_image(
-        &mut Resizer::new(),
-        source,
-        &mut rgba,
-        (width, height),
-        options,
-    )?;
+    resize_to_pixmap(source, width, height, options)
+}
+
+/// Returns `region` of `source`, scaled to `size`.
+pub fn resize_region(source: &Pixmap, region: Rect, size: Size) -> Result<Pixmap> {
+    // Rounding errors can put an edge just outside the image, which the resizer refuses.
+    let region = region.intersect(get_size(source).to_rect());
+    let options = ResizeOptions::new().crop(region.x0, region.y0, region.width(), region.height());
+    resize_to_pixmap(source, size.width as u16, size.height as u16, options)
+}
+
+/// `source` must lie inside `target` when its top left corner is at `origin`.
+pub fn copy_image(source: &Pixmap, target: &mut Pixmap, origin: Point) {
+    let (source_width, target_width) = (source.width().into(), target.width().into());
+    let target_rows = target.data_mut().chunks_exact_mut(target_width);
+    let source_rows = source.data().chunks_exact(source_width);
+    for (target_row, row) in target_rows.skip(origin.y as usize).zip(source_rows) {
+        target_row[origin.x as usize..][..source_width].copy_from_slice(row);
+    }
+}
+
+fn resize_to_pixmap(
+    source: &Pixmap,
+    width: u16,
+    height: u16,
+    options: ResizeOptions,
+) -> Result<Pixmap> {
+    let mut rgba = vec![0; usize::from(width) * usize::from(height) * 4];
+    let size = (width, height);
+    resize_image(&mut Resizer::new(), source, &mut rgba, size, options)?;
     Ok(build_opaque_pixmap(rgba, width, height))
 }
 
-fn resize_image(
+pub fn resize_image(
     resizer: &mut Resizer,
     source: &Pixmap,
     rgba: &mut [u8],
@@ -72,46 +92,4 @@ fn resize_image(
     )?;
     let mut target = TypedImage::<U8x4>::from_buffer(width.into(), height.into(), rgba)?;
     Ok(resizer.resize_typed(&source, &mut target, &options.use_alpha(false))?)
-}
-
-/// Fills whole frames from images, several times faster than the vector rasteriser does.
-#[derive(Default)]
-pub struct FrameScaler {
-    resizer: Resizer,
-    blend_buffer: Vec<u8>,
-}
-
-impl FrameScaler {
-    /// Scales the `crop` rectangle of `source` over the whole of `frame`.
-    pub fn draw_image(
-        &mut self,
-        frame: &mut [u8],
-        source: &Pixmap,
-        crop: Rect,
-        opacity: f64,
-    ) -> Result<()> {
-        if opacity <= 0.0 {
-            return Ok(());
-        }
-        let size = (FRAME_WIDTH, FRAME_HEIGHT);
-        let options = ResizeOptions::new()
-            .resize_alg(ResizeAlg::Convolution(FilterType::Bilinear))
-            .crop(crop.x0, crop.y0, crop.width(), crop.height());
-        if opacity >= 1.0 {
-            return resize_image(&mut self.resizer, source, frame, size, options);
-        }
-        self.blend_buffer.resize(frame.len(), 0);
-        resize_image(
-            &mut self.resizer,
-            source,
-            &mut self.blend_buffer,
-            size,
-            options,
-        )?;
-        let weight = u16::from((opacity * 256.0) as u8);
-        for (lower, &upper) in frame.iter_mut().zip(&self.blend_buffer) {
-            *lower = ((u16::from(*lower) * (256 - weight) + u16::from(upper) * weight) >> 8) as u8;
-        }
-        Ok(())
-    }
 }

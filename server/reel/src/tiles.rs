@@ -8,8 +8,6 @@ use crate::camera::Camera;
 use crate::timeline::{ease_in_out, get_follow_weight, get_frame_time_s};
 
 pub const MAX_TILE_COUNT: usize = 64;
-/// The side to which every tile is scaled.
-pub const TILE_SIZE_PX: f64 = 1024.0;
 /// A tile covers between this and twice this in the frame, so that its labels are legible on a phone.
 const MIN_DISPLAY_SIZE_PX: f64 = 880.0;
 
@@ -28,6 +26,8 @@ pub type TileImages = HashMap<TileId, Vec<u8>>;
 pub struct LayerPlan {
     /// The union of the frames' viewports, in world coordinates.
     pub bounds: Rect,
+    /// The width of the world in the layer's pixels, which are those of one camera.
+    pub scale: f64,
     zoom: u8,
     /// Column and row. Columns continue past the antimeridian.
     cells: BTreeSet<(i64, i64)>,
@@ -80,14 +80,10 @@ impl LayerPlan {
             .unwrap_or_default();
         Self {
             bounds,
+            scale,
             zoom,
             cells,
         }
-    }
-
-    /// Returns the width of the world in the layer's pixels.
-    pub fn get_scale(&self) -> f64 {
-        TILE_SIZE_PX * f64::from(1_u32 << self.zoom)
     }
 
     /// Yields each tile with its rectangle in world coordinates.

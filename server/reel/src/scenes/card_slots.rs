@@ -2,7 +2,7 @@
 
 use vello_cpu::kurbo::Point;
 
-use crate::photo_schedule::CARD_DURATION_S;
+use crate::photo_schedule::ScheduledPhoto;
 use crate::storyboard::Storyboard;
 use crate::timeline::{FRAME_RATE, get_frame_time_s, get_route_progress};
 
@@ -21,11 +21,11 @@ const HEAD_WEIGHT: f64 = 25.0;
 /// Returns an index in `SLOTS` other than `occupied_index`.
 pub fn select_slot(
     storyboard: &Storyboard,
-    arrival_s: f64,
+    photo: &ScheduledPhoto,
     occupied_index: Option<usize>,
 ) -> usize {
-    let [first_frame, end_frame] = [arrival_s, arrival_s + CARD_DURATION_S]
-        .map(|time_s| (time_s * FRAME_RATE as f64) as usize);
+    let [first_frame, end_frame] =
+        [photo.arrival_s, photo.end_s].map(|time_s| (time_s * FRAME_RATE as f64) as usize);
     let heads: Vec<Point> = (0..end_frame)
         .map(|frame_index| {
             storyboard

@@ -15,6 +15,8 @@ use crate::timeline::{
 const RADIUS_PX: f64 = 34.0;
 const OVERVIEW_SIZE: f64 = 0.76;
 const MIN_SPACING_PX: f64 = 2.0 * RADIUS_PX + 6.0;
+/// Wide enough for the line to show between markers.
+const MIN_OVERVIEW_SPACING_PX: f64 = 130.0;
 
 struct Marker {
     point: Point,
@@ -35,7 +37,7 @@ impl DayMarkers {
         let day_count = description.days.len();
         let interval = get_day_interval(day_count);
         let follow_scale = storyboard.cameras[FRAME_COUNT / 2].scale;
-        let overview_scale = storyboard.cameras[FRAME_COUNT - 1].scale / OVERVIEW_SIZE;
+        let overview_scale = storyboard.cameras[FRAME_COUNT - 1].scale;
 
         // In reverse, so that the last day has priority where markers would overlap.
         let mut markers: Vec<Marker> = Vec::new();
@@ -49,11 +51,14 @@ impl DayMarkers {
             let Some(end) = route_day.iter_vertices().next_back() else {
                 continue;
             };
-            let overlaps = |marker: &Marker, scale: f64| {
-                marker.point.distance(end.point) * scale < MIN_SPACING_PX
+            let get_distance = |marker: &Marker| marker.point.distance(end.point);
+            let overlaps = |marker: &Marker| get_distance(marker) * follow_scale < MIN_SPACING_PX;
+            let is_near_in_overview = |marker: &Marker| {
+                marker.is_in_overview
+                    && get_distance(marker) * overview_scale < MIN_OVERVIEW_SPACING_PX
             };
             let is_due = (offset + 1) % interval == 0 || offset + 1 == day_count;
-            if !is_due || markers.iter().any(|marker| overlaps(marker, follow_scale)) {
+            if !is_due || markers.iter().any(overlaps) {
                 continue;
             }
             let label_size = if day.index < 100 { 36.0 } else { 27.0 };
@@ -63,9 +68,7 @@ impl DayMarkers {
                     .layout_line(&day.index.to_string(), TextStyle::number(label_size)),
                 label_size,
                 arrival_s: find_arrival_time_s(end.progress),
-                is_in_overview: !markers
-                    .iter()
-                    .any(|marker| marker.is_in_overview && overlaps(marker, overview_scale)),
+                is_in_overview: !markers.iter().any(is_near_in_overview),
             });
         }
         Self(markers)

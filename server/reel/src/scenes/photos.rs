@@ -12,8 +12,9 @@ use super::card_slots::{CARD_SIDE_PX, SLOTS, select_slot};
 use crate::camera::Camera;
 use crate::canvas::Canvas;
 use crate::description::{Photo, ReelDescription};
-use crate::photo_schedule::{CARD_DURATION_S, schedule_photos};
-use crate::raster::{FrameScaler, decode_image, get_size, resize_to_fill};
+use crate::frame_scaler::FrameScaler;
+use crate::photo_schedule::schedule_photos;
+use crate::raster::{decode_image, get_size, resize_to_fill};
 use crate::storyboard::Storyboard;
 use crate::theme::{FRAME_HEIGHT, FRAME_WIDTH, SURFACE};
 use crate::timeline::{
@@ -51,6 +52,7 @@ struct Card {
     /// Scaled separately, since the rasteriser's filter aliases at a quarter size.
     thumbnail: Arc<Pixmap>,
     arrival_s: f64,
+    end_s: f64,
     point: Option<Point>,
     slot_index: usize,
 }
@@ -67,26 +69,21 @@ impl PhotoCards {
             let Ok(thumbnail) = resize_to_fill(&image, PIN_SIDE_PX, PIN_SIDE_PX) else {
                 continue;
             };
-            let open_card = cards
-                .last()
-                .filter(|card| card.get_end_s() > photo.arrival_s);
+            let open_card = cards.last().filter(|card| card.end_s > photo.arrival_s);
             cards.push(Card {
                 image: Arc::new(image),
                 thumbnail: Arc::new(thumbnail),
                 arrival_s: photo.arrival_s,
+                end_s: photo.end_s,
                 point: photo.point,
-                slot_index: select_slot(
-                    storyboard,
-                    photo.arrival_s,
-                    open_card.map(|card| card.slot_index),
-                ),
+                slot_index: select_slot(storyboard, &photo, open_card.map(|card| card.slot_index)),
             });
         }
         Self(cards)
     }
 
     pub fn draw_pins(&self, canvas: &mut Canvas, camera: &Camera, time_s: f64) {
-        for card in self.0.iter().filter(|card| time_s >= card.get_end_s()) {
+        for card in self.0.iter().filter(|card| time_s >= card.end_s) {
             card.draw(canvas, camera, time_s);
         }
     }
@@ -95,7 +92,7 @@ impl PhotoCards {
         for card in self
             .0
             .iter()
-            .filter(|card| (card.arrival_s..card.get_end_s()).contains(&time_s))
+            .filter(|card| (card.arrival_s..card.end_s).contains(&time_s))
         {
             card.draw(canvas, camera, time_s);
         }
@@ -103,13 +100,9 @@ impl PhotoCards {
 }
 
 impl Card {
-    fn get_end_s(&self) -> f64 {
-        self.arrival_s + CARD_DURATION_S
-    }
-
     fn draw(&self, canvas: &mut Canvas, camera: &Camera, time_s: f64) {
         let opening = ease_out_with_overshoot(time_s, self.arrival_s..self.arrival_s + 0.45);
-        let closing = ease_in_out(time_s, self.get_end_s() - CLOSING_S..self.get_end_s());
+        let closing = ease_in_out(time_s, self.end_s - CLOSING_S..self.end_s);
         let (slot_center, slot_angle) = SLOTS[self.slot_index];
         let anchor = self
             .point
@@ -132,6 +125,7 @@ impl Card {
         canvas.draw_group(transform, 1.0, |canvas| {
             canvas.draw_shadow(
                 rect + Vec2::new(0.0, side * 0.03),
+                rect.inset(-(radius / 2.0).min(side / 2.0)),
                 radius,
                 3.0 + side * 0.025,
             );

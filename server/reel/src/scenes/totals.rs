@@ -1,4 +1,4 @@
-//! The closing card: the name above the whole route, and the totals below it.
+//! The closing card: the name and dates above the whole route, and the totals below it.
 
 use parley::Alignment;
 use vello_cpu::kurbo::{Affine, Rect};
@@ -6,19 +6,20 @@ use vello_cpu::kurbo::{Affine, Rect};
 use super::figure_text::FigureText;
 use crate::canvas::Canvas;
 use crate::description::ReelDescription;
-use crate::figures::{Figure, format_altitude, format_distance, format_duration, format_integer};
+use crate::figures::{Figure, format_altitude, format_distance, format_duration};
 use crate::text::{Text, TextBox, TextStyle, Typesetter};
 use crate::theme::{SAFE_AREA, SURFACE, TEXT_MUTED, TRACK_ALTERNATE};
 use crate::timeline::{TOTALS_START_S, ease_out};
 
-const HEADING_AREA: Rect = Rect::new(SAFE_AREA.x0, 266.0, SAFE_AREA.x1, 436.0);
+const HEADING_AREA: Rect = Rect::new(SAFE_AREA.x0, 252.0, SAFE_AREA.x1, 388.0);
+const SUBTITLE_BASELINE: f64 = 436.0;
 const DISTANCE_BASELINE: f64 = 1218.0;
 const COLUMN_BASELINE: f64 = 1342.0;
-const MAX_COLUMN_COUNT: usize = 3;
 const COLUMN_PADDING: f64 = 44.0;
 
 pub struct TotalsCard {
     heading: Text,
+    subtitle: Text,
     distance: FigureText,
     columns: Vec<(FigureText, Text)>,
 }
@@ -32,6 +33,7 @@ impl TotalsCard {
             min_size: 56.0,
             alignment: Alignment::Center,
         };
+        let subtitle_box = TextBox::single_line(SAFE_AREA.width(), 32.0);
         let distance_m = description.totals.distance_m;
         let distance = format_distance(distance_m, distance_m, description.units);
 
@@ -43,6 +45,11 @@ impl TotalsCard {
         let distance_size = fit_size(&distance, 230.0, SAFE_AREA.width(), typesetter);
         Self {
             heading: typesetter.fit_text(&description.title, TextStyle::heading(92.0), heading_box),
+            subtitle: typesetter.fit_text(
+                &description.subtitle,
+                TextStyle::body(40.0),
+                subtitle_box,
+            ),
             distance: FigureText::new(&distance, distance_size, typesetter),
             columns: columns
                 .iter()
@@ -58,12 +65,14 @@ impl TotalsCard {
 
     pub fn draw(&self, canvas: &mut Canvas, time_s: f64) {
         draw_entrance(canvas, time_s, 0.1, |canvas| {
-            let top = HEADING_AREA.center().y - self.heading.get_height() / 2.0;
+            let top = HEADING_AREA.y1 - self.heading.get_height();
             canvas.draw_text(
                 &self.heading,
                 (HEADING_AREA.x0, top + self.heading.get_baseline()),
                 SURFACE,
             );
+            let origin = (SAFE_AREA.center().x, SUBTITLE_BASELINE);
+            canvas.draw_centered_text(&self.subtitle, origin, TEXT_MUTED);
         });
         draw_entrance(canvas, time_s, 0.25, |canvas| {
             let left = SAFE_AREA.center().x - self.distance.width / 2.0;
@@ -107,23 +116,13 @@ fn fit_size(figure: &Figure, max_size: f64, width: f64, typesetter: &mut Typeset
 }
 
 fn list_columns(description: &ReelDescription) -> Vec<(Figure, &'static str)> {
-    let ReelDescription {
-        days,
-        totals,
-        units,
-        ..
-    } = description;
+    let ReelDescription { totals, units, .. } = description;
     let columns = [
-        (days.len() > 1).then(|| (vec![(format_integer(days.len() as f64), "")], "DAYS")),
         Some((format_altitude(totals.climb_m, *units), "CLIMB")),
         totals
             .max_altitude_m
             .map(|altitude_m| (format_altitude(altitude_m, *units), "HIGHEST")),
         Some((format_duration(totals.moving_time_s), "MOVING")),
     ];
-    columns
-        .into_iter()
-        .flatten()
-        .take(MAX_COLUMN_COUNT)
-        .collect()
+    columns.into_iter().flatten().collect()
 }
