@@ -4,6 +4,7 @@ use serde_json::json;
 
 use super::journey::{Journey, OffsetM, list_attribute_values};
 use crate::support::TestApp;
+use crate::support::fixtures::{build_batch, build_point, override_fields};
 
 const WEST: OffsetM = (-5000.0, 0.0);
 const STOP: OffsetM = (0.0, 0.0);
@@ -124,6 +125,25 @@ async fn a_night_at_a_days_start_counts_on_other_trips() {
     record_last_day(&mut journey, &[HOUSE, EAST]).await;
 
     assert!(journey.measure_clearance_m(HOUSE).await > 200.0);
+}
+
+/// The phone sends the trip's newest fix with every batch, also with an earlier day's backlog.
+#[tokio::test]
+async fn a_night_counts_on_other_trips_when_its_day_was_uploaded_late() {
+    let app = TestApp::start().await;
+    let mut late_journey = Journey::start(&app).await;
+    let day = late_journey.record_day(&[WEST, STOP]).await;
+    let mut batch = build_batch(&[]);
+    let (lon, lat) = late_journey.get_point(EAST).x_y();
+    batch["latestFix"] = override_fields(build_point(5000), &json!({ "lat": lat, "lon": lon }));
+    let path = format!("{}/points", day.path);
+    late_journey.owner.post(&path, batch).await.expect_ok();
+    record_last_day(&mut late_journey, &[HOUSE, EAST]).await;
+
+    let mut journey = record_first_day(&app).await;
+    record_last_day(&mut journey, &[STOP, EAST]).await;
+
+    assert!(journey.measure_clearance_m(STOP).await > 200.0);
 }
 
 #[tokio::test]
