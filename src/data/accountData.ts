@@ -102,8 +102,10 @@ export async function loadAccountData(options: AccountDataOptions): Promise<Acco
     if (refusalMessage !== null) await refusals.add(refusalMessage);
   }
 
-  commands.addOutcomeListener(createTripRecreation({ ...stored, recorder }));
-  commands.addOutcomeListener(async ({ command, refusal }) => {
+  const requeueLostTrip = createTripRecreation({ ...stored, recorder });
+  commands.addOutcomeListener(async (outcome) => {
+    if (await requeueLostTrip(outcome)) return;
+    const { command, refusal } = outcome;
     if (refusal && !isDeletedError(refusal)) await reportRefusal(command);
   });
 

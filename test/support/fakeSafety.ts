@@ -4,6 +4,7 @@ import { HOUR_MS } from '@core/durations';
 import type { Schemas } from '@data/api/apiTypes';
 
 import type { FakeServer } from './fakeServer';
+import { createError } from './fakeTripRoutes';
 
 const STATE_ORDER = ['pending', 'sent', 'cancelled', 'resolved'];
 
@@ -16,6 +17,7 @@ type AlertRow = Schemas['AlertUpload'] & {
 /** Adds the server's Guardian and alert rules, on a clock of its own. Delivery is immediate. */
 export function addSafetyRoutes(server: FakeServer, getNowMs: () => number) {
   const guardians = new Map<string, Schemas['GuardianSettings']>();
+  const changeTimesMs = new Map<string, number>();
   const alerts = new Map<string, AlertRow>();
   const formatNow = (offsetMs = 0) => new Date(getNowMs() + offsetMs).toISOString();
 
@@ -59,6 +61,21 @@ export function addSafetyRoutes(server: FakeServer, getNowMs: () => number) {
     return { tripId, guardian: guardian ?? null, serverTime: formatNow() };
   }
 
+  /** The newest change wins. Null `settings` removes the Guardian. */
+  function changeGuardian(
+    tripId: string,
+    changedAtMs: number,
+    settings: Schemas['GuardianSettings'] | null,
+  ) {
+    if (!server.trips.has(tripId)) throw createError(404, 'not_found');
+    if (changedAtMs >= (changeTimesMs.get(tripId) ?? 0)) {
+      changeTimesMs.set(tripId, changedAtMs);
+      if (settings) guardians.set(tripId, settings);
+      else guardians.delete(tripId);
+    }
+    return describeGuardian(tripId);
+  }
+
   function storeUpload(upload: Schemas['AlertUpload']) {
     listAlerts();
     if (upload.guardian) guardians.set(upload.tripId!, upload.guardian);
@@ -81,8 +98,9 @@ export function addSafetyRoutes(server: FakeServer, getNowMs: () => number) {
 
   Object.assign(server.routes, {
     'GET /capabilities': () => ({ canSendSms: false }),
-    'PUT /trips/{id}/guardian': ({ id, body }) => guardians.set(id, body) && describeGuardian(id),
-    'DELETE /trips/{id}/guardian': ({ id }) => (guardians.delete(id), describeGuardian(id)),
+    'PUT /trips/{id}/guardian': ({ id, body }) => changeGuardian(id, body.changedAtMs, body),
+    'DELETE /trips/{id}/guardian': ({ id, query }) =>
+      changeGuardian(id, Number(query?.changedAtMs), null),
     'POST /trips/{id}/contact': ({ id }) => describeGuardian(id),
     'POST /alerts': ({ body }) => storeUpload(body),
     'GET /alerts/{id}': ({ id }) => describeAlert(listAlerts().find((alert) => alert.id === id)!),
@@ -96,6 +114,8 @@ export function addSafetyRoutes(server: FakeServer, getNowMs: () => number) {
 
   const safety = {
     guardians,
+    changeTimesMs,
+    changeGuardian,
     invitationState: 'sent' as Schemas['InvitationState'],
     deliveryState: 'sent' as Schemas['DeliveryState'],
     nearbyAlerts: [] as Schemas['NearbyAlert'][],

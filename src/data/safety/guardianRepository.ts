@@ -53,12 +53,19 @@ function parseConfirmation(
   };
 }
 
+export function isGuardianCommand(
+  command: Command,
+): command is Command<'PUT /trips/{id}/guardian'> | Command<'DELETE /trips/{id}/guardian'> {
+  const { endpoint } = command;
+  return endpoint === 'PUT /trips/{id}/guardian' || endpoint === 'DELETE /trips/{id}/guardian';
+}
+
 function applyCommand(
   guardians: Record<string, TripGuardian>,
   command: Command,
 ): Record<string, TripGuardian> {
+  if (!isGuardianCommand(command)) return guardians;
   const isSave = command.endpoint === 'PUT /trips/{id}/guardian';
-  if (!isSave && command.endpoint !== 'DELETE /trips/{id}/guardian') return guardians;
   const { confirmed } = guardians[command.params.id] ?? NO_GUARDIAN;
   const current = isSave ? parseGuardian(command.body) : null;
   const pendingChangeAtMs = (isSave ? command.body : command.query).changedAtMs;
@@ -94,6 +101,32 @@ export async function loadGuardianRepository(
     tripId: string,
   ): Pick<Command<'PUT /trips/{id}/guardian'>, 'params' | 'acknowledgement' | 'tripId'> {
     return { params: { id: tripId }, acknowledgement: { field: 'tripId', value: tripId }, tripId };
+  }
+
+  function saveGuardian(tripId: string, guardian: Guardian): Promise<void> {
+    return commands.enqueue({
+      ...createRequestFields(tripId),
+      endpoint: 'PUT /trips/{id}/guardian',
+      body: formatGuardian(guardian),
+      refusalMessage: `${guardian.name} could not be saved as your Guardian. Check the details and save again.`,
+    });
+  }
+
+  /**
+   * Saves the confirmed Guardian again if `response` lacks it, as after a restore from a backup. It
+   * keeps its `changedAtMs`, so a removal on another phone still wins.
+   */
+  async function requeueLostGuardian(response: Schemas['TripGuardian']): Promise<void> {
+    const { tripId, guardian } = response;
+    const confirmed = confirmations.get()[tripId];
+    if (!confirmed || confirmed.changedAtMs <= (guardian?.changedAtMs ?? 0)) return;
+    const hasPendingChange = commands
+      .getPending()
+      .some((command) => isGuardianCommand(command) && command.tripId === tripId);
+    // The server may have lost the trip's end too, so a past return time would be a false alert.
+    if (hasPendingChange || confirmed.returnAtMs <= clock.getNowMs()) return;
+    const { invitationState: _state, noContactDeadlineMs: _deadlineMs, ...settings } = confirmed;
+    await saveGuardian(tripId, settings);
   }
 
   commands.addOutcomeListener(async (outcome) => {
@@ -134,13 +167,7 @@ export async function loadGuardianRepository(
       );
       return entry?.[0] ?? null;
     },
-    save: (tripId, guardian) =>
-      commands.enqueue({
-        ...createRequestFields(tripId),
-        endpoint: 'PUT /trips/{id}/guardian',
-        body: formatGuardian(guardian),
-        refusalMessage: `${guardian.name} could not be saved as your Guardian. Check the details and save again.`,
-      }),
+    save: saveGuardian,
     remove: (tripId, changedAtMs) =>
       commands.enqueue({
         ...createRequestFields(tripId),
@@ -156,6 +183,8 @@ export async function loadGuardianRepository(
         body: { installationId: installation.id },
       });
       // A change that was acknowledged meanwhile may be newer than this response.
+      if (acknowledgementCount !== countBeforeRequest) return;
+      await requeueLostGuardian(response);
       if (acknowledgementCount === countBeforeRequest) await storeResponse(response);
     },
     async removeTrip(tripId, isFinishedOnServer) {
