@@ -36,6 +36,30 @@ pub async fn insert_tombstones(
     Ok(())
 }
 
+/// Leaves a tombstone for a trip, day, route or closure that is not stored: the caller has just
+/// deleted it, or its creation is delayed. Does nothing while `id` is stored for another owner.
+pub async fn record_deletion(
+    executor: impl PgExecutor<'_>,
+    kind: EntityKind,
+    owner_id: Uuid,
+    id: Uuid,
+) -> sqlx::Result<()> {
+    sqlx::query!(
+        "INSERT INTO tombstones (kind, owner_id, id) SELECT $1, $2, $3
+         WHERE NOT EXISTS (
+             SELECT FROM trips WHERE id = $3 UNION ALL SELECT FROM days WHERE id = $3
+             UNION ALL SELECT FROM routes WHERE id = $3 UNION ALL SELECT FROM closures WHERE id = $3
+         )
+         ON CONFLICT DO NOTHING",
+        kind.0,
+        owner_id,
+        id,
+    )
+    .execute(executor)
+    .await?;
+    Ok(())
+}
+
 pub async fn list_deleted_ids(
     executor: impl PgExecutor<'_>,
     kind: EntityKind,

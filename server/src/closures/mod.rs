@@ -27,16 +27,14 @@ pub fn router() -> OpenApiRouter<AppState> {
         .routes(routes!(handlers::delete_closure))
 }
 
-/// Does nothing if `reporter_id` has no such closure.
+/// Does nothing if the closure is another reporter's.
 pub async fn remove_closure(
     transaction: &mut PgConnection,
     reporter_id: Uuid,
     id: Uuid,
 ) -> sqlx::Result<()> {
-    if queries::delete_closure(&mut *transaction, reporter_id, id).await? {
-        tombstones::insert_tombstones(transaction, CLOSURE, reporter_id, &[id]).await?;
-    }
-    Ok(())
+    queries::delete_closure(&mut *transaction, reporter_id, id).await?;
+    tombstones::record_deletion(transaction, CLOSURE, reporter_id, id).await
 }
 
 /// A trigger queues the deleted closures' files for removal.

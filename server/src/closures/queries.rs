@@ -129,20 +129,19 @@ pub async fn insert_closure(
     Ok(())
 }
 
-/// Returns false if `reporter_id` has no such closure.
 pub async fn delete_closure(
     executor: impl PgExecutor<'_>,
     reporter_id: Uuid,
     id: Uuid,
-) -> sqlx::Result<bool> {
-    let result = sqlx::query!(
+) -> sqlx::Result<()> {
+    sqlx::query!(
         "DELETE FROM closures WHERE reporter_id = $1 AND id = $2",
         reporter_id,
         id
     )
     .execute(executor)
     .await?;
-    Ok(result.rows_affected() > 0)
+    Ok(())
 }
 
 /// Leaves tombstones, so that a delayed upload or deletion is answered as after any deletion.

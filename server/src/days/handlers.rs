@@ -97,9 +97,8 @@ pub async fn delete_day(
     ValidPath(id): ValidPath<Uuid>,
 ) -> ApiResult<Json<Deletion>> {
     let mut transaction = state.pool.begin().await?;
-    if queries::delete_day(&mut *transaction, user.id, id).await? {
-        tombstones::insert_tombstones(&mut *transaction, DAY, user.id, &[id]).await?;
-    }
+    queries::delete_day(&mut *transaction, user.id, id).await?;
+    tombstones::record_deletion(&mut *transaction, DAY, user.id, id).await?;
     transaction.commit().await?;
     Ok(Json(
         tombstones::confirm_deletion(&state.pool, DAY, user.id, id).await?,

@@ -163,13 +163,13 @@ pub(super) async fn delete_day(
     executor: impl PgExecutor<'_>,
     owner_id: Uuid,
     id: Uuid,
-) -> sqlx::Result<bool> {
-    let result = sqlx::query!(
+) -> sqlx::Result<()> {
+    sqlx::query!(
         "DELETE FROM days WHERE owner_id = $1 AND id = $2",
         owner_id,
         id
     )
     .execute(executor)
     .await?;
-    Ok(result.rows_affected() > 0)
+    Ok(())
 }

@@ -63,9 +63,8 @@ pub async fn delete_route(
     ValidPath(id): ValidPath<Uuid>,
 ) -> ApiResult<Json<Deletion>> {
     let mut transaction = state.pool.begin().await?;
-    if queries::delete_route(&mut *transaction, user.id, id).await? {
-        tombstones::insert_tombstones(&mut *transaction, ROUTE, user.id, &[id]).await?;
-    }
+    queries::delete_route(&mut *transaction, user.id, id).await?;
+    tombstones::record_deletion(&mut *transaction, ROUTE, user.id, id).await?;
     transaction.commit().await?;
     Ok(Json(
         tombstones::confirm_deletion(&state.pool, ROUTE, user.id, id).await?,

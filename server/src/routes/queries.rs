@@ -134,20 +134,19 @@ pub async fn is_near_route(
     .await
 }
 
-/// Returns false if `owner_id` has no such route.
 pub(super) async fn delete_route(
     executor: impl PgExecutor<'_>,
     owner_id: Uuid,
     id: Uuid,
-) -> sqlx::Result<bool> {
-    let result = sqlx::query!(
+) -> sqlx::Result<()> {
+    sqlx::query!(
         "DELETE FROM routes WHERE owner_id = $1 AND id = $2",
         owner_id,
         id
     )
     .execute(executor)
     .await?;
-    Ok(result.rows_affected() > 0)
+    Ok(())
 }
 
 /// What an account's private routes count towards its quotas.

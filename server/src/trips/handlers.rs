@@ -122,16 +122,10 @@ pub async fn delete_trip(
     if queries::lock_trip(&mut transaction, user.id, id).await? {
         let day_ids = days::queries::list_day_ids(&mut *transaction, id).await?;
         tombstones::insert_tombstones(&mut *transaction, DAY, user.id, &day_ids).await?;
-        tombstones::insert_tombstones(&mut *transaction, TRIP, user.id, &[id]).await?;
         entitlements::queries::release_empty_free_trip(&mut *transaction, user.id, id).await?;
         queries::delete_trip(&mut *transaction, user.id, id).await?;
-    } else if queries::find_owner_id(&mut *transaction, id)
-        .await?
-        .is_none()
-    {
-        // The creation may be delayed, and an alert may have brought a Guardian with deadlines.
-        tombstones::insert_tombstones(&mut *transaction, TRIP, user.id, &[id]).await?;
     }
+    tombstones::record_deletion(&mut *transaction, TRIP, user.id, id).await?;
     transaction.commit().await?;
     Ok(Json(
         tombstones::confirm_deletion(&state.pool, TRIP, user.id, id).await?,

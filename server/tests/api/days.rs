@@ -157,6 +157,18 @@ async fn a_note_is_kept_when_absent_and_cleared_by_null() {
 }
 
 #[tokio::test]
+async fn a_creation_that_arrives_after_its_deletion_is_refused() {
+    let (_app, owner) = TestApp::start_signed_in().await;
+    let trip = owner.create_trip().await;
+    let path = format!("/days/{}", uuid::Uuid::new_v4());
+
+    owner.delete(&path).await.expect_ok();
+
+    let response = owner.put(&path, build_day(&trip)).await;
+    response.expect_error(410, "deleted");
+}
+
+#[tokio::test]
 async fn a_deleted_day_loses_its_points_and_cannot_be_recreated() {
     let (app, owner) = TestApp::start_signed_in().await;
     let (trip, day) = owner.create_trip_with_day().await;

@@ -126,6 +126,17 @@ async fn a_closure_and_its_files_are_gone_after_14_days() {
 }
 
 #[tokio::test]
+async fn a_report_that_arrives_after_its_deletion_is_refused() {
+    let (_app, client, route) = start_with_route().await;
+    let fields = build_closure(&route, &json!({}));
+
+    client.delete(&get_path(&fields)).await.expect_ok();
+
+    let response = post_closure(&client, &fields).await;
+    response.expect_error(410, "deleted");
+}
+
+#[tokio::test]
 async fn a_deleted_closure_loses_its_files_and_is_not_recreated() {
     let (app, client, route) = start_with_route().await;
     let fields = build_closure(&route, &json!({}));

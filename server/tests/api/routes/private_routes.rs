@@ -45,6 +45,17 @@ async fn a_repeated_creation_changes_nothing() {
 }
 
 #[tokio::test]
+async fn a_creation_that_arrives_after_its_deletion_is_refused() {
+    let (_app, owner) = TestApp::start_signed_in().await;
+    let path = format!("/routes/{}", uuid::Uuid::new_v4());
+
+    owner.delete(&path).await.expect_ok();
+
+    let response = owner.put(&path, build_route(&[NORTHWARD_LINE])).await;
+    response.expect_error(410, "deleted");
+}
+
+#[tokio::test]
 async fn a_delayed_creation_does_not_undo_a_deletion() {
     let (_app, owner) = TestApp::start_signed_in().await;
     let route = create_route(&owner, &[NORTHWARD_LINE]).await;
