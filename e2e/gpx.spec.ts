@@ -77,6 +77,45 @@ test('a route imported offline is followed at once, and uploads as a private rou
   expect(await fetchOwnRouteNames(await createAccount())).toEqual([]);
 });
 
+async function importFromRoutePicker(phone: Phone) {
+  await phone.chooseFiles(
+    () => pressButton(phone.page, 'Import a GPX file'),
+    createGpxFile(TRACK_GPX),
+  );
+  await pressButton(phone.page, 'Save route');
+}
+
+test('a route imported from New trip is chosen, and the typed name is kept', async ({
+  page,
+  phone,
+  account,
+}) => {
+  await phone.launchApp({ account });
+  await pressButton(page, 'Start a trip');
+  await page.getByRole('textbox', { name: 'Trip name' }).fill('Hills');
+  await pressButton(page, 'Route: No route');
+  await importFromRoutePicker(phone);
+  await pressButton(page, 'Create trip');
+  await expect
+    .poll(() => fetchTrip(account))
+    .toMatchObject({ name: 'Hills', routeId: expect.any(String) });
+});
+
+test('a route imported from a trip’s menu is followed by that trip', async ({
+  page,
+  phone,
+  account,
+}) => {
+  await phone.launchApp({ account });
+  await createTrip(page, 'Hills');
+  await openTrip(page, 'Hills');
+  await pressButton(page, 'Trip options');
+  await pressButton(page, 'Follow a route');
+  await importFromRoutePicker(phone);
+  await expect(page.getByText('Following “Steady ascent”')).toBeVisible();
+  await expect.poll(async () => (await fetchTrip(account))?.routeId).toBeTruthy();
+});
+
 test('a file opened while signed out is imported after sign-in, and can be deleted', async ({
   page,
   phone,

@@ -128,7 +128,7 @@ export function createServices(adapters: Adapters): Services {
   const recording = createRecordingService(context, { permissions, tracking, trips });
   const sync = createSyncService(context);
   const routes = createRoutesService(context, { pals, sync, trips });
-  const gpx = createGpxService(context, trips);
+  const gpx = createGpxService(context, trips, routes);
   const session = createSessionService(context, sync);
   const publicPages = createPublicPageService(context);
   const shares = createShareService(context, { session, sync, trips });

@@ -19,13 +19,24 @@ const FIELD_OPTIONS: Intl.DateTimeFormatOptions = {
   hour12: false,
 };
 
-/** A day from a newer phone can have a zone that this engine lacks, which is then read as UTC. */
-function createFormatter(timeZone: string): Intl.DateTimeFormat {
+function tryCreateFormatter(timeZone: string): Intl.DateTimeFormat | null {
   try {
     return new Intl.DateTimeFormat('en-US', { ...FIELD_OPTIONS, timeZone });
   } catch {
-    return new Intl.DateTimeFormat('en-US', { ...FIELD_OPTIONS, timeZone: 'UTC' });
+    return null;
   }
+}
+
+export function isSupportedTimeZone(timeZone: string): boolean {
+  return tryCreateFormatter(timeZone) !== null;
+}
+
+/** A day from a newer phone can have a zone that this engine lacks, which is then read as UTC. */
+function createFormatter(timeZone: string): Intl.DateTimeFormat {
+  return (
+    tryCreateFormatter(timeZone) ??
+    new Intl.DateTimeFormat('en-US', { ...FIELD_OPTIONS, timeZone: 'UTC' })
+  );
 }
 
 function getFormatter(timeZone: string): Intl.DateTimeFormat {

@@ -1,15 +1,19 @@
-import { formatDate, formatTime } from '@core/format/dateTime';
+import { HOUR_MS } from '@core/durations';
+import { formatDate, formatTime, isSupportedTimeZone } from '@core/format/dateTime';
 import type { Day } from '@core/trip/trip';
+import lookUpTimeZone from '@photostructure/tz-lookup';
 
 import type { GpxDocument } from './gpxDocument';
 import { GpxError } from './gpxError';
 import { type RecordedDay, recordGpx } from './recordGpx';
 
-const MAX_DURATION_MS = 48 * 60 * 60 * 1000;
+const MAX_DURATION_MS = 48 * HOUR_MS;
 
 export interface PastDay extends RecordedDay {
   startedAtMs: number;
   endedAtMs: number;
+  /** That of the first point, since GPX holds none. Null if this engine does not support it. */
+  timeZone: string | null;
 }
 
 /** As `recordGpx`, and also rejects a recording that cannot be one day before `nowMs`. */
@@ -20,7 +24,12 @@ export async function recordPastDay(document: GpxDocument, nowMs: number): Promi
   if (startedAtMs <= 0) throw new GpxError('implausibleTimes');
   if (endedAtMs > nowMs) throw new GpxError('futureTimes');
   if (endedAtMs - startedAtMs > MAX_DURATION_MS) throw new GpxError('tooManyDays');
-  return { points, totals, startedAtMs, endedAtMs };
+  return { points, totals, startedAtMs, endedAtMs, timeZone: findStartTimeZone(points) };
+}
+
+function findStartTimeZone([firstPoint]: RecordedDay['points']): string | null {
+  const timeZone = firstPoint && lookUpTimeZone(firstPoint.lat, firstPoint.lon);
+  return timeZone && isSupportedTimeZone(timeZone) ? timeZone : null;
 }
 
 /** The day whose time range intersects `pastDay`. An open day's range has no end. */
@@ -39,10 +48,4 @@ export function formatPastDayTimes(
   const times = `${formatTime(startedAtMs, timeZone)} to ${formatTime(endedAtMs, timeZone)}`;
   const endDate = formatDate(endedAtMs, timeZone);
   return endDate === formatDate(startedAtMs, timeZone) ? times : `${times} on ${endDate}`;
-}
-
-/** GPX holds no time zone, so a past day takes that of the trip's nearest day. */
-export function findNearestTimeZone(days: readonly Day[], timeMs: number): string | undefined {
-  const getGapMs = (day: Day): number => Math.abs(day.startedAtMs - timeMs);
-  return [...days].sort((first, second) => getGapMs(first) - getGapMs(second))[0]?.timeZone;
 }

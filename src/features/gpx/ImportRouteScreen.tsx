@@ -35,7 +35,7 @@ export function ImportRouteScreen(): ReactElement {
 }
 
 function RoutePreview({ draft }: { draft: RouteDraft }): ReactElement {
-  const { routes } = useServices();
+  const { gpx } = useServices();
   const units = useUnits();
   const runAction = useRunAction();
   const map = useRouteMap(draft.lines, false);
@@ -48,7 +48,9 @@ function RoutePreview({ draft }: { draft: RouteDraft }): ReactElement {
   const lineCount = draft.lines.length;
 
   async function saveRoute({ name }: RouteNameForm): Promise<void> {
-    router.replace(`/routes/${await routes.saveImportedRoute({ ...draft, name })}`);
+    const { routeId, hasCallback } = await gpx.saveRoute({ ...draft, name });
+    if (hasCallback) navigateBack();
+    else router.replace(`/routes/${routeId}`);
   }
 
   return (

@@ -1,11 +1,6 @@
 import { useAdapters } from '@adapters/AdaptersContext';
 import { formatDate } from '@core/format/dateTime';
-import {
-  findNearestTimeZone,
-  findOverlappingDay,
-  formatPastDayTimes,
-  type PastDay,
-} from '@core/gpx/pastDay';
+import { findOverlappingDay, formatPastDayTimes, type PastDay } from '@core/gpx/pastDay';
 import { computeCameraBounds } from '@core/map/cameraBounds';
 import { createRouteOverlay } from '@core/route/routeOverlay';
 import { buildTrackLines } from '@core/track/trackLines';
@@ -54,7 +49,7 @@ function PastDayPreview({ tripId, pastDay }: { tripId: string; pastDay: PastDay 
   const [isSaving, setIsSaving] = useState(false);
   const days = useStore(trips.store, (state) => getAllDays(state, tripId));
   const { points, totals, startedAtMs } = pastDay;
-  const timeZone = findNearestTimeZone(days ?? [], startedAtMs) ?? clock.getTimeZone();
+  const timeZone = pastDay.timeZone ?? clock.getTimeZone();
   // Once saved, the day overlaps itself.
   const overlappingDay = days && !isSaving ? findOverlappingDay(days, pastDay) : undefined;
   const map = useMemo(() => {

@@ -1,5 +1,7 @@
 import type { Route } from '@core/route/route';
 import { EMPTY_ROUTE_FILTER } from '@core/route/routeFilter';
+import { useServices } from '@features/shell/ServicesContext';
+import { useRunAction } from '@features/shell/useRunAction';
 import { Button } from '@ui/Button';
 import { SheetPanel } from '@ui/overlay/SheetPanel';
 import { useModalLayer } from '@ui/overlay/useModalLayer';
@@ -16,13 +18,19 @@ import { useRouteList } from './useRouteList';
 /** A sheet's content is not virtualised. */
 const MAX_ROW_COUNT = 20;
 
-interface RoutePickerProps {
+interface RoutePickerOptions {
   selectedRouteId: string | null;
   onSelect: (route: Route | null) => void;
 }
 
-/** Returns a function that opens a sheet for choosing a route, or none. */
-export function useRoutePicker(): (options: RoutePickerProps) => void {
+interface RoutePickerProps extends RoutePickerOptions {
+  onImport: () => void;
+}
+
+/** Returns a function that opens a sheet for choosing a route, importing one, or choosing none. */
+export function useRoutePicker(): (options: RoutePickerOptions) => void {
+  const { gpx } = useServices();
+  const runAction = useRunAction();
   const openLayer = useModalLayer();
   return ({ selectedRouteId, onSelect }) =>
     openLayer((closeLayer) => (
@@ -33,12 +41,16 @@ export function useRoutePicker(): (options: RoutePickerProps) => void {
             closeLayer();
             onSelect(route);
           }}
+          onImport={() => {
+            closeLayer();
+            runAction(() => gpx.pickRoute(onSelect));
+          }}
         />
       </SheetPanel>
     ));
 }
 
-function RoutePicker({ selectedRouteId, onSelect }: RoutePickerProps): ReactElement {
+function RoutePicker({ selectedRouteId, onSelect, onImport }: RoutePickerProps): ReactElement {
   const [search, setSearch] = useState('');
   const list = useRouteList({ ...EMPTY_ROUTE_FILTER, search }, selectedRouteId);
   // With a constant height, the search field does not move while the results change.
@@ -47,11 +59,18 @@ function RoutePicker({ selectedRouteId, onSelect }: RoutePickerProps): ReactElem
   return (
     <View style={[styles.picker, { minHeight }]}>
       <RouteSearchField value={search} onChange={setSearch} />
+      <Button
+        label="Import a GPX file"
+        icon="tray-arrow-down"
+        variant="tonal"
+        size="medium"
+        onPress={onImport}
+      />
       {selectedRouteId !== null && (
         <Button
           label="Don’t follow a route"
           icon="close"
-          variant="tonal"
+          variant="text"
           size="medium"
           onPress={() => onSelect(null)}
         />
@@ -70,7 +89,7 @@ function RoutePicker({ selectedRouteId, onSelect }: RoutePickerProps): ReactElem
       {(hasNoMatch || list.routes.length > MAX_ROW_COUNT) && (
         <Text color="textMuted" align="center">
           {hasNoMatch
-            ? 'No routes found. You can import a GPX file in Routes.'
+            ? 'No routes found. Try another name or place.'
             : 'Search to see more routes.'}
         </Text>
       )}

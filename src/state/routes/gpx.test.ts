@@ -1,6 +1,8 @@
 import { DAY_MS } from '@core/durations';
 import { MAX_GPX_BYTES } from '@core/gpx/gpxError';
 import { parseGpx } from '@core/gpx/parseGpx';
+import type { RouteDraft } from '@core/route/importedRoute';
+import lookUpTimeZone from '@photostructure/tz-lookup';
 
 import {
   createGpxText,
@@ -15,8 +17,22 @@ import {
   type TestPhone,
 } from '../../../test/support/testPhone';
 
+jest.mock('@photostructure/tz-lookup', () =>
+  jest.fn(jest.requireActual('@photostructure/tz-lookup')),
+);
+
 const DOCUMENT = { uri: 'content://downloads/7', name: 'Ridge Way.GPX' };
 const UNTIMED_GPX = createGpxText(createTrackElement(createPointElements('trkpt', 11)));
+const DRAFT: RouteDraft = {
+  name: 'Ridge',
+  lengthM: 1106,
+  lines: [
+    [
+      [10, 0],
+      [10, 0.01],
+    ],
+  ],
+};
 
 /** 1.1 km in 11 points. */
 function createTimedGpx(startMs: number, intervalMs = 100_000) {
@@ -27,6 +43,14 @@ function createTimedGpx(startMs: number, intervalMs = 100_000) {
 
 function provideFile(phone: TestPhone, text: string) {
   jest.mocked(phone.adapters.documents.readBytes).mockResolvedValue(new TextEncoder().encode(text));
+}
+
+async function pickRoute(phone: TestPhone) {
+  const onSaved = jest.fn();
+  provideFile(phone, UNTIMED_GPX);
+  jest.mocked(phone.adapters.documents.pickDocument).mockResolvedValue(DOCUMENT);
+  await phone.services.gpx.pickRoute(onSaved);
+  return onSaved;
 }
 
 async function readPastDay(phone: TestPhone, text: string) {
@@ -69,6 +93,21 @@ describe('importing a route', () => {
       detail: 'It is larger than 10 MB.',
     });
     expect(adapters.documents.readBytes).not.toHaveBeenCalled();
+  });
+
+  test('a route picked for a trip is passed to the callback once saved', async () => {
+    const phone = await createSignedInPhone();
+    const onSaved = await pickRoute(phone);
+    const { routeId } = await phone.services.gpx.saveRoute(DRAFT);
+    expect(onSaved).toHaveBeenCalledWith(expect.objectContaining({ id: routeId, name: 'Ridge' }));
+  });
+
+  test('the callback of an abandoned import does not receive the next route', async () => {
+    const phone = await createSignedInPhone();
+    const onSaved = await pickRoute(phone);
+    phone.services.gpx.routeReader.reset();
+    expect(await phone.services.gpx.saveRoute(DRAFT)).toMatchObject({ hasCallback: false });
+    expect(onSaved).not.toHaveBeenCalled();
   });
 
   test('a cancelled read publishes no result', async () => {
@@ -118,6 +157,21 @@ describe('adding a past day', () => {
     const batches = server.requests.filter(({ path }) => path.endsWith('/points'));
     expect(new Set(batches.map(({ path }) => path)).size).toBe(2);
     for (const { body } of batches) expect(body.latestFix.timeMs).toBeGreaterThan(START_TIME_MS);
+  });
+
+  test('it takes the time zone of its position, not that of the phone', async () => {
+    const phone = await createSignedInPhone();
+    const tripId = await phone.createTrip();
+    await addPastDay(phone, tripId);
+    expect(phone.getTrips().daysByTripId[tripId][0].timeZone).toBe('Africa/Libreville');
+  });
+
+  test('it takes the phone’s time zone if the engine lacks that of its position', async () => {
+    const phone = await createSignedInPhone();
+    const tripId = await phone.createTrip();
+    jest.mocked(lookUpTimeZone).mockReturnValueOnce('Mars/Olympus');
+    await addPastDay(phone, tripId);
+    expect(phone.getTrips().daysByTripId[tripId][0].timeZone).toBe(phone.clock.getTimeZone());
   });
 
   test('the same recording is not added twice', async () => {

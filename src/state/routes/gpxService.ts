@@ -1,10 +1,5 @@
 import { getRouteLines } from '@core/gpx/gpxDocument';
-import {
-  findNearestTimeZone,
-  findOverlappingDay,
-  type PastDay,
-  recordPastDay,
-} from '@core/gpx/pastDay';
+import { findOverlappingDay, type PastDay, recordPastDay } from '@core/gpx/pastDay';
 import { type RouteDraft, suggestRouteName } from '@core/route/importedRoute';
 import { createSerialExecutor } from '@core/serialExecutor';
 import { buildDayGeometry, type Recording } from '@data/recording/recording';
@@ -14,9 +9,14 @@ import type { TripsService } from '../trips/types';
 import { getAllDays } from './allDays';
 import { createGpxExport } from './gpxExport';
 import { createGpxReader } from './gpxReader';
-import type { GpxService } from './types';
+import { createRouteImport } from './routeImport';
+import type { GpxService, RoutesService } from './types';
 
-export function createGpxService(context: ServiceContext, trips: TripsService): GpxService {
+export function createGpxService(
+  context: ServiceContext,
+  trips: TripsService,
+  routes: RoutesService,
+): GpxService {
   const { adapters, requireAccount } = context;
   const { clock, documents, system } = adapters;
   const runSerially = createSerialExecutor();
@@ -41,7 +41,7 @@ export function createGpxService(context: ServiceContext, trips: TripsService): 
       tripId,
       installationId: installation.id,
       startedAtMs,
-      timeZone: findNearestTimeZone(days, startedAtMs) ?? clock.getTimeZone(),
+      timeZone: pastDay.timeZone ?? clock.getTimeZone(),
       isImported: true,
       state: 'ended',
       endedAtMs,
@@ -71,6 +71,7 @@ export function createGpxService(context: ServiceContext, trips: TripsService): 
     routeReader,
     pastDayReader,
     addPastDay: (tripId, pastDay) => runSerially(() => addPastDay(tripId, pastDay)),
+    ...createRouteImport(routeReader, routes),
     ...createGpxExport(context, trips),
   };
 }

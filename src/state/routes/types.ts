@@ -96,7 +96,14 @@ export interface GpxReader<Result> {
   reset(): void;
 }
 
-export interface GpxService {
+export interface RouteImport {
+  /** Picks a file for `routeReader`. `saveRoute` calls `onSaved`, unless the reader is reset first. */
+  pickRoute(onSaved: (route: Route) => void): Promise<void>;
+  /** Works offline. `hasCallback` is true if the route was passed to the caller of `pickRoute`. */
+  saveRoute(draft: RouteDraft): Promise<{ routeId: string; hasCallback: boolean }>;
+}
+
+export interface GpxService extends RouteImport {
   /** Also reads each file that another app opens with this one, even when signed out. */
   routeReader: GpxReader<RouteDraft>;
   pastDayReader: GpxReader<PastDay>;
