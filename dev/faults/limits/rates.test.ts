@@ -166,12 +166,15 @@ test('Apple sign-ins: 100 are accepted, and the next gets rate_limited', async (
     APPLE_PRIVATE_KEY_FILE: keyPath,
     APPLE_TEAM_ID: 'team',
   };
-  const request = ['POST /auth/apple/start', { redirectUri: 'daymark://apple-sign-in' }];
   const outcomes: string[] = [];
 
   await withOwner(
     'Apple sign-ins',
-    async (send) => {
+    async (send, { server }) => {
+      const request = [
+        'POST /auth/apple/start',
+        { redirectUri: `${server.url}/auth/apple/return` },
+      ];
       for (let index = 0; index <= 100; index++) outcomes.push(await send(request));
     },
     environment,
