@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@core/durations';
 import type { Page } from '@playwright/test';
 
 import { LANGTANG_VERTICES } from '../dev/simulator/demoTracks';
@@ -72,7 +73,7 @@ test('the headline follows the trip from waiting to finished', async ({
 
 test('last seen counts on the server’s clock', async ({ trip, viewer, server }) => {
   await trip.uploadPoints();
-  await server.advanceClockTo(trip.points.at(-1).timeMs + 25 * 60_000 + 1000);
+  await server.advanceClockTo(trip.points.at(-1).timeMs + 25 * MINUTE_MS + 1000);
 
   await expectHeadline(viewer, 'Test Traveller is out on the trail');
 

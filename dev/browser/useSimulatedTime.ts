@@ -1,8 +1,8 @@
+import { MINUTE_MS } from '@core/durations';
 import { useCallback, useSyncExternalStore } from 'react';
 
 import type { Simulator } from '../simulator/createSimulator';
 
-const MINUTE_MS = 60_000;
 const POLL_INTERVAL_MS = 1000;
 
 /** The simulated time in epoch milliseconds, rounded down to the minute. */

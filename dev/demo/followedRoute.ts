@@ -1,6 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 
+import { DAY_MS } from '@core/durations';
 import { formatIsoDate } from '@core/format/dateTime';
 import type { Position } from '@core/position';
 import { isDeletedError } from '@data/api/apiError';
@@ -13,7 +14,7 @@ import { LANGTANG_TRIP_NAME } from './langtangTrip';
 
 export const CLOSURE_PHOTO_PATH = path.join(__dirname, 'photos', 'life.jpg');
 
-const CLOSURE_AGE_MS = 2 * 86_400_000;
+const CLOSURE_AGE_MS = 2 * DAY_MS;
 const CLOSURE_NOTE =
   'Footbridge washed out. Cross at the logs 200 m upstream, marked with red paint.';
 /** The earliest change, so that any choice of the user's is newer. */

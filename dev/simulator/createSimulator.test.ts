@@ -1,3 +1,4 @@
+import { DAY_MS, HOUR_MS } from '@core/durations';
 import { computeDistanceM } from '@core/geometry/geodesic';
 import type { Fix } from '@core/position';
 import { pairs } from 'd3-array';
@@ -46,14 +47,14 @@ test('travel advances the clocks of app and server together', async () => {
   const { simulator, getServerTimeMs } = await startSimulator();
   await simulator.moveAlongTrack(3600);
 
-  expect(simulator.clock.getNowMs()).toBe(Date.now() + 3_600_000);
+  expect(simulator.clock.getNowMs()).toBe(Date.now() + HOUR_MS);
   expect(getServerTimeMs()).toBe(simulator.clock.getNowMs());
 });
 
 test('the clock catches up with a server that is ahead', async () => {
-  const { simulator } = await startSimulator(new Map(), 86_400_000);
+  const { simulator } = await startSimulator(new Map(), DAY_MS);
 
-  expect(simulator.clock.getNowMs()).toBe(Date.now() + 86_400_000);
+  expect(simulator.clock.getNowMs()).toBe(Date.now() + DAY_MS);
 });
 
 test('advancing the clock runs only the timers that are due', async () => {

@@ -1,11 +1,12 @@
 import { randomUUID } from 'node:crypto';
 
+import { DAY_MS } from '@core/durations';
 import { formatTimestamp } from '@data/api/timestamps';
 
 import type { ApiSession } from '../../dev/demo/apiSession';
 import { createEmailAddress, expect } from './fixtures';
 
-const RETURN_DELAY_MS = 3 * 86_400_000;
+const RETURN_DELAY_MS = 3 * DAY_MS;
 const TIME_ZONE = 'Asia/Kathmandu';
 
 /** A trip with a Guardian, driven through the API as a phone would drive it. */

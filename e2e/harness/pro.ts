@@ -1,11 +1,12 @@
 import { randomUUID } from 'node:crypto';
 
+import { DAY_MS } from '@core/durations';
 import { expect, type Page } from '@playwright/test';
 
 import type { ApiSession } from '../../dev/demo/apiSession';
 import { pressButton } from './actions';
 
-const MONTH_MS = 30 * 86_400_000;
+const MONTH_MS = 30 * DAY_MS;
 
 /** Buys Pro for the account through the API, and resolves to the receipt's token. */
 export async function grantPro({ api, server }: ApiSession, durationMs = MONTH_MS) {

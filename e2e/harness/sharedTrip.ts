@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 
+import { DAY_MS } from '@core/durations';
 import { computeDayStats, getDayTotals } from '@core/track/dayStats';
 import { filterFixes, INITIAL_FIX_FILTER_STATE } from '@core/track/fixFilter';
 import type { TrackPoint } from '@core/track/trackPoint';
@@ -13,7 +14,6 @@ import { ROOT_DIRECTORY } from '../../dev/launcher/paths';
 import { createFix, createWalkingTrack, type TrackVertex } from '../../dev/simulator/playbackTrack';
 
 const BATCH_POINT_COUNT = 1000;
-const DAY_MS = 86_400_000;
 const PASSIVE_INTERVAL_MS = 600_000;
 
 /** A trip with a live link, driven through the API as a phone would drive it. */

@@ -1,9 +1,10 @@
+import { DAY_MS } from '@core/durations';
+
 import { expect, test } from '../harness/fixtures';
 import { GuardedTrip } from '../harness/guardedTrip';
 import { capturePage } from '../harness/screenshots';
 
 const EMAIL_SIZES = { narrow: { width: 320, height: 1150 }, wide: { width: 720, height: 1000 } };
-const DAY_MS = 86_400_000;
 
 async function captureEmail(page, message, name) {
   await page.setContent(message.html);

@@ -1,3 +1,5 @@
+import { MINUTE_MS } from '@core/durations';
+
 import { LANGTANG_VERTICES } from '../../dev/simulator/demoTracks';
 import { capturePageSizes, triggerPoll } from '../harness/browserPages';
 import { expect, test } from '../harness/fixtures';
@@ -45,7 +47,7 @@ test('live page while recording', async ({ createAccount, createBrowserPage, ser
   await viewer.getByRole('button', { name: 'Close' }).click();
   await viewer.getByRole('button', { name: 'Show less' }).click();
 
-  await server.advanceClockTo((await server.getNowMs()) + 25 * 60_000);
+  await server.advanceClockTo((await server.getNowMs()) + 25 * MINUTE_MS);
   await trip.changeDay({ state: 'paused' });
   await captureState(viewer, 'is taking a break', 'paused');
   await trip.changeDay({ state: 'ended', endPlace: 'Ghoda Tabela' });

@@ -1,3 +1,4 @@
+import { HOUR_MS } from '@core/durations';
 import { range } from 'd3-array';
 
 import { createDemoId } from '../../dev/demo/demoId';
@@ -50,7 +51,7 @@ test('paywall', async ({ page, phone, account, createAccount }) => {
 
 test('lapsed subscription', async ({ page, phone, account }) => {
   await loadLangtangTrip(account);
-  await grantPro(account, 3_600_000);
+  await grantPro(account, HOUR_MS);
   await phone.launchApp({ account });
   await pressButton(page, 'New trip');
   await page.getByRole('textbox', { name: 'Trip name' }).fill('Pennine Way');

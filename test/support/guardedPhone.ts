@@ -1,5 +1,5 @@
 import type { NotificationAction } from '@adapters/notifications';
-import { HOUR_MS } from '@core/durations';
+import { HOUR_MS, MINUTE_MS } from '@core/durations';
 import type { GuardianSettings } from '@core/safety/guardian';
 
 import { flushPromises, START_TIME_MS } from './fakeClock';
@@ -34,7 +34,7 @@ export async function createGuardedPhone(settings: Partial<GuardianSettings> = {
 }
 
 export async function holdPosition(phone: TestPhone, minutes: number) {
-  for (let elapsedMs = 0; elapsedMs < minutes * 60_000; elapsedMs += FIX_INTERVAL_MS) {
+  for (let elapsedMs = 0; elapsedMs < minutes * MINUTE_MS; elapsedMs += FIX_INTERVAL_MS) {
     await phone.clock.advance(FIX_INTERVAL_MS);
     await phone.deliverFixes([phone.createFix()]);
   }

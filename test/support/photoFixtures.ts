@@ -1,7 +1,7 @@
 import type { PickedPhoto } from '@adapters/photos';
+import { DAY_MS } from '@core/durations';
 
 import { flushPromises } from './fakeClock';
-import { DAY_MS } from './proPhone';
 import type { TestPhone } from './testPhone';
 
 /** A library image with an EXIF position, taken `index` seconds after the test's start. */

@@ -1,8 +1,8 @@
+import { DAY_MS } from '@core/durations';
+
 import { flushPromises } from './fakeClock';
 import { createReceipt } from './fakeProRoutes';
 import type { TestPhone } from './testPhone';
-
-export const DAY_MS = 24 * 3_600_000;
 
 /** Makes the store sell two plans, and answer a purchase with a receipt that lasts `durationMs`. */
 export function offerPro(phone: TestPhone, durationMs = 30 * DAY_MS) {

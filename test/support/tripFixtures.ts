@@ -1,3 +1,4 @@
+import { HOUR_MS } from '@core/durations';
 import { encodePolyline } from '@core/geometry/polyline';
 import type { Day, Trip } from '@core/trip/trip';
 
@@ -33,7 +34,7 @@ export function createDayFixture(overrides: Partial<Day> = {}): Day {
     dayNumber: 1,
     state: 'ended',
     startedAtMs: START_TIME_MS,
-    endedAtMs: START_TIME_MS + 6 * 3_600_000,
+    endedAtMs: START_TIME_MS + 6 * HOUR_MS,
     timeZone: 'Europe/Madrid',
     startPlace: null,
     endPlace: null,

@@ -1,4 +1,5 @@
 import type { PhotoSelection, PhotoService, PickedPhoto } from '@adapters/photos';
+import { MINUTE_MS } from '@core/durations';
 import { load as loadExif } from 'exifreader';
 
 import { answerPermissionPrompt, type SimulatorStore } from '../../simulator/simulatorState';
@@ -50,6 +51,6 @@ async function describePhoto(file: File): Promise<PickedPhoto> {
     sourceId: `${file.name}:${file.size}`,
     position: lat === 0 && lon === 0 ? null : { lat, lon },
     localTime: exifTime?.replace(/^(\d+):(\d+):(\d+) /, '$1-$2-$3T') ?? null,
-    utcOffsetMin: utcOffset ? -Date.parse(`1970-01-01T00:00${utcOffset}`) / 60_000 : null,
+    utcOffsetMin: utcOffset ? -Date.parse(`1970-01-01T00:00${utcOffset}`) / MINUTE_MS : null,
   };
 }

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { DAY_MS } from '@core/durations';
 import { encodePolyline } from '@core/geometry/polyline';
 import type { Schemas } from '@data/api/apiTypes';
 import { formatTimestamp } from '@data/api/timestamps';
@@ -13,7 +14,6 @@ import { createImageForm } from '../images';
 
 /** About 2 km, which reaches well beyond the privacy zones at its ends. */
 const ENDED_DAY_POINT_COUNT = 600;
-const DAY_MS = 86_400_000;
 
 export interface Accounts {
   owner: Traveller;

@@ -1,3 +1,4 @@
+import { HOUR_MS } from '@core/durations';
 import fc from 'fast-check';
 
 import { mutateBytes } from '../byteMutations';
@@ -6,8 +7,6 @@ import type { RawRequest } from '../sendRequest';
 import type { Entities } from './entities';
 import type { Operation, Schema } from './operations';
 import { generateValue, type ValueContext } from './values';
-
-const HOUR_MS = 3_600_000;
 
 export interface RequestOptions {
   entities: Entities;

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 
+import { HOUR_MS } from '@core/durations';
 import type { Schemas } from '@data/api/apiTypes';
 import { formatTimestamp } from '@data/api/timestamps';
 
@@ -23,7 +24,7 @@ export async function uploadPointsUntilAborted(
   { token, dayId, lat, lon }: Traveller,
   signal: AbortSignal,
 ): Promise<Schemas['TrackPoint'][]> {
-  const origin = { index: 0, lat, lon, timeMs: Date.now() - 6 * 3_600_000 };
+  const origin = { index: 0, lat, lon, timeMs: Date.now() - 6 * HOUR_MS };
   const points: Schemas['TrackPoint'][] = [];
   while (!signal.aborted) {
     const body = createBatch(origin, points.length, BATCH_POINT_COUNT);

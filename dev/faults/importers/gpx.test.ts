@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@core/durations';
 import { getRouteLines } from '@core/gpx/gpxDocument';
 import { GpxError } from '@core/gpx/gpxError';
 import { parseGpx } from '@core/gpx/parseGpx';
@@ -48,7 +49,7 @@ const XML_TOKENS = [
 ];
 
 const createDetails = (index: number) =>
-  `<ele>${500 + index}</ele><time>${new Date(START_MS + index * 60_000).toISOString()}</time>`;
+  `<ele>${500 + index}</ele><time>${new Date(START_MS + index * MINUTE_MS).toISOString()}</time>`;
 const createTrack = (count: number) =>
   createTrackElement(createPointElements('trkpt', count, createDetails), 'Día <![CDATA[1]]>');
 

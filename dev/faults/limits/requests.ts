@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { HOUR_MS } from '@core/durations';
 import { encodePolyline } from '@core/geometry/polyline';
 import { formatTimestamp } from '@data/api/timestamps';
 import { range } from 'd3-array';
@@ -11,7 +12,7 @@ import { createImageForm } from '../images';
 export type RequestParts = [requestLine: string, body: unknown];
 
 export const MIB = 1024 * 1024;
-export const ORIGIN = { index: 0, lat: 42, lon: -8, timeMs: Date.now() - 3_600_000 };
+export const ORIGIN = { index: 0, lat: 42, lon: -8, timeMs: Date.now() - HOUR_MS };
 
 export function createLine(pointCount: number): string {
   const points = range(pointCount).map((index) => createPoint(ORIGIN, index));

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { DAY_MS } from '@core/durations';
 import { sum } from 'd3-array';
 import fc from 'fast-check';
 
@@ -24,7 +25,6 @@ const { tripCount, maxStepCount, maxBacklogCount } = selectByScale({
   full: { tripCount: 3, maxStepCount: 10, maxBacklogCount: 3000 },
 });
 const DAY_COUNT = 30;
-const DAY_MS = 86_400_000;
 const MAX_CLOCK_LAG_MS = 60_000;
 
 const dayArbitrary = fc.record({

@@ -1,3 +1,4 @@
+import { DAY_MS } from '../durations';
 import { computeDestination } from '../geometry/geodesic';
 import { meetFormSchema } from './inputSchemas';
 import {
@@ -8,7 +9,7 @@ import {
 } from './meetRequest';
 import { getPalDistanceParts, getPalIdentity } from './pal';
 
-const REQUEST = { state: 'accepted', expiresAtMs: 86_400_000, isStopPending: false } as MeetRequest;
+const REQUEST = { state: 'accepted', expiresAtMs: DAY_MS, isStopPending: false } as MeetRequest;
 const ORIGIN = { lat: 28.2, lon: 85.5 };
 
 test.each([

@@ -1,12 +1,12 @@
 import { least } from 'd3-array';
 
-import { DAY_MS, MINUTE_MS } from '../durations';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../durations';
 import { formatIsoDate, parseLocalDateTime } from '../format/dateTime';
 import type { Position } from '../position';
 import type { Day } from '../trip/trip';
 
 /** A track point farther from the photo's time than this says nothing about its position. */
-export const MAX_TIME_GAP_MS = 3_600_000;
+export const MAX_TIME_GAP_MS = HOUR_MS;
 
 /** The server takes times from 1970 to 2200. A camera with an unset clock can write any other. */
 const MAX_TIME_MS = Date.UTC(2200, 0);

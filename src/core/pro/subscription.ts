@@ -1,3 +1,5 @@
+import { DAY_MS } from '@core/durations';
+
 export type ProPlan = 'monthly' | 'yearly';
 
 /**
@@ -13,7 +15,7 @@ export interface SubscriptionTimes {
   renewalCheckedAtMs: number | null;
 }
 
-const RENEWAL_CHECK_INTERVAL_MS = 24 * 3_600_000;
+const RENEWAL_CHECK_INTERVAL_MS = DAY_MS;
 
 export function getSubscriptionStatus(
   { proExpiresAtMs, renewalCheckedAtMs }: SubscriptionTimes,

@@ -1,6 +1,8 @@
+import { MINUTE_MS } from '@core/durations';
+
 const OFF_ROUTE_DISTANCE_M = 100;
 const OFF_ROUTE_FIX_COUNT = 3;
-const NUDGE_INTERVAL_MS = 10 * 60_000;
+const NUDGE_INTERVAL_MS = 10 * MINUTE_MS;
 
 /** Serialisable. Start each day, and each newly followed route, from the initial state. */
 export interface OffRouteState {

@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@core/durations';
 import type { Line } from '@core/geometry/line';
 import type { Fix, Position } from '@core/position';
 import { isAccurateFix } from '@core/track/fixFilter';
@@ -6,7 +7,7 @@ import type { Route } from './route';
 import { locateOnRoute } from './routeGeometry';
 
 /** An older fix, such as the last known one, can be from another place. */
-const MAX_FIX_AGE_MS = 5 * 60_000;
+const MAX_FIX_AGE_MS = 5 * MINUTE_MS;
 
 export type ReportPosition =
   | { status: 'searching' }

@@ -1,3 +1,4 @@
+import { DAY_MS } from '@core/durations';
 import type { Position } from '@core/position';
 
 export interface Route {
@@ -37,5 +38,5 @@ export interface Closure extends Position {
 }
 
 /** The server applies the same two values. */
-export const CLOSURE_LIFETIME_MS = 14 * 24 * 60 * 60 * 1000;
+export const CLOSURE_LIFETIME_MS = 14 * DAY_MS;
 export const SURVEYED_CLOSURE_RANGE_M = 2_000;

@@ -1,3 +1,4 @@
+import { HOUR_MS } from '@core/durations';
 import { encodePolyline } from '@core/geometry/polyline';
 import { buildProfile } from '@core/track/profile';
 import type { DayTotals } from '@core/track/totals';
@@ -45,7 +46,7 @@ export function buildDayGeometry(points: readonly TrackPoint[]): DayGeometry {
   return { lines: buildTrackLines(points).map(encodePolyline), profile: buildProfile(points) };
 }
 
-const RESUME_WINDOW_MS = 6 * 60 * 60 * 1000;
+const RESUME_WINDOW_MS = 6 * HOUR_MS;
 
 export function isResumable({ endedAtMs }: Recording, nowMs: number): boolean {
   return endedAtMs !== null && nowMs - endedAtMs < RESUME_WINDOW_MS;

@@ -1,9 +1,10 @@
+import { DAY_MS } from '@core/durations';
 import type { Trip } from '@core/trip/trip';
 
 import type { Schemas } from '../api/apiTypes';
 import type { Command } from '../commands/command';
 
-const FINISHED_TRIP_SHARE_DURATION_MS = 86_400_000;
+const FINISHED_TRIP_SHARE_DURATION_MS = DAY_MS;
 
 /** A link as the server last reported it. */
 export type ConfirmedShare = Pick<Schemas['LiveShare'], 'id' | 'tripId' | 'url' | 'anonymous'>;

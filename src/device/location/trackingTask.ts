@@ -1,4 +1,5 @@
 import type { TrackingMode } from '@adapters/location';
+import { MINUTE_MS } from '@core/durations';
 import type { Fix } from '@core/position';
 import * as Location from 'expo-location';
 import * as TaskManager from 'expo-task-manager';
@@ -33,7 +34,7 @@ const FOREGROUND_SERVICE: Location.LocationTaskServiceOptions = {
 const PASSIVE_OPTIONS: Location.LocationTaskOptions = {
   accuracy: Location.Accuracy.Balanced,
   distanceInterval: 500,
-  timeInterval: 5 * 60_000,
+  timeInterval: 5 * MINUTE_MS,
   pausesUpdatesAutomatically: false,
 };
 

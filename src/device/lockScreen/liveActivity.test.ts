@@ -1,3 +1,4 @@
+import { HOUR_MS } from '@core/durations';
 import { createLiveActivity } from 'expo-widgets';
 
 import { flushPromises, setAppState } from '../../../test/device/appState';
@@ -66,7 +67,7 @@ it('replaces an old activity on foreground', async () => {
   await display.showContent(content);
   const [firstActivity] = activities;
   setAppState('background');
-  jest.advanceTimersByTime(3_600_000);
+  jest.advanceTimersByTime(HOUR_MS);
   setAppState('active');
   await flushPromises();
   expect(activities).toHaveLength(1);

@@ -1,5 +1,6 @@
 import type { CrashReporter } from '@adapters/crashReporter';
 import type { LockScreenContent, LockScreenDisplay } from '@adapters/lockScreen';
+import { MINUTE_MS } from '@core/durations';
 import { createSerialExecutor } from '@core/serialExecutor';
 import { darkColors, lightColors, mapColors } from '@ui/tokens';
 import { createLiveActivity, type LiveActivity } from 'expo-widgets';
@@ -8,9 +9,9 @@ import { isInForeground, subscribeToForeground } from '../system/foreground';
 import { type DayActivityProps, renderDayActivity } from './renderDayActivity';
 
 const RECORD_URL = 'daymark://record';
-const STALE_AFTER_MS = 5 * 60_000;
+const STALE_AFTER_MS = 5 * MINUTE_MS;
 /** iOS ends an activity after 8 hours, and the app may not be opened again before then. */
-const REPLACE_AFTER_MS = 30 * 60_000;
+const REPLACE_AFTER_MS = 30 * MINUTE_MS;
 
 /** The Lock Screen and the Dynamic Island are dark in both colour schemes. */
 const COLORS: DayActivityProps['colors'] = {

@@ -1,3 +1,4 @@
+import { HOUR_MS } from '@core/durations';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
@@ -63,7 +64,7 @@ it('cancels the scheduled copy of a presented notification', async () => {
 });
 
 it('schedules a notification for a future time', async () => {
-  const date = Date.now() + 3_600_000;
+  const date = Date.now() + HOUR_MS;
   await service.scheduleNotification({ ...PROMPT, priority: 'normal' }, date);
   expect(getLastRequest().trigger).toEqual({ type: 'date', date, channelId: 'normal' });
 });

@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@core/durations';
 import { fireEvent, screen } from 'expo-router/testing-library';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
@@ -5,7 +6,7 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 import { pressButton, renderApp, runInApp } from '../../../test/renderApp';
 import { createGuardedPhone, createSafetyPhone, sendSos } from '../../../test/support/guardedPhone';
 
-const PROMPT_DELAY_MS = 15 * 60_000;
+const PROMPT_DELAY_MS = 15 * MINUTE_MS;
 
 function getSlider() {
   return screen.getByRole('button', { name: /^Send SOS/ });

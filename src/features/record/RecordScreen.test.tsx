@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@core/durations';
 import { fireEvent, screen } from 'expo-router/testing-library';
 
 import { pressButton, renderApp, runInApp } from '../../../test/renderApp';
@@ -130,7 +131,7 @@ describe('during a day', () => {
   test('a warning appears when fixes stop', async () => {
     const phone = await renderRecording();
 
-    await runInApp(() => phone.clock.advance(5 * 60_000));
+    await runInApp(() => phone.clock.advance(5 * MINUTE_MS));
 
     expect(screen.getByText('GPS has stopped')).toBeOnTheScreen();
   });

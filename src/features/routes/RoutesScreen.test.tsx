@@ -1,3 +1,4 @@
+import { DAY_MS } from '@core/durations';
 import { getClosurePath } from '@core/route/closurePath';
 import { screen } from 'expo-router/testing-library';
 
@@ -80,7 +81,7 @@ test('a stored closure is hidden once it has expired, also offline', async () =>
   library.addClosure(routeId, { ...phone.position, note: 'Bridge down' });
   await phone.services.routes.loadRoute(routeId);
   await phone.setOnline(false);
-  phone.clock.setNowMs(phone.clock.getNowMs() + 15 * 86_400_000);
+  phone.clock.setNowMs(phone.clock.getNowMs() + 15 * DAY_MS);
   await renderApp(phone, `/routes/${routeId}`);
 
   expect(screen.getByText('New closures will appear when you have signal.')).toBeOnTheScreen();

@@ -1,3 +1,4 @@
+import { HOUR_MS } from '@core/durations';
 import { fireEvent, screen } from 'expo-router/testing-library';
 
 import { pressButton, renderApp, runInApp } from '../../../test/renderApp';
@@ -46,7 +47,7 @@ test('after a revocation, Create a link makes a new one', async () => {
 test('a trip finished over a day ago gets no link', async () => {
   const { phone, server, tripId } = await createRecordingPhone();
   await phone.services.trips.finishTrip(tripId);
-  await phone.clock.advance(25 * 3_600_000);
+  await phone.clock.advance(25 * HOUR_MS);
   await renderApp(phone, `/trips/${tripId}`);
 
   await pressButton('Share live map');

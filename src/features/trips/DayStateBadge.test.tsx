@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@core/durations';
 import { screen } from 'expo-router/testing-library';
 
 import { renderApp, runInApp } from '../../../test/renderApp';
@@ -6,7 +7,7 @@ import { createRecordingPhone } from '../../../test/support/testPhone';
 test('the badge counts the minutes since the pause, also across a restart', async () => {
   const { phone } = await createRecordingPhone();
   await phone.services.recording.pauseDay();
-  await phone.clock.advance(3 * 60_000);
+  await phone.clock.advance(3 * MINUTE_MS);
   await phone.restart();
   await renderApp(phone, '/record');
 

@@ -1,3 +1,4 @@
+import { DAY_MS, HOUR_MS } from '@core/durations';
 import { computeDistanceM } from '@core/geometry/geodesic';
 
 import { flushPromises } from '../../../test/support/fakeClock';
@@ -10,7 +11,6 @@ import {
   listStatuses,
   setPro,
 } from '../../../test/support/photoFixtures';
-import { DAY_MS } from '../../../test/support/proPhone';
 import { createRecordingPhone, createSignedInPhone } from '../../../test/support/testPhone';
 
 const getImport = (phone) => phone.services.photos.store.getState().photoImport;
@@ -93,7 +93,7 @@ describe('placement', () => {
     const phone = await createSignedInPhone();
     const tripId = await phone.services.trips.createTrip({ name: 'Camino', tripMode: true });
     await phone.recordDay(5);
-    await phone.clock.advance(3 * 3_600_000);
+    await phone.clock.advance(3 * HOUR_MS);
     phone.move(2000);
     const fix = phone.createFix({ accuracyM: 200 });
     await phone.deliverFixes([fix]);
@@ -114,7 +114,7 @@ describe('placement', () => {
   test('a camera photo two hours after the last fix is unplaced', async () => {
     const { phone } = await createRecordingPhone();
     await phone.walk(3);
-    await phone.clock.advance(2 * 3_600_000);
+    await phone.clock.advance(2 * HOUR_MS);
     const picked = createPickedPhoto(0, { position: null });
     expect(await phone.services.photos.addCameraPhoto(picked)).toMatchObject({ position: null });
   });

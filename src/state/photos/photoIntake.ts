@@ -1,4 +1,5 @@
 import type { PickedPhoto } from '@adapters/photos';
+import { MINUTE_MS } from '@core/durations';
 import { findPhotoDay, resolvePhotoTime, toKnownPosition } from '@core/photo/placement';
 import type { Day } from '@core/trip/trip';
 import type { PhotoLibrary } from '@data/photos/photoLibrary';
@@ -14,7 +15,7 @@ import type { TripsService } from '../trips/types';
 import type { ImportFailure, PhotoImport, PhotosState } from './types';
 
 /** An older fix is not where a camera photo was taken. */
-const MAX_FIX_AGE_MS = 5 * 60_000;
+const MAX_FIX_AGE_MS = 5 * MINUTE_MS;
 const MAX_FINGERPRINT_LENGTH = 200;
 
 type PhotoDraft = Omit<PhotoEntry, 'id' | 'byteCount' | 'refusalCause'>;

@@ -1,6 +1,8 @@
+import { DAY_MS } from '@core/durations';
+
 import { createReceipt } from '../../../test/support/fakeProRoutes';
 import { createError } from '../../../test/support/fakeTripRoutes';
-import { DAY_MS, purchasePro } from '../../../test/support/proPhone';
+import { purchasePro } from '../../../test/support/proPhone';
 import { createSignedInPhone, type TestPhone } from '../../../test/support/testPhone';
 
 const VERIFY = 'POST /entitlements/verify';

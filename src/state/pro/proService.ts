@@ -1,4 +1,5 @@
 import type { PurchaseResult, RestoreResult } from '@adapters/billing';
+import { DAY_MS } from '@core/durations';
 import { getSubscriptionStatus } from '@core/pro/subscription';
 import type { Account } from '@data/accountData';
 import type { CommandOutcome } from '@data/commands/command';
@@ -14,7 +15,7 @@ import type { TripsService } from '../trips/types';
 import type { ProService, ProState, PurchaseOutcome } from './types';
 
 /** A timer's delay overflows after 24 days. */
-const MAX_TIMER_DELAY_MS = 24 * 3_600_000;
+const MAX_TIMER_DELAY_MS = DAY_MS;
 
 const SIGNED_OUT_STATE: ProState = {
   status: 'free',

@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@core/durations';
 import { hasElapsed } from '@data/async/deadline';
 import { createRetryLoop } from '@data/async/retryLoop';
 import type { StoreApi } from 'zustand/vanilla';
@@ -6,7 +7,7 @@ import type { ServiceContext } from '../context';
 import type { PalsService } from '../pals/types';
 import type { FollowingState, RoutesService } from './types';
 
-const REFRESH_INTERVAL_MS = 30 * 60_000;
+const REFRESH_INTERVAL_MS = 30 * MINUTE_MS;
 const RETRY_DELAY_MS = 60_000;
 
 /** Keeps the followed route's lines, closures and photos on the phone and current. */

@@ -1,3 +1,5 @@
+import { HOUR_MS } from '@core/durations';
+
 import { flushPromises } from '../../../test/support/fakeClock';
 import { createError } from '../../../test/support/fakeTripRoutes';
 import {
@@ -93,7 +95,7 @@ test('behind five days of backlog, an SOS goes first with the last known fix and
   await phone.createTrip();
   for (let count = 0; count < 5; count += 1) await phone.recordDay(300);
   const lastFix = phone.createFix();
-  phone.clock.setNowMs(lastFix.timeMs + 3_600_000);
+  phone.clock.setNowMs(lastFix.timeMs + HOUR_MS);
   await phone.restart();
   await sendSos(phone);
   phone.device.connection.fault = ({ path }) => (path === '/alerts' ? null : 'timeout');

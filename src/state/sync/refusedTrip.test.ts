@@ -1,3 +1,5 @@
+import { HOUR_MS } from '@core/durations';
+
 import { flushPromises } from '../../../test/support/fakeClock';
 import { createError } from '../../../test/support/fakeTripRoutes';
 import { createSignedInPhone } from '../../../test/support/testPhone';
@@ -37,7 +39,7 @@ test('the sync state counts the trip as refused, not as uploading', async () => 
 
 test('its day is not sent, and its creation is not retried on a timer', async () => {
   const { phone, server } = await createRefusedTrip();
-  await phone.clock.advance(3_600_000);
+  await phone.clock.advance(HOUR_MS);
   const writes = server.requests.filter(
     ({ method, path }) => method !== 'GET' && /^\/(trips\/[^/]+$|days)/.test(path),
   );

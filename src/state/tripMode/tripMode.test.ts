@@ -1,5 +1,7 @@
+import { DAY_MS } from '@core/durations';
+
 import { flushPromises } from '../../../test/support/fakeClock';
-import { DAY_MS, purchasePro } from '../../../test/support/proPhone';
+import { purchasePro } from '../../../test/support/proPhone';
 import { createSignedInPhone, type TestPhone } from '../../../test/support/testPhone';
 
 async function startTrip(phone: TestPhone) {

@@ -1,3 +1,5 @@
+import { HOUR_MS } from '@core/durations';
+
 import { flushPromises } from '../../../test/support/fakeClock';
 import { createRecordingPhone, createSignedInPhone } from '../../../test/support/testPhone';
 
@@ -82,7 +84,7 @@ test('a day added offline to a trip whose days were never fetched continues its 
   await flushPromises();
   const secondPhone = await createSignedInPhone({ server });
   await secondPhone.setOnline(false);
-  await secondPhone.clock.advance(3_600_000);
+  await secondPhone.clock.advance(HOUR_MS);
   await secondPhone.services.trips.reopenTrip(tripId);
   await secondPhone.recordDay(9);
 

@@ -1,9 +1,10 @@
+import { MINUTE_MS } from '@core/durations';
 import { formatDayDate, formatIsoDate, formatTimeAgo } from '@core/format/dateTime';
 
 import type { LiveData, LiveSnapshot } from './liveData';
 
 /** An older fix is no evidence that the traveller is still moving. */
-const MAX_FRESH_AGE_MS = 5 * 60_000;
+const MAX_FRESH_AGE_MS = 5 * MINUTE_MS;
 
 export interface LiveStatus {
   name: string;
