@@ -2,7 +2,13 @@ import { MINUTE_MS } from '@core/durations';
 import type { Page } from '@playwright/test';
 
 import { LANGTANG_VERTICES } from '../dev/simulator/demoTracks';
-import { expectAccessiblePage, setTextSize, triggerPoll } from './harness/browserPages';
+import {
+  expectAccessiblePage,
+  getPositionDot,
+  setTextSize,
+  triggerPoll,
+} from './harness/browserPages';
+import { SMALL_VIEWPORT } from './harness/displayMatrix';
 import { expect, test as base } from './harness/fixtures';
 import { waitUntilDrawn } from './harness/screenshots';
 import { SharedTrip } from './harness/sharedTrip';
@@ -20,14 +26,10 @@ const test = base.extend<{ trip: SharedTrip; viewer: Page }>({
   viewer: async ({ trip, createBrowserPage }, provide) => {
     const viewer = await createBrowserPage();
     await viewer.goto(trip.url);
-    await expect(getDot(viewer)).toBeVisible();
+    await expect(getPositionDot(viewer)).toBeVisible();
     await provide(viewer);
   },
 });
-
-function getDot(page) {
-  return page.getByRole('img', { name: /’s position/ });
-}
 
 async function expectHeadline(page, text) {
   await triggerPoll(page);
@@ -41,14 +43,17 @@ test('the dot and the figures follow new points by incremental polls', async ({ 
   await viewer.mouse.wheel(0, 100);
   await waitUntilDrawn(viewer);
   const distance = viewer.getByRole('definition').first();
-  const [dotBox, distanceText] = [await getDot(viewer).boundingBox(), await distance.textContent()];
+  const [dotBox, distanceText] = [
+    await getPositionDot(viewer).boundingBox(),
+    await distance.textContent(),
+  ];
 
   await trip.uploadPoints();
   const response = await viewer.waitForResponse(/\/live\/\w+\?cursor=/);
 
   expect((await response.json()).snapshot).toBeNull();
   await expect(distance).not.toHaveText(distanceText);
-  expect(await getDot(viewer).boundingBox()).not.toEqual(dotBox);
+  expect(await getPositionDot(viewer).boundingBox()).not.toEqual(dotBox);
 });
 
 test('the headline follows the trip from waiting to finished', async ({
@@ -157,7 +162,7 @@ test('the page loads within its content security policy', async ({ trip, viewer 
   viewer.on('console', (message) => message.type() === 'error' && errors.push(message.text()));
 
   await viewer.reload();
-  await expect(getDot(viewer)).toBeVisible();
+  await expect(getPositionDot(viewer)).toBeVisible();
   await waitUntilDrawn(viewer);
 
   expect(errors).toEqual([]);
@@ -175,7 +180,7 @@ test('the page and the photo viewer have no axe finding', async ({ trip, viewer 
 });
 
 test('on a small phone the collapsed card shows today’s figures', async ({ viewer }) => {
-  await viewer.setViewportSize({ width: 360, height: 640 });
+  await viewer.setViewportSize(SMALL_VIEWPORT);
 
   await expect(viewer.getByRole('term').first()).toBeInViewport({ ratio: 1 });
 });

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { createTrip, openTrip, pressButton, startDay } from './harness/actions';
-import { triggerPoll } from './harness/browserPages';
+import { getPositionDot, triggerPoll } from './harness/browserPages';
 import { expect, test as base } from './harness/fixtures';
 import { waitUntilDrawn } from './harness/screenshots';
 import { createPhotoFile } from './harness/photos';
@@ -23,14 +23,10 @@ const test = base.extend<{ viewer: Page }>({
 
     const viewer = await createBrowserPage();
     await viewer.goto((await phone.getSystemOutput()).copiedText!);
-    await expect(getDot(viewer)).toBeVisible();
+    await expect(getPositionDot(viewer)).toBeVisible();
     await provide(viewer);
   },
 });
-
-function getDot(viewer: Page) {
-  return viewer.getByRole('img', { name: /’s position/ });
-}
 
 async function revokeLink(page: Page) {
   await pressButton(page, 'Revoke link');
@@ -48,13 +44,13 @@ test('acceptance 3: the dot moves in a signed-out browser within 30 s of new poi
   await viewer.mouse.move(240, 200, { steps: 4 });
   await viewer.mouse.up();
   await waitUntilDrawn(viewer);
-  const { x } = (await getDot(viewer).boundingBox())!;
+  const { x } = (await getPositionDot(viewer).boundingBox())!;
 
   // Shorter than the 60 s between uploads without a link.
   await phone.moveAlongTrack(30, 10);
 
   await expect
-    .poll(async () => (await getDot(viewer).boundingBox())!.x, { timeout: 30_000 })
+    .poll(async () => (await getPositionDot(viewer).boundingBox())!.x, { timeout: 30_000 })
     .toBeGreaterThan(x + 10);
 });
 

@@ -38,6 +38,10 @@ export function pressButton(name: string | RegExp) {
   return runInApp(() => fireEvent.press(screen.getAllByRole('button', { name }).at(-1)!));
 }
 
+export function toggleSwitch(name: string) {
+  return runInApp(() => fireEvent.press(screen.getByRole('switch', { name })));
+}
+
 export function typeText(label: string, text: string) {
   return runInApp(() => fireEvent.changeText(screen.getByLabelText(label), text));
 }

@@ -5,13 +5,13 @@ import { loadImage } from '@napi-rs/canvas';
 import { expect, type Page } from '@playwright/test';
 
 import { PHONE_SIZE } from '../../dev/browser/pageContract';
-import { concatenateImages } from './displayMatrix';
+import { concatenateImages, SMALL_VIEWPORT } from './displayMatrix';
 import { capturePage, getScreenshotPath, waitUntilDrawn } from './screenshots';
 
 export const PAGE_SIZES = { phone: PHONE_SIZE, desktop: { width: 1280, height: 860 } };
 
 const MATRIX_DISPLAYS = [
-  { size: { width: 360, height: 640 }, textPercent: 100, colorScheme: 'dark' },
+  { size: SMALL_VIEWPORT, textPercent: 100, colorScheme: 'dark' },
   { size: PAGE_SIZES.phone, textPercent: 200, colorScheme: 'light' },
   { size: PAGE_SIZES.desktop, textPercent: 100, colorScheme: 'light' },
 ] as const;
@@ -64,4 +64,15 @@ export async function capturePageSizes(page: Page, name: string) {
 /** Makes the live page poll now, as it does when the connection returns. */
 export function triggerPoll(page: Page) {
   return page.evaluate(() => dispatchEvent(new Event('online')));
+}
+
+/** Polls, waits until the page shows `text`, and captures it. */
+export async function capturePageState(page: Page, text: string | RegExp, name: string) {
+  await triggerPoll(page);
+  await expect(page.getByText(text).first()).toBeVisible();
+  await capturePageSizes(page, name);
+}
+
+export function getPositionDot(page: Page) {
+  return page.getByRole('img', { name: /’s position/ });
 }

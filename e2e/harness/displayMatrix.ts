@@ -7,7 +7,7 @@ import { max, sum } from 'd3-array';
 
 import { getScreenshotPath, setColorScheme, waitForFrames, waitUntilDrawn } from './screenshots';
 
-const SMALL_VIEWPORT = { width: 360, height: 640 };
+export const SMALL_VIEWPORT = { width: 360, height: 640 };
 const LARGE_VIEWPORT = { width: 430, height: 932 };
 const GAP_PX = 12;
 

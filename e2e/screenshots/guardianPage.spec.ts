@@ -1,11 +1,9 @@
-import { capturePageSizes, triggerPoll } from '../harness/browserPages';
+import { capturePageState, triggerPoll } from '../harness/browserPages';
 import { expect, test } from '../harness/fixtures';
 import { GuardedTrip } from '../harness/guardedTrip';
 
-async function captureState(page, text, name) {
-  await triggerPoll(page);
-  await expect(page.getByText(text).first()).toBeVisible();
-  await capturePageSizes(page, `guardian-page-${name}`);
+function captureState(page, text, name) {
+  return capturePageState(page, text, `guardian-page-${name}`);
 }
 
 test('Guardian page', async ({ createAccount, createBrowserPage }) => {

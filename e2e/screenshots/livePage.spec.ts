@@ -1,7 +1,7 @@
 import { MINUTE_MS } from '@core/durations';
 
 import { LANGTANG_VERTICES } from '../../dev/simulator/demoTracks';
-import { capturePageSizes, triggerPoll } from '../harness/browserPages';
+import { capturePageState } from '../harness/browserPages';
 import { expect, test } from '../harness/fixtures';
 import { capturePage } from '../harness/screenshots';
 import { SharedTrip } from '../harness/sharedTrip';
@@ -16,10 +16,8 @@ function sliceRoute(startFraction, endFraction) {
   );
 }
 
-async function captureState(viewer, text, name) {
-  await triggerPoll(viewer);
-  await expect(viewer.getByText(text).first()).toBeVisible();
-  await capturePageSizes(viewer, `live-${name}`);
+function captureState(viewer, text, name) {
+  return capturePageState(viewer, text, `live-${name}`);
 }
 
 test('live page while recording', async ({ createAccount, createBrowserPage, server }) => {

@@ -7,8 +7,3 @@ export function setAppState(state: AppStateStatus) {
     if (eventType === 'change') listener(state);
   }
 }
-
-/** Resolves once every pending promise callback has run. */
-export function flushPromises() {
-  return new Promise((resolve) => jest.requireActual('node:timers').setImmediate(resolve));
-}

@@ -2,7 +2,7 @@ import { insertTraveller } from '../../bench/data/travellers';
 import { encodeLine } from '../api/entities';
 import { createImage } from '../images';
 import { withCappedStack } from './cappedStack';
-import { createClosureRequest, createPhotoRequest, createRouteRequest } from './requests';
+import { createPhotoRequest, createRouteRequest, prepareClosureRequest } from './requests';
 
 /** Fills a quota by adding copies of the table's only row, each with a new id. */
 const copyRow = (table: string) => `
@@ -13,13 +13,7 @@ const copyRow = (table: string) => `
 
 const createPhoto = ({ owner, image }) => createPhotoRequest(owner, image);
 const createRoute = ({ owner }) => createRouteRequest([encodeLine(owner)]);
-
-async function createClosure({ http, owner, image }) {
-  const routeId = owner.tripId;
-  const [, body] = createRoute({ owner });
-  await http.send(`PUT /routes/${routeId}`, { token: owner.token, body });
-  return createClosureRequest({ ...owner, routeId }, image);
-}
+const createClosure = ({ http, owner, image }) => prepareClosureRequest(http, owner, image);
 
 test.each([
   ['50,000 photos', createPhoto, copyRow('photos'), 50_000 - 2],

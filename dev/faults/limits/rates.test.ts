@@ -6,10 +6,10 @@ import path from 'node:path';
 import { createGuardianSettings } from '../../bench/data/safety';
 import { insertTravellers } from '../../bench/data/travellers';
 import { createNewDay, uploadTrip } from '../../bench/data/uploads';
-import { encodeLine, findPalId, moveBeside } from '../api/entities';
+import { findPalId, moveBeside } from '../api/entities';
 import { createImage } from '../images';
 import { withCappedStack } from './cappedStack';
-import { createClosureRequest, createPhotoRequest, createRouteRequest } from './requests';
+import { createPhotoRequest, prepareClosureRequest } from './requests';
 
 const PAL_COUNT = 11;
 const email = 'traveller@daymark.test';
@@ -19,10 +19,7 @@ async function createImport({ owner }) {
 }
 
 async function createClosure({ http, owner }) {
-  const { token, tripId: routeId } = owner;
-  const [, body] = createRouteRequest([encodeLine(owner)]);
-  await http.send(`PUT /routes/${routeId}`, { token, body });
-  return createClosureRequest({ ...owner, routeId }, await createImage('jpeg'));
+  return prepareClosureRequest(http, owner, await createImage('jpeg'));
 }
 
 async function createReel({ http, owner: { token } }) {

@@ -7,6 +7,8 @@ import { range } from 'd3-array';
 
 import { createPoint } from '../../bench/data/tracks';
 import type { Traveller } from '../../bench/data/travellers';
+import type { HttpClient } from '../../bench/stack/httpClient';
+import { encodeLine } from '../api/entities';
 import { createImageForm } from '../images';
 
 export type RequestParts = [requestLine: string, body: unknown];
@@ -51,4 +53,16 @@ export function createClosureRequest(
   const createdAt = formatTimestamp(Date.now());
   const closure = { id: randomUUID(), routeId, lat, lon, createdAt, ...fields };
   return ['POST /closures', createImageForm(closure, file)];
+}
+
+/** Stores a private route at the owner's position, and returns a closure request for it. */
+export async function prepareClosureRequest(
+  http: HttpClient,
+  owner: Traveller,
+  file: Uint8Array,
+): Promise<RequestParts> {
+  const { token, tripId: routeId } = owner;
+  const [, body] = createRouteRequest([encodeLine(owner)]);
+  await http.send(`PUT /routes/${routeId}`, { token, body });
+  return createClosureRequest({ ...owner, routeId }, file);
 }

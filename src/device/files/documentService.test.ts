@@ -2,7 +2,7 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
 import { Linking } from 'react-native';
 
-import { flushPromises } from '../../../test/device/appState';
+import { flushPromises } from '../../../test/support/fakeClock';
 import { documentService } from './documentService';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));

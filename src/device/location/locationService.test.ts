@@ -2,7 +2,8 @@ import * as Location from 'expo-location';
 import * as TaskManager from 'expo-task-manager';
 import { Platform } from 'react-native';
 
-import { flushPromises, setAppState } from '../../../test/device/appState';
+import { setAppState } from '../../../test/device/appState';
+import { flushPromises } from '../../../test/support/fakeClock';
 import { createLocationService } from './locationService';
 
 jest.mock('expo-task-manager', () => ({ defineTask: jest.fn(), getTaskOptionsAsync: jest.fn() }));

@@ -1,8 +1,9 @@
 import { HOUR_MS } from '@core/durations';
 import { createLiveActivity } from 'expo-widgets';
 
-import { flushPromises, setAppState } from '../../../test/device/appState';
+import { setAppState } from '../../../test/device/appState';
 import { createLockScreenContent } from '../../../test/device/lockScreenContent';
+import { flushPromises } from '../../../test/support/fakeClock';
 import { createLiveActivityDisplay } from './liveActivity';
 
 jest.mock('expo-widgets', () => ({ createLiveActivity: jest.fn() }));

@@ -1,10 +1,9 @@
 import type { MapCamera, MapViewProps } from '@adapters/map';
-import type { Position } from '@core/position';
+import { toCoordinate, toPosition } from '@core/geometry/line';
 import {
   Camera,
   type CameraRef,
   type CameraStop,
-  type LngLat,
   Map as MapLibreMap,
   type MapProps,
   type MapRef,
@@ -19,17 +18,9 @@ import { OverlaySource } from './OverlaySource';
 const MAX_ZOOM = 18;
 const CAMERA_ANIMATION_MS = 500;
 
-function toLngLat({ lat, lon }: Position): LngLat {
-  return [lon, lat];
-}
-
-function toPosition([lon, lat]: LngLat): Position {
-  return { lat, lon };
-}
-
 function toCameraStop(camera: MapCamera): CameraStop {
   // Spreading keeps an absent `zoom` absent; Android reads every key that is present as a number.
-  return 'bounds' in camera ? camera : { ...camera, center: toLngLat(camera.center) };
+  return 'bounds' in camera ? camera : { ...camera, center: toCoordinate(camera.center) };
 }
 
 /** A layer that mounts later is otherwise drawn on top, whatever its index. */
@@ -97,7 +88,7 @@ export function NativeMapView(props: MapViewProps): ReactElement {
           <Marker
             key={id}
             id={id}
-            lngLat={toLngLat(position)}
+            lngLat={toCoordinate(position)}
             anchor={anchor}
             style={{ zIndex: index }}
           >

@@ -1,6 +1,6 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { screen } from 'expo-router/testing-library';
 
-import { pressButton, renderApp, runInApp } from '../../../test/renderApp';
+import { pressButton, renderApp, runInApp, toggleSwitch } from '../../../test/renderApp';
 import { addPublicPageRoutes } from '../../../test/support/fakePublicPageRoutes';
 import { createRecordingPhone } from '../../../test/support/testPhone';
 
@@ -10,10 +10,6 @@ async function openPublicPage(hidden = {}) {
   await renderApp(phone, `/trips/${tripId}`);
   await pressButton('Public page');
   return { phone, page };
-}
-
-function toggleSwitch(name: string) {
-  return runInApp(() => fireEvent.press(screen.getByRole('switch', { name })));
 }
 
 test('the link can be copied, shared and opened', async () => {

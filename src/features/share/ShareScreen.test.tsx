@@ -1,12 +1,8 @@
 import { HOUR_MS } from '@core/durations';
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { screen } from 'expo-router/testing-library';
 
-import { pressButton, renderApp, runInApp } from '../../../test/renderApp';
+import { pressButton, renderApp, toggleSwitch } from '../../../test/renderApp';
 import { createRecordingPhone } from '../../../test/support/testPhone';
-
-function toggleSwitch(name: string) {
-  return runInApp(() => fireEvent.press(screen.getByRole('switch', { name })));
-}
 
 test('the chip on Record creates a link for the clipboard and the share sheet', async () => {
   const { phone, server, tripId } = await createRecordingPhone();
