@@ -5,7 +5,7 @@ import { getFigure, openTrip, pressButton } from './harness/actions';
 import { createDatedPhoto } from './harness/datedPhoto';
 import { expect, test } from './harness/fixtures';
 import { fetchPhotos } from './harness/photos';
-import { expectPaywall, grantPro, scrollToStats, subscribe } from './harness/pro';
+import { expectPaywall, grantPro, scrollToStats, subscribeToPro } from './harness/pro';
 import { fetchTrip } from './harness/serverTrips';
 
 test('the 21st imported photo opens the paywall and loses nothing', async ({
@@ -29,7 +29,7 @@ test('the 21st imported photo opens the paywall and loses nothing', async ({
   await expect.poll(() => fetchPhotos(account)).toHaveLength(20);
 
   await phone.restartApp('/pro?reason=photos');
-  await subscribe(page);
+  await subscribeToPro(page);
   await expect.poll(() => fetchPhotos(account)).toHaveLength(21);
 });
 
@@ -73,7 +73,7 @@ test('trip stats unlock with Pro, stay offline, and lock when Pro ends', async (
   await scrollToStats(page);
   await pressButton(page, 'Unlock with Pro');
   await page.getByRole('radio', { name: /^Monthly/ }).click();
-  await subscribe(page);
+  await subscribeToPro(page);
   const record = getFigure(page, /^Farthest · day 2 \d+\.\d km$/);
   await expect(record).toBeVisible();
   await page.getByRole('slider', { name: 'Elevation profile' }).click();

@@ -5,7 +5,7 @@ import { mean } from 'd3-array';
 import { LANGTANG_TRIP_NAME, loadLangtangTrip } from '../dev/demo/langtangTrip';
 import { openTrip, pressButton } from './harness/actions';
 import { expect, test } from './harness/fixtures';
-import { subscribe, waitForReel } from './harness/pro';
+import { subscribeToPro, waitForReel } from './harness/pro';
 
 /** ffmpeg's `width:height:x:y`. */
 const WATERMARK_CROP = '290:84:68:1436';
@@ -52,7 +52,7 @@ test('acceptance 11: a 12 s, 1080×1920 reel has the watermark only without Pro'
   await exportReel(page, freeFile);
 
   await pressButton(page, /^Remove the watermark/);
-  await subscribe(page);
+  await subscribeToPro(page);
   await expect(page.getByText('Remove the watermark')).toBeHidden();
   await exportReel(page, proFile);
 

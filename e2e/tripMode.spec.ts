@@ -11,7 +11,12 @@ import {
   startDay,
 } from './harness/actions';
 import { expect, test } from './harness/fixtures';
-import { createTripInTripMode, expectPaywall, getTripModeSwitch, subscribe } from './harness/pro';
+import {
+  createTripInTripMode,
+  expectPaywall,
+  getTripModeSwitch,
+  subscribeToPro,
+} from './harness/pro';
 import { fetchTrip, waitForUploadedDays } from './harness/serverTrips';
 import { createSteadyAscent } from './harness/tracks';
 
@@ -33,7 +38,7 @@ test('acceptance 12: trip mode on a free account’s second trip opens the paywa
   await expect(getTripModeSwitch(page)).not.toBeChecked();
 
   await getTripModeSwitch(page).click();
-  await subscribe(page);
+  await subscribeToPro(page);
   await expect(getTripModeSwitch(page)).toBeChecked();
   await expect(nameField).toHaveValue('Pennine Way');
   await pressButton(page, 'Create trip');

@@ -79,8 +79,8 @@ export class Phone {
 
   /** Puts the phone at the start of `track`. */
   loadTrack(track: PlaybackTrack) {
-    const load = (json: string) => window.daymarkSimulator!.loadTrack(JSON.parse(json));
-    return this.page.evaluate(load, JSON.stringify(track));
+    const loadJson = (json: string) => window.daymarkSimulator!.loadTrack(JSON.parse(json));
+    return this.page.evaluate(loadJson, JSON.stringify(track));
   }
 
   /** Travels for `durationS`, by default to the end of the track. */

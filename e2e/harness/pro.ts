@@ -28,7 +28,7 @@ export function expectPaywall(page: Page) {
 }
 
 /** From the paywall. Ends on the screen that opened it. */
-export async function subscribe(page: Page) {
+export async function subscribeToPro(page: Page) {
   await pressButton(page, /^Subscribe for/);
   await expect(page.getByText('You have Daymark Pro')).toBeVisible();
   await pressButton(page, 'Continue');

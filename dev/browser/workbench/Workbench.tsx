@@ -24,9 +24,10 @@ export function Workbench(): ReactElement {
   const scale = Math.min(windowHeight / (PHONE_SIZE.height + FRAME_MARGIN_PX), 1);
 
   useEffect(() => {
-    const connect = (): void => setSimulator(frameRef.current?.contentWindow?.daymarkSimulator);
-    window.addEventListener(SIMULATOR_READY_EVENT, connect);
-    return () => window.removeEventListener(SIMULATOR_READY_EVENT, connect);
+    const connectSimulator = (): void =>
+      setSimulator(frameRef.current?.contentWindow?.daymarkSimulator);
+    window.addEventListener(SIMULATOR_READY_EVENT, connectSimulator);
+    return () => window.removeEventListener(SIMULATOR_READY_EVENT, connectSimulator);
   }, []);
 
   function restartApp(): void {

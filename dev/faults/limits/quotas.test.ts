@@ -28,13 +28,13 @@ test.each([
 ])('an account may store %s and no more', (name, createRequest, fillQuota, fillCount) =>
   withCappedStack(name, async (send, { database, http }) => {
     const [owner, image] = await Promise.all([insertTraveller(database), createImage('jpeg')]);
-    async function upload() {
+    async function sendUpload() {
       const [requestLine, body] = await createRequest({ http, owner, image });
       return send({ requestLine, token: owner.token, body });
     }
-    await upload();
+    await sendUpload();
     await database.query(fillQuota, [fillCount]);
 
-    expect([await upload(), await upload()]).toEqual(['ok', 'quota_exceeded']);
+    expect([await sendUpload(), await sendUpload()]).toEqual(['ok', 'quota_exceeded']);
   }),
 );

@@ -54,7 +54,7 @@ export async function loadEntitlements(options: EntitlementsOptions): Promise<En
     null,
   );
 
-  async function save(
+  async function saveEntitlements(
     { plan, freeTripId, proExpiresAt }: Schemas['Entitlements'],
     renewalCheckedAtMs: number | null,
   ): Promise<void> {
@@ -88,17 +88,17 @@ export async function loadEntitlements(options: EntitlementsOptions): Promise<En
       acknowledgement: ACKNOWLEDGEMENT,
     });
     const renewalCheckedAtMs = stored.get()?.renewalCheckedAtMs ?? null;
-    await save(response, renewalCheckedAtMs);
+    await saveEntitlements(response, renewalCheckedAtMs);
     const proExpiresAtMs = parseOptionalTimestamp(response.proExpiresAt);
     if (!isRenewalCheckDue({ proExpiresAtMs, renewalCheckedAtMs }, clock.getNowMs())) return;
-    await save((await sendCurrentReceipt()) ?? response, clock.getNowMs());
+    await saveEntitlements((await sendCurrentReceipt()) ?? response, clock.getNowMs());
   }
 
   return {
     get: stored.get,
     refresh: () => runSerially(refresh),
     verifyReceipt: (receipt) =>
-      runSerially(async () => save(await sendReceipt(receipt), clock.getNowMs())),
+      runSerially(async () => saveEntitlements(await sendReceipt(receipt), clock.getNowMs())),
     async claimFreeTrip(freeTripId) {
       await stored.update((current) =>
         current?.freeTripId === null ? { ...current, freeTripId } : current,

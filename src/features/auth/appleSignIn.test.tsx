@@ -26,7 +26,7 @@ async function openSignIn({ hasApple = true, isSupported = true } = {}) {
   return phone;
 }
 
-async function authorize(result) {
+async function completeAuthorization(result) {
   const phone = await openSignIn();
   phone.adapters.authorization.openAuthorizationUrl.mockResolvedValue(result);
   await screen.findByRole('button', { name: APPLE_BUTTON });
@@ -37,7 +37,7 @@ async function authorize(result) {
 const createRedirect = (parameters) => ({ status: 'redirected', parameters });
 
 test('the code is sent with the verifier, and a new account is asked for its name', async () => {
-  const bodies = await authorize(createRedirect({ state: 'state', code: 'code' }));
+  const bodies = await completeAuthorization(createRedirect({ state: 'state', code: 'code' }));
   expect(bodies).toEqual([{ code: 'code', verifier: 'secret' }]);
   expect(screen.getByLabelText('Your name')).toBeOnTheScreen();
 });
@@ -46,7 +46,7 @@ test.each([
   ['closing the browser', { status: 'cancelled' }],
   ['cancelling at Apple', createRedirect({ state: 'state', error: 'user_cancelled_authorize' })],
 ])('%s returns to sign-in with no error', async (_, result) => {
-  expect(await authorize(result)).toEqual([]);
+  expect(await completeAuthorization(result)).toEqual([]);
   expect(await screen.findByRole('button', { name: APPLE_BUTTON, busy: false })).toBeEnabled();
   expect(screen.queryByRole('alert')).toBeNull();
 });
@@ -55,7 +55,7 @@ test.each([
   ['another state', { state: 'other', code: 'code' }],
   ['an error', { state: 'state', error: 'invalid_request' }],
 ])('a redirect with %s is refused', async (_, parameters) => {
-  expect(await authorize(createRedirect(parameters))).toEqual([]);
+  expect(await completeAuthorization(createRedirect(parameters))).toEqual([]);
   expect(await screen.findByRole('alert')).toHaveTextContent(/Apple did not work/);
 });
 

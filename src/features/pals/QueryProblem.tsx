@@ -20,14 +20,14 @@ export function QueryProblem({
 }: QueryProblemProps): ReactElement | null {
   if (!query.error) return null;
   const isOffline = query.error instanceof ConnectionError;
-  const retry = (): void => void query.refetch();
+  const refetchQuery = (): void => void query.refetch();
   if (hasContent) {
     return (
       <Banner
         tone="neutral"
         icon={isOffline ? 'cloud-off-outline' : 'alert-outline'}
         message={`${isOffline ? 'No signal' : 'Couldn’t refresh'}. This may be out of date.`}
-        action={{ label: 'Retry', onPress: retry }}
+        action={{ label: 'Retry', onPress: refetchQuery }}
       />
     );
   }
@@ -40,7 +40,7 @@ export function QueryProblem({
           ? `You’ll see ${contentName} when you’re back online.`
           : getErrorMessage(query.error)
       }
-      onRetry={retry}
+      onRetry={refetchQuery}
     />
   );
 }

@@ -8,7 +8,7 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { GpsStatus } from './GpsStatus';
-import { InlineTotals } from './InlineTotals';
+import { OpenDayTotals } from './OpenDayTotals';
 import { useRecording } from './useRecording';
 import { useRecordWarning } from './useRecordWarning';
 
@@ -36,7 +36,7 @@ export function CollapsibleFigures({ children }: PropsWithChildren): ReactElemen
         <>
           {isGpsWeak && <GpsStatus />}
           <View style={styles.row}>
-            <InlineTotals background="surface" />
+            <OpenDayTotals background="surface" />
             <Icon name="chevron-up" color="textMuted" />
           </View>
         </>

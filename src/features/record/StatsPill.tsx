@@ -4,7 +4,7 @@ import { Touchable } from '@ui/Touchable';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { InlineTotals } from './InlineTotals';
+import { OpenDayTotals } from './OpenDayTotals';
 import { useRecording } from './useRecording';
 
 /** The open day's figures on the full-screen map. Renders nothing when no day is open. */
@@ -18,7 +18,7 @@ export function StatsPill({ onPress }: { onPress: () => void }): ReactElement | 
       onPress={onPress}
       style={[styles.pill, { backgroundColor }]}
     >
-      <InlineTotals background="primary" />
+      <OpenDayTotals background="primary" />
     </Touchable>
   );
 }

@@ -14,7 +14,7 @@ const SKELETON_ROW_COUNT = 5;
 /** The loading or failure state of a list: a banner beside stored routes, or else the full state. */
 export function RouteListStatus({ list }: { list: RouteList }): ReactElement | null {
   const { routes, status } = list;
-  const retry = (): void => void list.refresh();
+  const refreshList = (): void => void list.refresh();
   const isOffline = status === 'offline';
   const title = isOffline ? 'You’re offline' : 'Couldn’t load the routes';
   if (status === 'loaded') return null;
@@ -26,7 +26,7 @@ export function RouteListStatus({ list }: { list: RouteList }): ReactElement | n
         tone="neutral"
         title={title}
         message="Routes you’ve opened or imported still work."
-        action={{ label: 'Retry', onPress: retry }}
+        action={{ label: 'Retry', onPress: refreshList }}
         style={styles.banner}
       />
     );
@@ -34,7 +34,7 @@ export function RouteListStatus({ list }: { list: RouteList }): ReactElement | n
   const message = isOffline
     ? 'The library needs signal. You can still import a GPX file and follow it.'
     : 'Something went wrong at our end.';
-  return <ErrorState isOffline={isOffline} title={title} message={message} onRetry={retry} />;
+  return <ErrorState isOffline={isOffline} title={title} message={message} onRetry={refreshList} />;
 }
 
 function RouteSkeletons(): ReactElement {

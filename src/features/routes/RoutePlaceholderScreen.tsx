@@ -22,7 +22,7 @@ export function RoutePlaceholderScreen({ routeId }: { routeId: string }): ReactE
 function RoutePlaceholder({ routeId }: { routeId: string }): ReactElement {
   const { routes } = useServices();
   const status = useStore(routes.store, (state) => state.statusByRouteId[routeId] ?? 'idle');
-  const retry = (): void => void routes.loadRoute(routeId);
+  const reloadRoute = (): void => void routes.loadRoute(routeId);
   // A screen that is closing because its route was just deleted must not flash a message.
   switch (useIsFocused() ? status : 'loading') {
     case 'idle':
@@ -40,7 +40,7 @@ function RoutePlaceholder({ routeId }: { routeId: string }): ReactElement {
           isOffline
           title="You’re offline"
           message="Open this route once with signal, and it will work without."
-          onRetry={retry}
+          onRetry={reloadRoute}
         />
       );
     case 'failed':
@@ -48,7 +48,7 @@ function RoutePlaceholder({ routeId }: { routeId: string }): ReactElement {
         <ErrorState
           title="Couldn’t load this route"
           message="Something went wrong at our end."
-          onRetry={retry}
+          onRetry={reloadRoute}
         />
       );
     case 'loaded':

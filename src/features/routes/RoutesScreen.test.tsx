@@ -14,14 +14,14 @@ import { createSignedInPhone } from '../../../test/support/testPhone';
 
 const QUERY_RETRY_DELAY_MS = 1000;
 
-async function setUp() {
+async function createRoutesPhone() {
   const phone = await createSignedInPhone();
   const library = addRouteEndpoints(phone.server);
   return { phone, library, routeId: library.addLibraryRoute(phone.position) };
 }
 
 test('a file that launched the app opens its preview, and saving it opens the route', async () => {
-  const { phone, library } = await setUp();
+  const { phone, library } = await createRoutesPhone();
   const gpxText = createGpxText(createTrackElement(createPointElements('trkpt', 11), 'Coast'));
   jest
     .mocked(phone.adapters.documents.readBytes)
@@ -37,7 +37,7 @@ test('a file that launched the app opens its preview, and saving it opens the ro
 });
 
 test('Follow with no trip opens New trip with the route and its name', async () => {
-  const { phone, routeId } = await setUp();
+  const { phone, routeId } = await createRoutesPhone();
   await renderApp(phone, `/routes/${routeId}`);
   await pressButton('Follow');
   await pressButton('Create trip');
@@ -45,7 +45,7 @@ test('Follow with no trip opens New trip with the route and its name', async () 
 });
 
 test('Undo after Stop following restores the trip’s route', async () => {
-  const { phone, routeId } = await setUp();
+  const { phone, routeId } = await createRoutesPhone();
   await phone.services.trips.createTrip({ name: 'Camino', tripMode: false, routeId });
   await renderApp(phone, `/routes/${routeId}`);
   await pressButton('Stop following');
@@ -54,14 +54,14 @@ test('Undo after Stop following restores the trip’s route', async () => {
 });
 
 test('a route’s screen names every country, however many there are', async () => {
-  const { phone, library } = await setUp();
+  const { phone, library } = await createRoutesPhone();
   const routeId = library.addLibraryRoute(phone.position, { countries: ['FR', 'CH', 'DE', 'AT'] });
   await renderApp(phone, `/routes/${routeId}`);
   expect(screen.getByText(/France, Switzerland, Germany, Austria/)).toBeOnTheScreen();
 });
 
 test('offline, the list offers no filter that has no values', async () => {
-  const { phone } = await setUp();
+  const { phone } = await createRoutesPhone();
   await phone.setOnline(false);
   await renderApp(phone, '/routes');
   await runInApp(() => jest.advanceTimersByTimeAsync(QUERY_RETRY_DELAY_MS));
@@ -70,14 +70,14 @@ test('offline, the list offers no filter that has no values', async () => {
 });
 
 test('a closure’s link opens its sheet', async () => {
-  const { phone, library, routeId } = await setUp();
+  const { phone, library, routeId } = await createRoutesPhone();
   const closure = library.addClosure(routeId, { ...phone.position, note: 'Bridge down' });
   await renderApp(phone, getClosurePath(routeId, closure.id));
   expect(screen.getByRole('heading', { name: /^Closed/ })).toBeOnTheScreen();
 });
 
 test('a stored closure is hidden once it has expired, also offline', async () => {
-  const { phone, library, routeId } = await setUp();
+  const { phone, library, routeId } = await createRoutesPhone();
   library.addClosure(routeId, { ...phone.position, note: 'Bridge down' });
   await phone.services.routes.loadRoute(routeId);
   await phone.setOnline(false);
@@ -89,7 +89,7 @@ test('a stored closure is hidden once it has expired, also offline', async () =>
 });
 
 test('a closure cannot be reported from beyond the route’s range', async () => {
-  const { phone, routeId } = await setUp();
+  const { phone, routeId } = await createRoutesPhone();
   await renderApp(phone, `/routes/${routeId}/report`);
   const fix = phone.createFix(createPosition(0, 3000, phone.position));
   await runInApp(() => phone.process.emitWatchedFix(fix));

@@ -7,7 +7,7 @@ import { createSignedInPhone, type TestPhone } from '../../../test/support/testP
 
 const PHOTO = { uri: 'file:///a.jpg', sourceId: 'a', position: null, localTime: null };
 
-async function setUp() {
+async function createRoutesPhone() {
   const phone = await createSignedInPhone();
   jest.mocked(phone.adapters.photos.storePhoto).mockImplementation(async (_, path) => {
     await phone.adapters.files.writeText(path, 'JPEG');
@@ -42,7 +42,7 @@ async function reportClosure(phone: TestPhone, routeId: string, note = 'Bridge d
 }
 
 test('a route and a closure created offline upload in order after a restart', async () => {
-  const { phone, library } = await setUp();
+  const { phone, library } = await createRoutesPhone();
   await phone.setOnline(false);
   const routeId = await importRoute(phone);
   await reportClosure(phone, routeId);
@@ -59,7 +59,7 @@ test('a route and a closure created offline upload in order after a restart', as
 });
 
 test('an unsent route survives sign-out and never reaches another account', async () => {
-  const { phone, library } = await setUp();
+  const { phone, library } = await createRoutesPhone();
   const { 'PUT /routes/{id}': createRoute } = phone.server.routes;
   phone.server.routes['PUT /routes/{id}'] = () => {
     throw createError(503, 'unavailable');
@@ -78,7 +78,7 @@ test('an unsent route survives sign-out and never reaches another account', asyn
 });
 
 test('a report that is removed while offline is never posted', async () => {
-  const { phone, library } = await setUp();
+  const { phone, library } = await createRoutesPhone();
   const routeId = await importRoute(phone);
   await phone.setOnline(false);
   await reportClosure(phone, routeId);
@@ -91,7 +91,7 @@ test('a report that is removed while offline is never posted', async () => {
 });
 
 test('a refused report leaves the queue and the user is told why', async () => {
-  const { phone } = await setUp();
+  const { phone } = await createRoutesPhone();
   phone.server.routes['POST /closures'] = () => {
     throw createError(422, 'too_far_from_route');
   };
@@ -102,7 +102,7 @@ test('a refused report leaves the queue and the user is told why', async () => {
 });
 
 test('a route over the account’s quota stays on the phone and the user is told why', async () => {
-  const { phone } = await setUp();
+  const { phone } = await createRoutesPhone();
   phone.server.routes['PUT /routes/{id}'] = () => {
     throw createError(422, 'quota_exceeded');
   };
@@ -112,7 +112,7 @@ test('a route over the account’s quota stays on the phone and the user is told
 });
 
 test('a rate-limited report does not delay the removal of a posted one', async () => {
-  const { phone, library } = await setUp();
+  const { phone, library } = await createRoutesPhone();
   const routeId = await importRoute(phone);
   await reportClosure(phone, routeId);
   const [postedId] = library.closures.keys();
@@ -129,7 +129,7 @@ test('a rate-limited report does not delay the removal of a posted one', async (
 });
 
 test('a failing route upload delays its own closures and no others', async () => {
-  const { phone, library } = await setUp();
+  const { phone, library } = await createRoutesPhone();
   const libraryRouteId = library.addLibraryRoute(phone.position);
   phone.server.routes['PUT /routes/{id}'] = () => {
     throw createError(500, 'internal');
@@ -144,7 +144,7 @@ test('a failing route upload delays its own closures and no others', async () =>
 });
 
 test('a note of 281 characters is rejected, and one of 280 emoji is accepted', async () => {
-  const { phone, library } = await setUp();
+  const { phone, library } = await createRoutesPhone();
   const routeId = await importRoute(phone);
   await expect(reportClosure(phone, routeId, 'a'.repeat(281))).rejects.toThrow();
   await reportClosure(phone, routeId, '🌉'.repeat(280));
@@ -152,7 +152,7 @@ test('a note of 281 characters is rejected, and one of 280 emoji is accepted', a
 });
 
 test('deleting a route removes its files and clears it from its trip', async () => {
-  const { phone, library } = await setUp();
+  const { phone, library } = await createRoutesPhone();
   const routeId = await importRoute(phone);
   await phone.services.trips.createTrip({ name: 'Camino', tripMode: false, routeId });
   await phone.services.routes.deleteRoute(routeId);
@@ -164,14 +164,14 @@ test('deleting a route removes its files and clears it from its trip', async () 
 });
 
 test('a route that another phone deleted is removed when the list is fetched', async () => {
-  const { phone, library } = await setUp();
+  const { phone, library } = await createRoutesPhone();
   library.deleteRoute(await importRoute(phone));
   await phone.services.routes.fetchPage(EMPTY_ROUTE_FILTER, 0);
   expect(getRoutes(phone).storedRoutes).toEqual([]);
 });
 
 test('stored lines are downloaded again only when the list shows a new version', async () => {
-  const { phone, library } = await setUp();
+  const { phone, library } = await createRoutesPhone();
   const { routes } = phone.services;
   const routeId = library.addLibraryRoute(phone.position, { isOverview: true });
   const countDownloads = () =>
@@ -187,7 +187,7 @@ test('stored lines are downloaded again only when the list shows a new version',
 });
 
 test('a report whose photo is lost does not block later writes', async () => {
-  const { phone, library } = await setUp();
+  const { phone, library } = await createRoutesPhone();
   await phone.setOnline(false);
   await reportClosure(phone, await importRoute(phone));
   await importRoute(phone);
@@ -200,13 +200,13 @@ test('a report whose photo is lost does not block later writes', async () => {
 });
 
 test('an imported route’s closures are fetched as soon as it has uploaded', async () => {
-  const { phone } = await setUp();
+  const { phone } = await createRoutesPhone();
   const routeId = await importRoute(phone);
   expect(getRoutes(phone).contentByRouteId[routeId].hasFetchedClosures).toBe(true);
 });
 
 test('an imported route that the server does not have is uploaded when it is opened', async () => {
-  const { phone, library } = await setUp();
+  const { phone, library } = await createRoutesPhone();
   const routeId = await importRoute(phone);
   library.routes.clear();
   await phone.services.routes.loadRoute(routeId);

@@ -16,7 +16,7 @@ async function createTrackingPhone() {
   return { phone, tripId: await startTrip(phone) };
 }
 
-async function travel(phone: TestPhone, fixCount: number) {
+async function deliverPassiveFixes(phone: TestPhone, fixCount: number) {
   for (let index = 0; index < fixCount; index += 1) {
     phone.clock.setNowMs(phone.clock.getNowMs() + 300_000);
     phone.move(600);
@@ -48,7 +48,7 @@ test('passive tracking runs from End day to Start day, and stops at Finish trip'
 test('passive points reach the server and change no total', async () => {
   const { phone } = await createTrackingPhone();
   const { totals } = phone.getTrips().trips[0];
-  await travel(phone, 3);
+  await deliverPassiveFixes(phone, 3);
   expect(listSequences(phone)).toEqual([1, 2, 3]);
   expect(phone.getTrips().trips[0].totals).toEqual(totals);
 });
@@ -56,17 +56,17 @@ test('passive points reach the server and change no total', async () => {
 test('a recorded day adds no passive points', async () => {
   const { phone } = await createTrackingPhone();
   await phone.startDay();
-  await travel(phone, 3);
+  await deliverPassiveFixes(phone, 3);
   expect(listSequences(phone)).toEqual([]);
 });
 
 test('a background launch continues the file, and the backlog uploads in order', async () => {
   const { phone } = await createTrackingPhone();
   await phone.setOnline(false);
-  await travel(phone, 2);
+  await deliverPassiveFixes(phone, 2);
   phone.device.isInForeground = false;
   phone.relaunch();
-  await travel(phone, 2);
+  await deliverPassiveFixes(phone, 2);
   expect(phone.device.trackingMode).toBe('passive');
   await phone.restart();
   await phone.setOnline(true);
@@ -77,7 +77,7 @@ test('the points of a trip created offline wait for the trip', async () => {
   const phone = await createSignedInPhone();
   await phone.setOnline(false);
   const tripId = await startTrip(phone);
-  await travel(phone, 1);
+  await deliverPassiveFixes(phone, 1);
   await phone.setOnline(true);
   const paths = phone.server.requests.map(({ method, path }) => `${method} ${path}`);
   expect(paths.indexOf(`POST /trips/${tripId}/passive-points`)).toBeGreaterThan(
@@ -88,7 +88,7 @@ test('the points of a trip created offline wait for the trip', async () => {
 test('unsent points survive sign-out', async () => {
   const { phone } = await createTrackingPhone();
   await phone.setOnline(false);
-  await travel(phone, 2);
+  await deliverPassiveFixes(phone, 2);
   await phone.services.session.signOut();
   expect(phone.device.trackingMode).toBe('off');
   await phone.setOnline(true);
@@ -99,7 +99,7 @@ test('unsent points survive sign-out', async () => {
 test('deleting the trip discards its unsent points', async () => {
   const { phone, tripId } = await createTrackingPhone();
   await phone.setOnline(false);
-  await travel(phone, 2);
+  await deliverPassiveFixes(phone, 2);
   await phone.services.trips.deleteTrip(tripId);
   await phone.setOnline(true);
   expect(listSequences(phone)).toEqual([]);

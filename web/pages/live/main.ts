@@ -13,10 +13,10 @@ let data: LiveData | null = null;
 let liveMap: LiveMap | null = null;
 let serverClockOffsetMs = 0;
 
-const resolveUnits = bindUnitsSwitch(getElement('units'), render);
+const resolveUnits = bindUnitsSwitch(getElement('units'), renderPage);
 const panel = createPanel(() => liveMap?.follow(false));
 
-function render(): void {
+function renderPage(): void {
   if (!data) return;
   const status = describeStatus(data, Date.now() + serverClockOffsetMs);
   const units = resolveUnits(data.snapshot.units);
@@ -31,11 +31,11 @@ startPolling(getElement('live').dataset.token ?? '', {
     data = nextData;
     serverClockOffsetMs = Date.parse(data.update.serverTime) - Date.now();
     renderConnection(true);
-    render();
+    renderPage();
   },
   onFailure() {
     renderConnection(false);
-    render();
+    renderPage();
   },
   onEnded() {
     // The server renders the ended page. The trip leaves the screen before that request returns.
@@ -49,7 +49,7 @@ startPolling(getElement('live').dataset.token ?? '', {
 import('./liveMap').then(
   ({ createLiveMap }) => {
     liveMap = createLiveMap(panel.getMapPadding);
-    render();
+    renderPage();
   },
   () => {
     const message = 'The map didn’t load. Check your connection and reload the page.';

@@ -29,7 +29,7 @@ export function startPolling(token: string, listener: PollListener): void {
   let data: LiveData | null = null;
   let isRequesting = false;
 
-  async function poll(): Promise<void> {
+  async function pollShare(): Promise<void> {
     if (isRequesting) return;
     isRequesting = true;
     const result = await fetchLiveData(token, data).catch(() => null);
@@ -41,7 +41,7 @@ export function startPolling(token: string, listener: PollListener): void {
     listener.onData(data);
   }
 
-  const requestPoll = (): void => void poll();
+  const requestPoll = (): void => void pollShare();
   setInterval(requestPoll, POLL_INTERVAL_MS);
   addEventListener('online', requestPoll);
   addEventListener('offline', listener.onFailure);

@@ -21,7 +21,7 @@ const PALETTES = {
 } satisfies Record<string, Record<string, ColorName>>;
 
 /** The open day's state and three totals, on one line. */
-export function InlineTotals({ background }: { background: keyof typeof PALETTES }): ReactElement {
+export function OpenDayTotals({ background }: { background: keyof typeof PALETTES }): ReactElement {
   const palette = PALETTES[background];
   const dividerColor = useColors()[palette.value];
   const units = useUnits();
