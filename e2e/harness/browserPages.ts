@@ -8,7 +8,7 @@ import { PHONE_SIZE } from '../../dev/browser/pageContract';
 import { concatenateImages, SMALL_VIEWPORT } from './displayMatrix';
 import { capturePage, getScreenshotPath, waitUntilDrawn } from './screenshots';
 
-export const PAGE_SIZES = { phone: PHONE_SIZE, desktop: { width: 1280, height: 860 } };
+const PAGE_SIZES = { phone: PHONE_SIZE, desktop: { width: 1280, height: 860 } };
 
 const MATRIX_DISPLAYS = [
   { size: SMALL_VIEWPORT, textPercent: 100, colorScheme: 'dark' },

@@ -6,7 +6,7 @@ import type { Position } from '../position';
 import type { Day } from '../trip/trip';
 
 /** A track point farther from the photo's time than this says nothing about its position. */
-export const MAX_TIME_GAP_MS = HOUR_MS;
+const MAX_TIME_GAP_MS = HOUR_MS;
 
 /** The server takes times from 1970 to 2200. A camera with an unset clock can write any other. */
 const MAX_TIME_MS = Date.UTC(2200, 0);
