@@ -31,6 +31,11 @@ const NATIVE_PACKAGES = [
   '@react-native-community/*',
 ];
 
+const TOOLING_IMPORTS = {
+  regex: '^(\\.\\.?/)+(dev|test|e2e)/',
+  message: 'Released code must not import tooling.',
+};
+
 function createLayerConfig(layer) {
   const forbiddenLayers = Object.keys(ALLOWED_LAYERS).filter(
     (other) => other !== layer && !ALLOWED_LAYERS[layer].includes(other),
@@ -40,7 +45,7 @@ function createLayerConfig(layer) {
       regex: `^(@|(\\.\\./)+)(${forbiddenLayers.join('|')})/`,
       message: `src/${layer} may import only these layers: ${ALLOWED_LAYERS[layer].join(', ')}.`,
     },
-    { regex: '^(\\.\\./)+(dev|test|e2e)/', message: 'Released code must not import tooling.' },
+    TOOLING_IMPORTS,
   ];
   if (REACT_FREE_LAYERS.includes(layer)) {
     patterns.push({ group: REACT_PACKAGES, message: `src/${layer} must run without React.` });
@@ -93,6 +98,32 @@ module.exports = defineConfig([
     },
   },
   ...Object.keys(ALLOWED_LAYERS).map(createLayerConfig),
+  {
+    files: ['index.ts', 'app.config.ts', 'plugins/**', 'src/*.{ts,tsx}'],
+    ignores: TEST_FILES,
+    rules: { 'no-restricted-imports': ['error', { patterns: [TOOLING_IMPORTS] }] },
+  },
+  {
+    files: ['web/**'],
+    ignores: TEST_FILES,
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          patterns: [
+            TOOLING_IMPORTS,
+            { group: REACT_PACKAGES, message: 'web/ must run without React.' },
+            {
+              regex:
+                '^(@(adapters|data|state|features|device)/|@ui/(?!tokens$|.*\\.json$)|(\\.\\./)+src/)',
+              allowTypeImports: true,
+              message: 'web/ may import only @core, the tokens and data files of @ui, and types.',
+            },
+          ],
+        },
+      ],
+    },
+  },
   {
     files: ['app/**'],
     rules: {

@@ -1,4 +1,4 @@
-import paths from '@features/map/mapboxLogo/paths.json';
+import paths from '@ui/mapboxLogo/paths.json';
 
 import { createSvgElement } from '../dom/elements';
 

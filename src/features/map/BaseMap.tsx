@@ -3,6 +3,7 @@ import { createMapStyle } from '@core/map/mapStyle';
 import { isMapboxSource } from '@core/map/tileConfiguration';
 import { useAdapters } from '@adapters/AdaptersContext';
 import { useServices } from '@features/shell/ServicesContext';
+import { MapboxLogo } from '@ui/mapboxLogo/MapboxLogo';
 import { Text } from '@ui/Text';
 import { useColors, useIsDark } from '@ui/theme';
 import { radii, spacing } from '@ui/tokens';
@@ -10,7 +11,6 @@ import { type ReactElement, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { MapboxLogo } from './mapboxLogo/MapboxLogo';
 import { ScaleBar } from './ScaleBar';
 
 interface BaseMapProps extends Omit<MapViewProps, 'mapStyle'> {
