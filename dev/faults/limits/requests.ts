@@ -11,7 +11,7 @@ import type { HttpClient } from '../../bench/stack/httpClient';
 import { encodeLine } from '../api/entities';
 import { createImageForm } from '../images';
 
-export type RequestParts = [requestLine: string, body: unknown];
+export type RequestParts = [requestLine: string, body: object];
 
 export const MIB = 1024 * 1024;
 export const ORIGIN = { index: 0, lat: 42, lon: -8, timeMs: Date.now() - HOUR_MS };

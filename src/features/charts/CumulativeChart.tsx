@@ -3,7 +3,7 @@ import type { Profile } from '@core/track/profile';
 import { mapColors } from '@ui/tokens';
 import { type ReactElement, useMemo, useState } from 'react';
 
-import { AXIS_MARGINS, ValueGrid } from './axes';
+import { AXIS_MARGINS, DAY_AXIS_RIGHT_MARGIN, ValueGrid } from './axes';
 import { ChartCursor, CURSOR_MARGIN } from './ChartCursor';
 import { DayAxis } from './DayAxis';
 import { createDayScales, type DaySeries, formatDayValue, roundToDay } from './dayScales';
@@ -12,7 +12,6 @@ import { ScrubChart } from './ScrubChart';
 
 const HEIGHT = 120;
 const PLOT_BOTTOM = HEIGHT - AXIS_MARGINS.bottom;
-const PLOT_RIGHT_MARGIN = 12;
 
 /** A running total at the end of each day, rising from zero. */
 export function CumulativeChart({ series }: { series: DaySeries }): ReactElement {
@@ -27,7 +26,7 @@ export function CumulativeChart({ series }: { series: DaySeries }): ReactElement
     () =>
       createDayScales(series, [0, series.valuesM.length], {
         left: AXIS_MARGINS.left,
-        right: width - PLOT_RIGHT_MARGIN,
+        right: width - DAY_AXIS_RIGHT_MARGIN,
         top: CURSOR_MARGIN,
         bottom: PLOT_BOTTOM,
       }),

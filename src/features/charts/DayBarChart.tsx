@@ -6,14 +6,13 @@ import { useHaptics } from '@ui/useHaptics';
 import { memo, type ReactElement, useMemo, useState } from 'react';
 import { G, Rect, Text } from 'react-native-svg';
 
-import { AXIS_MARGINS, AxisLabels, ValueGrid } from './axes';
+import { AXIS_MARGINS, AxisLabels, DAY_AXIS_RIGHT_MARGIN, ValueGrid } from './axes';
 import { DayAxis } from './DayAxis';
 import { createDayScales, type DaySeries, formatDayValue, roundToDay } from './dayScales';
 import { ScrubChart } from './ScrubChart';
 
 const HEIGHT = 112;
 const PLOT_TOP = 18;
-const PLOT_RIGHT_MARGIN = 12;
 /** A short trip leaves room for its coming days instead of drawing one huge bar. */
 const MIN_SLOT_COUNT = 3;
 const MIN_LABELLED_SLOT_PX = 35;
@@ -33,7 +32,7 @@ export function DayBarChart({ series }: { series: DaySeries }): ReactElement {
     () =>
       createDayScales(series, [0.5, slotCount + 0.5], {
         left: hasLabels ? 0 : AXIS_MARGINS.left,
-        right: hasLabels ? width : width - PLOT_RIGHT_MARGIN,
+        right: hasLabels ? width : width - DAY_AXIS_RIGHT_MARGIN,
         top: PLOT_TOP,
         bottom: HEIGHT - AXIS_MARGINS.bottom,
       }),

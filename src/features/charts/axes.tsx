@@ -8,6 +8,8 @@ import { G, Line, Text } from 'react-native-svg';
 
 /** The space that the labels need to the left of the plot, and under it. */
 export const AXIS_MARGINS = { left: 46, bottom: 20 };
+/** Room for the last label of a day axis. */
+export const DAY_AXIS_RIGHT_MARGIN = 12;
 /** From the plot's lower edge to the baseline of the labels under it. */
 export const LABEL_OFFSET = 16;
 const TICK_COUNT = 3;
