@@ -1,5 +1,5 @@
+import { buildBinary, buildDevelopmentServer } from '../launcher/cargoBuild';
 import { checkServerPrerequisites } from '../launcher/prerequisites';
-import { buildBinary, buildDevelopmentServer } from '../launcher/services';
 import { selectByScale } from './scale';
 
 /** A debug build also panics on integer overflow, but is too slow for the largest images. */

@@ -1,7 +1,7 @@
 import { spawnSync } from 'node:child_process';
 
+import { copyMapWorker, EXPO_CLI, EXPO_ENVIRONMENT } from './metro';
 import { ROOT_DIRECTORY } from './paths';
-import { copyMapWorker, EXPO_CLI, EXPO_ENVIRONMENT } from './services';
 
 // Metro alone, for browser tests run with E2E_APP_URL: they start their own servers.
 copyMapWorker();

@@ -8,19 +8,13 @@ import { startDemoPals } from '../demo/demoPals';
 import { loadDemoData } from '../demo/loadDemoData';
 import { createServerControl } from '../simulator/serverControl';
 import { createTileConfiguration } from '../simulator/developmentConfiguration';
+import { buildDevelopmentServer } from './cargoBuild';
+import { copyMapWorker, defineMetro } from './metro';
 import { PLACES_FILE } from './paths';
 import { checkPortIsFree } from './ports';
 import { checkServerPrerequisites } from './prerequisites';
-import {
-  buildDevelopmentServer,
-  copyMapWorker,
-  defineMetro,
-  defineServer,
-  defineTileServer,
-  startService,
-  type Service,
-  type ServiceDefinition,
-} from './services';
+import { defineServer, defineTileServer } from './serviceDefinitions';
+import { startService, type Service, type ServiceDefinition } from './services';
 import { readLauncherSettings, type LauncherSettings } from './settings';
 import { runProgram, SetupError } from './setupError';
 

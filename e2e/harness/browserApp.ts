@@ -6,8 +6,8 @@ import path from 'node:path';
 
 import express from 'express';
 
+import { copyMapWorker, EXPO_CLI, EXPO_ENVIRONMENT } from '../../dev/launcher/metro';
 import { BUILD_DIRECTORY, ROOT_DIRECTORY } from '../../dev/launcher/paths';
-import { copyMapWorker, EXPO_CLI, EXPO_ENVIRONMENT } from '../../dev/launcher/services';
 
 const EXPORT_DIRECTORY = path.join(BUILD_DIRECTORY, 'browser');
 

@@ -2,9 +2,9 @@ import { existsSync } from 'node:fs';
 import { mkdir, readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
+import { buildDevelopmentServer } from '../../dev/launcher/cargoBuild';
 import { BUILD_DIRECTORY, PLACES_FILE } from '../../dev/launcher/paths';
 import { checkServerPrerequisites } from '../../dev/launcher/prerequisites';
-import { buildDevelopmentServer } from '../../dev/launcher/services';
 import { buildWebPages } from '../../web/build/buildWebPages';
 import { serveBrowserApp } from './browserApp';
 

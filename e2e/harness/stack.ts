@@ -3,7 +3,7 @@ import { randomBytes } from 'node:crypto';
 import { findFreePort } from '../../dev/launcher/ports';
 import { queryMaintenanceDatabase } from '../../dev/launcher/prerequisites';
 import { startQuietService } from '../../dev/launcher/quietService';
-import { defineServer, defineTileServer } from '../../dev/launcher/services';
+import { defineServer, defineTileServer } from '../../dev/launcher/serviceDefinitions';
 import { getSiblingDatabaseUrl } from '../../dev/launcher/settings';
 import { TEST_PLACES_FILE } from './globalSetup';
 
