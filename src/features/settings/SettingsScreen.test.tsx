@@ -56,15 +56,22 @@ describe('sign-out', () => {
     expect(screen).toHavePathname('/sign-in');
   });
 
-  test('warns about an open day and unsent points, and can be declined', async () => {
+  async function requestSignOutWhileRecording() {
     const { phone } = await createRecordingPhone();
     await phone.setOnline(false);
     await phone.walk(3);
     await renderApp(phone, '/settings');
-
     await pressButton('Sign out');
-    expect(screen.getByText(/This ends day 1\. .*only on this phone/)).toBeOnTheScreen();
+    return phone;
+  }
 
+  test('warns about an open day and unsent points', async () => {
+    await requestSignOutWhileRecording();
+    expect(screen.getByText(/This ends day 1\. .*only on this phone/)).toBeOnTheScreen();
+  });
+
+  test('leaves the day recording when it is declined', async () => {
+    const phone = await requestSignOutWhileRecording();
     await pressButton('Stay signed in');
     expect(phone.getRecording().openDay.state).toBe('recording');
   });

@@ -76,7 +76,8 @@ test('queued photos wait through sign-out, and another account never sends them'
   expect(server.photos.size).toBe(2);
 });
 
-test('a refused photo stays with its cause, holds up no other, and can be retried', async () => {
+/** Imports two photos, of which the server refuses the first, and restarts. */
+async function importRefusedPhoto() {
   const { phone, server, tripId } = await createRecordingPhone();
   server.routes['POST /media'] = jest
     .fn(server.routes['POST /media'])
@@ -86,11 +87,19 @@ test('a refused photo stays with its cause, holds up no other, and can be retrie
   await importPhotos(phone, tripId, createPickedPhotos(2));
   await phone.restart();
   await phone.services.photos.loadPhotos(tripId);
+  return { phone, tripId };
+}
+
+test('a refused photo stays with its cause, and holds up no other', async () => {
+  const { phone, tripId } = await importRefusedPhoto();
   expect(listPhotos(phone, tripId)).toMatchObject([
     { status: 'refused', refusalCause: 'The file is damaged.' },
     { status: 'uploaded' },
   ]);
+});
 
+test('a refused photo uploads when it is retried', async () => {
+  const { phone, tripId } = await importRefusedPhoto();
   await phone.services.photos.retryPhoto(listPhotos(phone, tripId)[0]);
   await flushPromises();
   expect(listStatuses(phone, tripId)).toEqual(['uploaded', 'uploaded']);
