@@ -1,7 +1,6 @@
-import type { Adapters } from '@adapters/adapters';
 import { computeDestination } from '@core/geometry/geodesic';
 import type { Fix, Position } from '@core/position';
-import { createServices, type Services } from '@state/services';
+import { createServices } from '@state/services';
 
 import { flushPromises } from './fakeClock';
 import { createDeviceState, createProcess } from './fakeDevice';
@@ -11,27 +10,21 @@ export const FIX_INTERVAL_MS = 10_000;
 export const FIX_SPACING_M = 12.5;
 export const TEST_EMAIL = 'traveller@example.com';
 
-export interface TestPhoneOptions<AppServices> {
+interface TestPhoneOptions {
   server?: ReturnType<typeof createFakeServer>;
-  /** For a feature that adds services of its own. It runs at each launch. */
-  createAppServices?: (adapters: Adapters) => AppServices;
 }
 
 /** The real services on in-memory adapters. Start-up is under way when it returns. */
-export function createTestPhone<AppServices extends Services = Services>(
-  options: TestPhoneOptions<AppServices> = {},
-) {
-  const { server = createFakeServer() } = options;
-  const createAppServices = options.createAppServices ?? createServices;
+export function createTestPhone({ server = createFakeServer() }: TestPhoneOptions = {}) {
   const device = createDeviceState();
 
   function launchProcess() {
     const process = createProcess(device, server);
-    return { process, adapters: process.adapters, services: createAppServices(process.adapters) };
+    return { process, adapters: process.adapters, services: createServices(process.adapters) };
   }
 
   const phone = {
-    ...(launchProcess() as ReturnType<typeof launchProcess> & { services: AppServices }),
+    ...launchProcess(),
     device,
     server,
     clock: device.clock,
@@ -126,20 +119,16 @@ export function createTestPhone<AppServices extends Services = Services>(
   return phone;
 }
 
-export type TestPhone = ReturnType<typeof createTestPhone<Services>>;
+export type TestPhone = ReturnType<typeof createTestPhone>;
 
-export async function createSignedInPhone<AppServices extends Services = Services>(
-  options?: TestPhoneOptions<AppServices>,
-) {
+export async function createSignedInPhone(options?: TestPhoneOptions) {
   const phone = createTestPhone(options);
   await phone.signIn();
   return phone;
 }
 
 /** A signed-in phone with an active trip whose first day is recording. */
-export async function createRecordingPhone<AppServices extends Services = Services>(
-  options?: TestPhoneOptions<AppServices>,
-) {
+export async function createRecordingPhone(options?: TestPhoneOptions) {
   const phone = await createSignedInPhone(options);
   const tripId = await phone.createTrip();
   const dayId = await phone.startDay();
