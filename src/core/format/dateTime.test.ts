@@ -5,6 +5,7 @@ import {
   formatIsoDate,
   formatTime,
   formatTimeAgo,
+  isSupportedTimeZone,
   parseLocalDateTime,
 } from './dateTime';
 
@@ -70,4 +71,8 @@ it.each([
   [13 * 24 * 3600, '13 days ago'],
 ])('formats an age of %d s as %s', (ageS, expected) => {
   expect(formatTimeAgo(0, ageS * 1000)).toBe(expected);
+});
+
+test('a zone that the engine lacks is not supported', () => {
+  expect(['Europe/Madrid', 'Mars/Olympus'].map(isSupportedTimeZone)).toEqual([true, false]);
 });

@@ -1,10 +1,10 @@
 import { HOUR_MS } from '@core/durations';
-import { formatDate, formatTime, isSupportedTimeZone } from '@core/format/dateTime';
+import { formatDate, formatTime } from '@core/format/dateTime';
 import type { Day } from '@core/trip/trip';
-import lookUpTimeZone from '@photostructure/tz-lookup';
 
 import type { GpxDocument } from './gpxDocument';
 import { GpxError } from './gpxError';
+import { listNearbyTimeZones } from './pastDayTimeZone';
 import { type RecordedDay, recordGpx } from './recordGpx';
 
 const MAX_DURATION_MS = 48 * HOUR_MS;
@@ -12,8 +12,8 @@ const MAX_DURATION_MS = 48 * HOUR_MS;
 export interface PastDay extends RecordedDay {
   startedAtMs: number;
   endedAtMs: number;
-  /** That of the first point, since GPX holds none. Null if this engine does not support it. */
-  timeZone: string | null;
+  /** Around the first point, for `selectTimeZone`. */
+  nearbyTimeZones: string[];
 }
 
 /** As `recordGpx`, and also rejects a recording that cannot be one day before `nowMs`. */
@@ -24,12 +24,8 @@ export async function recordPastDay(document: GpxDocument, nowMs: number): Promi
   if (startedAtMs <= 0) throw new GpxError('implausibleTimes');
   if (endedAtMs > nowMs) throw new GpxError('futureTimes');
   if (endedAtMs - startedAtMs > MAX_DURATION_MS) throw new GpxError('tooManyDays');
-  return { points, totals, startedAtMs, endedAtMs, timeZone: findStartTimeZone(points) };
-}
-
-function findStartTimeZone([firstPoint]: RecordedDay['points']): string | null {
-  const timeZone = firstPoint && lookUpTimeZone(firstPoint.lat, firstPoint.lon);
-  return timeZone && isSupportedTimeZone(timeZone) ? timeZone : null;
+  const nearbyTimeZones = points[0] ? listNearbyTimeZones(points[0]) : [];
+  return { points, totals, startedAtMs, endedAtMs, nearbyTimeZones };
 }
 
 /** The day whose time range intersects `pastDay`. An open day's range has no end. */

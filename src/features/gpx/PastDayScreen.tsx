@@ -1,6 +1,7 @@
 import { useAdapters } from '@adapters/AdaptersContext';
 import { formatDate } from '@core/format/dateTime';
 import { findOverlappingDay, formatPastDayTimes, type PastDay } from '@core/gpx/pastDay';
+import { selectTimeZone } from '@core/gpx/pastDayTimeZone';
 import { computeCameraBounds } from '@core/map/cameraBounds';
 import { createRouteOverlay } from '@core/route/routeOverlay';
 import { buildTrackLines } from '@core/track/trackLines';
@@ -49,7 +50,7 @@ function PastDayPreview({ tripId, pastDay }: { tripId: string; pastDay: PastDay 
   const [isSaving, setIsSaving] = useState(false);
   const days = useStore(trips.store, (state) => getAllDays(state, tripId));
   const { points, totals, startedAtMs } = pastDay;
-  const timeZone = pastDay.timeZone ?? clock.getTimeZone();
+  const timeZone = selectTimeZone(pastDay, days ?? [], clock.getTimeZone());
   // Once saved, the day overlaps itself.
   const overlappingDay = days && !isSaving ? findOverlappingDay(days, pastDay) : undefined;
   const map = useMemo(() => {

@@ -1,5 +1,6 @@
 import { getRouteLines } from '@core/gpx/gpxDocument';
 import { findOverlappingDay, type PastDay, recordPastDay } from '@core/gpx/pastDay';
+import { selectTimeZone } from '@core/gpx/pastDayTimeZone';
 import { type RouteDraft, suggestRouteName } from '@core/route/importedRoute';
 import { createSerialExecutor } from '@core/serialExecutor';
 import { buildDayGeometry, type Recording } from '@data/recording/recording';
@@ -41,7 +42,7 @@ export function createGpxService(
       tripId,
       installationId: installation.id,
       startedAtMs,
-      timeZone: pastDay.timeZone ?? clock.getTimeZone(),
+      timeZone: selectTimeZone(pastDay, days, clock.getTimeZone()),
       isImported: true,
       state: 'ended',
       endedAtMs,
