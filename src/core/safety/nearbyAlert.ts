@@ -1,4 +1,6 @@
+import { formatCount, METRES_PER_UNIT } from '../format/quantity';
 import type { Position } from '../position';
+import type { Units } from '../units';
 import type { AlertKind } from './alert';
 
 /** Another traveller's open alert, sent to this account as a pal within 10 km. */
@@ -21,8 +23,14 @@ export interface AlertPosition extends Position {
   timeMs: number | null;
 }
 
-/** Twice the radius in which pals are told. */
-const MAX_RELEVANT_DISTANCE_M = 20_000;
+/** The radius in which the server alerts pals. */
+const PAL_ALERT_RADIUS_M = 10_000;
+const MAX_RELEVANT_DISTANCE_M = 2 * PAL_ALERT_RADIUS_M;
+
+/** "10 km" or "6 mi" */
+export function formatPalAlertRadius(units: Units): string {
+  return `${formatCount(PAL_ALERT_RADIUS_M / METRES_PER_UNIT[units])} ${units}`;
+}
 
 /** False once this account is too far away to help, or an automatic alert's traveller has moved on. */
 export function isNearbyAlertRelevant({ kind, hasMovedAway, distanceM }: NearbyAlert): boolean {

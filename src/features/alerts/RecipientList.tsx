@@ -1,6 +1,8 @@
 import { useAdapters } from '@adapters/AdaptersContext';
 import { formatTime } from '@core/format/dateTime';
 import { type Alert, type AlertConfirmation, isConfirmed } from '@core/safety/alert';
+import { formatPalAlertRadius } from '@core/safety/nearbyAlert';
+import { useUnits } from '@features/shell/useSession';
 import { Avatar } from '@ui/Avatar';
 import { Badge } from '@ui/Badge';
 import { ListGroup } from '@ui/ListGroup';
@@ -47,6 +49,7 @@ export function RecipientList({ alert }: { alert: Alert }): ReactElement {
   const unconfirmedStatus = useAlerts((state) => (state.hasUploadFailed ? WAITING : SENDING));
   const confirmation = isConfirmed(alert) ? alert.confirmation : null;
   const palCount = confirmation?.pals.foundCount ?? 0;
+  const palRadius = formatPalAlertRadius(useUnits());
   const format: FormatStatus = (word, timeMs) =>
     timeMs === null ? word : `${word} ${formatTime(timeMs, timeZone)}`;
   return (
@@ -63,7 +66,7 @@ export function RecipientList({ alert }: { alert: Alert }): ReactElement {
         {(alert.alertPals || palCount > 0) && (
           <RecipientRow
             title="Nearby pals"
-            subtitle={palCount > 0 ? `${palCount} within 10 km` : 'Within 10 km'}
+            subtitle={palCount > 0 ? `${palCount} within ${palRadius}` : `Within ${palRadius}`}
             leading={<Avatar icon="account-multiple" tone="neutral" size={40} />}
             status={confirmation ? getPalStatus(confirmation, format) : unconfirmedStatus}
           />

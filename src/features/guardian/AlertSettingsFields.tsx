@@ -5,6 +5,8 @@ import {
   type GuardianSettings,
   INACTIVITY_STEPS_MIN,
 } from '@core/safety/guardian';
+import { formatPalAlertRadius } from '@core/safety/nearbyAlert';
+import { useUnits } from '@features/shell/useSession';
 import { Banner } from '@ui/Banner';
 import { ListGroup } from '@ui/ListGroup';
 import { Section } from '@ui/Section';
@@ -29,6 +31,7 @@ export function AlertSettingsFields({
   isNewGuardian,
 }: AlertSettingsFieldsProps): ReactElement {
   const { clock } = useAdapters();
+  const palRadius = formatPalAlertRadius(useUnits());
   const [openedAtMs] = useState(() => clock.getNowMs());
   const returnAt = useController({ control, name: 'returnAtMs' });
   const inactivity = useController({ control, name: 'inactivityMin' });
@@ -71,7 +74,7 @@ export function AlertSettingsFields({
         />
         <SwitchRow
           title="Also alert nearby pals"
-          subtitle="Strangers within 10 km will see your position in an alert"
+          subtitle={`Strangers within ${palRadius} will see your position in an alert`}
           value={alertPals.value}
           onChange={alertPals.onChange}
         />
