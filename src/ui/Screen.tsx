@@ -13,6 +13,7 @@ import { ContourTexture } from './ContourTexture';
 import { Header, type HeaderProps } from './Header';
 import { useColors } from './theme';
 import { spacing } from './tokens';
+import { useFooterEdge } from './useFooterEdge';
 import { useIsScrolled } from './useIsScrolled';
 
 /** Space kept between the focused input and the keyboard, enough for the field's error. */
@@ -43,6 +44,7 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
   const { isScrolled, scrollProps } = useIsScrolled();
+  const { edgeStyle, measureProps } = useFooterEdge();
   return (
     <View style={[styles.fill, { backgroundColor: colors.background }]}>
       <ContourTexture />
@@ -56,6 +58,7 @@ export function Screen({
           keyboardShouldPersistTaps="handled"
           refreshControl={refreshControl}
           {...scrollProps}
+          {...measureProps}
           style={styles.fill}
           contentContainerStyle={[
             styles.content,
@@ -74,6 +77,7 @@ export function Screen({
             onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
             style={[
               styles.footer,
+              edgeStyle,
               { backgroundColor: colors.background, paddingBottom: insets.bottom + spacing.md },
             ]}
           >

@@ -9,6 +9,7 @@ import { useColors } from '@ui/theme';
 import { radii, spacing } from '@ui/tokens';
 import { useAndroidBack } from '@ui/useAndroidBack';
 import { useConfirm } from '@ui/useConfirm';
+import { useFooterEdge } from '@ui/useFooterEdge';
 import { useIsShortScreen } from '@ui/useIsShortScreen';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
@@ -29,6 +30,7 @@ export function AlertScreen({ alert }: { alert: Alert }): ReactElement {
   const paddingBottom = useSafeAreaInsets().bottom + spacing.md;
   const hasUploadFailed = useAlerts((state) => state.hasUploadFailed);
   const confirm = useConfirm();
+  const { edgeStyle, measureProps } = useFooterEdge();
   const isAnswered = !isOpen(alert);
   const isOverdue = alert.kind === 'overdue' && !isAnswered;
   const position = !isAnswered && !alert.isRemote && <OwnPosition />;
@@ -61,7 +63,7 @@ export function AlertScreen({ alert }: { alert: Alert }): ReactElement {
 
   return (
     <>
-      <ScrollView bounces={false}>
+      <ScrollView bounces={false} {...measureProps}>
         <AlertHeader
           {...describeAlert(alert, hasUploadFailed)}
           tone={isAnswered ? 'warning' : 'danger'}
@@ -91,7 +93,7 @@ export function AlertScreen({ alert }: { alert: Alert }): ReactElement {
           </Text>
         </View>
       </ScrollView>
-      <View style={[styles.footer, { paddingBottom }]}>
+      <View style={[styles.footer, edgeStyle, { paddingBottom }]}>
         {isOverdue && <Button label="Extend or finish trip" onPress={openCheckIn} />}
         <EmergencyCallButton variant={isAnswered || isOverdue ? 'dangerOutline' : 'danger'} />
         {isAnswered ? (

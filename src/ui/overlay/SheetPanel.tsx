@@ -7,6 +7,7 @@ import { IconButton } from '../IconButton';
 import { Text } from '../Text';
 import { useColors } from '../theme';
 import { radii, spacing } from '../tokens';
+import { useFooterEdge } from '../useFooterEdge';
 import { ModalFrame } from './ModalFrame';
 import { useDismissGesture } from './useDismissGesture';
 
@@ -21,6 +22,7 @@ export function SheetPanel({ title, onClose, footer, children }: SheetPanelProps
   const colors = useColors();
   const paddingBottom = useSafeAreaInsets().bottom + spacing.lg;
   const { gesture, dragY } = useDismissGesture(onClose);
+  const { edgeStyle, measureProps } = useFooterEdge();
   return (
     <ModalFrame
       label={title}
@@ -44,6 +46,7 @@ export function SheetPanel({ title, onClose, footer, children }: SheetPanelProps
         </View>
       </GestureDetector>
       <ScrollView
+        {...measureProps}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[
           styles.content,
@@ -52,7 +55,7 @@ export function SheetPanel({ title, onClose, footer, children }: SheetPanelProps
       >
         {children}
       </ScrollView>
-      {footer && <View style={[styles.footer, { paddingBottom }]}>{footer}</View>}
+      {footer && <View style={[styles.footer, edgeStyle, { paddingBottom }]}>{footer}</View>}
     </ModalFrame>
   );
 }
@@ -68,7 +71,7 @@ const styles = StyleSheet.create({
   },
   handleRow: { position: 'absolute', top: 6, left: 0, right: 0, alignItems: 'center' },
   handle: { width: 36, height: 4, borderRadius: radii.pill },
-  title: { flex: 1 },
+  title: { flex: 1, paddingVertical: spacing.xs },
   content: { gap: spacing.lg, paddingHorizontal: spacing.lg },
   footer: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
 });
