@@ -135,8 +135,9 @@
   min-width: 22px;
   padding: 3px 5px;
   border-radius: var(--radius-pill);
-  background: var(--map-marker);
-  color: var(--map-on-marker);
+  background: var(--map-on-marker);
+  color: var(--map-marker);
+  box-shadow: var(--shadow-floating);
   font: var(--font-caption-strong);
   white-space: nowrap;
 }

@@ -58,6 +58,7 @@
   border-radius: var(--radius-pill);
   background: var(--color-surface);
   color: var(--color-text);
+  box-shadow: var(--shadow-floating);
 }
 
 .share {

@@ -75,10 +75,10 @@
 .day-marker {
   min-width: 26px;
   padding: 3px 4px;
-  border: 2px solid var(--map-marker);
+  border: 2px solid var(--map-on-marker);
   border-radius: var(--radius-pill);
-  background: var(--map-on-marker);
-  color: var(--map-marker);
+  background: var(--map-marker);
+  color: var(--map-on-marker);
   font: var(--font-caption-strong);
   text-align: center;
   white-space: nowrap;
