@@ -88,6 +88,6 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: radii.pill,
   },
-  floating: { minHeight: 40, borderWidth: 0, boxShadow: shadows.floating },
+  floating: { minHeight: 40, paddingHorizontal: 11, boxShadow: shadows.floating },
   label: { flexShrink: 1 },
 });

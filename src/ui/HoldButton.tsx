@@ -83,7 +83,7 @@ export function HoldButton({
       <Animated.View style={[styles.fill, { backgroundColor: fillColor }, fillStyle]} />
       <View style={styles.content}>
         {!isLargeText && <Icon name={icon} size={22} />}
-        <View style={styles.lines}>
+        <View style={[styles.lines, isLargeText && styles.centredLines]}>
           <Text variant="bodyStrong" numberOfLines={1} adjustsFontSizeToFit>
             {label}
           </Text>
@@ -92,6 +92,7 @@ export function HoldButton({
             color={isHeld ? 'text' : 'textMuted'}
             numberOfLines={1}
             adjustsFontSizeToFit
+            style={isLargeText && styles.largeHint}
           >
             {isHeld ? heldHint : restingHint}
           </Text>
@@ -118,4 +119,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.sm,
   },
   lines: { flexShrink: 1, minWidth: 84 },
+  centredLines: { alignItems: 'center' },
+  // Removes the leading between the lines, which would push them against the button's edges.
+  largeHint: { marginTop: -6 },
 });

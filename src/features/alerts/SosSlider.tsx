@@ -7,6 +7,7 @@ import { Text } from '@ui/Text';
 import { useColors } from '@ui/theme';
 import { radii, shadows, spacing, touchTarget } from '@ui/tokens';
 import { useIsLargeText } from '@ui/useFontScale';
+import { useIsShortScreen } from '@ui/useIsShortScreen';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
@@ -25,6 +26,7 @@ export function SosSlider({ isFloating = false }: { isFloating?: boolean }): Rea
   const { alerts } = useServices();
   const recipients = getSosRecipients(useTripGuardian(useActiveTripId()));
   const isLargeText = useIsLargeText();
+  const isCompact = useIsShortScreen() || isLargeText;
   const shortCaption = `Tells ${formatShortRecipients(recipients)}`;
   const caption = `${shortCaption} where you are`;
   const [travelPx, setTravelPx] = useState(0);
@@ -96,8 +98,13 @@ export function SosSlider({ isFloating = false }: { isFloating?: boolean }): Rea
         >
           Slide to send SOS
         </Text>
-        <Text variant="caption" color="textMuted" align="center">
-          {isLargeText && recipients.alertPals ? shortCaption : caption}
+        <Text
+          variant="caption"
+          color="textMuted"
+          align="center"
+          style={isLargeText && styles.largeCaption}
+        >
+          {isCompact && recipients.alertPals ? shortCaption : caption}
         </Text>
       </View>
       <Icon name="chevron-double-right" color="danger" />
@@ -151,7 +158,14 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
     opacity: 0.4,
   },
-  lines: { flex: 1, paddingLeft: spacing.xs, paddingRight: spacing.md, paddingVertical: 2 },
+  lines: {
+    flex: 1,
+    paddingLeft: spacing.xs,
+    paddingRight: spacing.md,
+    paddingVertical: spacing.xs,
+  },
+  // Removes the leading between the lines, which would push them against the track's edges.
+  largeCaption: { marginTop: -spacing.xs },
   hidden: { opacity: 0 },
   fill: {
     position: 'absolute',

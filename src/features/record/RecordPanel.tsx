@@ -17,11 +17,13 @@ import { useLocationProblem } from './useLocationProblem';
 import { useRecording } from './useRecording';
 
 export function RecordPanel(): ReactElement {
-  const { surface, highlight } = useColors();
+  const { surface, highlight, divider } = useColors();
   const isPaused = useRecording((state) => state.openDay?.state === 'paused');
   const gap = useIsShortScreen() ? spacing.sm : spacing.md;
+  // The outline separates the dark panel from the dark map, where a shadow is invisible.
+  const boxShadow = `0 0 0 1px ${divider}, ${shadows.floating}`;
   return (
-    <View style={[styles.edge, { backgroundColor: isPaused ? highlight : surface }]}>
+    <View style={[styles.edge, { backgroundColor: isPaused ? highlight : surface, boxShadow }]}>
       <View style={[styles.panel, { backgroundColor: surface, gap, paddingVertical: gap }]}>
         <PanelContent />
         <SosSlider />
@@ -74,7 +76,7 @@ function PanelContent(): ReactElement {
 const topCorners = { borderTopLeftRadius: radii.xl, borderTopRightRadius: radii.xl };
 
 const styles = StyleSheet.create({
-  edge: { ...topCorners, flexShrink: 1, paddingTop: spacing.xs, boxShadow: shadows.floating },
+  edge: { ...topCorners, flexShrink: 1, paddingTop: spacing.xs },
   panel: {
     ...topCorners,
     flexShrink: 1,

@@ -4,6 +4,8 @@ import { useUnits } from '@features/shell/useSession';
 import { Text } from '@ui/Text';
 import { useColors } from '@ui/theme';
 import { radii, spacing } from '@ui/tokens';
+import { useIsLargeText } from '@ui/useFontScale';
+import { useIsShortScreen } from '@ui/useIsShortScreen';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -24,12 +26,19 @@ export function SecondaryFields(): ReactElement {
 }
 
 function SecondaryField({ label, value }: { label: string; value: string }): ReactElement {
+  const isLargeText = useIsLargeText();
+  const isShortScreen = useIsShortScreen();
   return (
-    <View accessible role="group" aria-label={`${label} ${value}`} style={styles.field}>
-      <Text variant="secondary" color="textMuted">
+    <View
+      accessible
+      role="group"
+      aria-label={`${label} ${value}`}
+      style={isLargeText ? styles.stackedField : styles.field}
+    >
+      <Text variant={isShortScreen ? 'caption' : 'secondary'} color="textMuted">
         {label}
       </Text>
-      <Text variant="bodyStrong" weight={800}>
+      <Text variant={isShortScreen ? 'secondaryStrong' : 'bodyStrong'} weight={800}>
         {value}
       </Text>
     </View>
@@ -47,4 +56,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.md,
   },
   field: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.xs },
+  stackedField: { alignItems: 'center' },
 });

@@ -10,6 +10,9 @@ import { StyleSheet, View } from 'react-native';
 import { getFittingStatSize, type StatSize } from './statSize';
 import { getTotalField, MAIN_TOTALS } from './totalFields';
 
+/** Between two totals, so that their digits do not read as one number. */
+const MIN_GAP_PX = 14;
+
 interface TotalsRowProps {
   totals: TripTotals;
   /** Reduced when the figures would not fit. */
@@ -28,7 +31,8 @@ export function TotalsRow({
   const [widthPx, setWidthPx] = useState(Infinity);
   const fields = MAIN_TOTALS.map((name) => getTotalField(name, totals, units));
   const allParts = fields.flatMap(({ parts }) => parts);
-  const fittingSize = getFittingStatSize(allParts, size, widthPx / fontScale);
+  const textWidthPx = widthPx - MIN_GAP_PX * (fields.length - 1);
+  const fittingSize = getFittingStatSize(allParts, size, textWidthPx / fontScale);
   return (
     <View onLayout={(event) => setWidthPx(event.nativeEvent.layout.width)} style={styles.row}>
       {fields.map(({ label, parts }, index) => (
