@@ -12,8 +12,8 @@ import {
   waitForMessage,
 } from '../harness/safety';
 
-test('safety', async ({ page, phone, backend, account, captureScreen }) => {
-  const capture = (name) => captureScreen(`safety-${name}`);
+test('safety', async ({ page, phone, backend, account }) => {
+  const capture = (name, text?) => phone.captureScreen(`safety-${name}`, text);
   const waitForText = (text) => expect(page.getByText(text).last()).toBeVisible();
   const traveller = await signInThroughOutbox(backend.apiUrl, createEmailAddress(), 'Maya');
   await phone.launchApp({ account: traveller, permissions: { background: 'denied' } });
@@ -21,16 +21,14 @@ test('safety', async ({ page, phone, backend, account, captureScreen }) => {
   await pressButton(page, 'Add a Guardian');
   await pressButton(page, 'Save Guardian');
   await capture('guardian-errors');
-  await page.getByRole('checkbox', { name: '1 week' }).scrollIntoViewIfNeeded();
-  await capture('guardian-return-date');
+  await capture('guardian-return-date', '1 week');
   await pressButton(page, 'Back');
   await phone.setPermissions({ background: 'granted' });
   await phone.restartApp('/record');
   await addGuardian(page);
   await pressButton(page, 'Guardian: Tom');
   await pressButton(page, 'Increase time without contact');
-  await page.getByText('Tom is invited').scrollIntoViewIfNeeded();
-  await capture('guardian');
+  await capture('guardian', 'Tom is invited');
   await pressButton(page, 'Save Guardian');
 
   await pressButton(page, 'Start day 1');
@@ -88,15 +86,8 @@ test('safety', async ({ page, phone, backend, account, captureScreen }) => {
   await capture('check-in');
 });
 
-test('safety problems', async ({
-  page,
-  phone,
-  account,
-  server,
-  captureScreen,
-  createBrowserPage,
-}) => {
-  const capture = (name) => captureScreen(`safety-${name}`);
+test('safety problems', async ({ page, phone, account, server, createBrowserPage }) => {
+  const capture = (name, text?) => phone.captureScreen(`safety-${name}`, text);
   await phone.launchApp({ account, path: '/record', state: { hasGpsSignal: false } });
   await slideSos(page);
   await expect(page.getByRole('heading', { name: 'Nobody reached' })).toBeVisible();
@@ -109,8 +100,7 @@ test('safety problems', async ({
   await pressButton(page, 'Guardian: Tom');
   await page.getByRole('textbox', { name: 'Name' }).fill('Great-aunt Wilhelmina Featherstonehaugh');
   await page.getByRole('switch', { name: 'Also alert nearby pals' }).click();
-  await page.getByRole('button', { name: 'Remove Guardian' }).scrollIntoViewIfNeeded();
-  await capture('guardian-end');
+  await capture('guardian-end', 'Remove Guardian');
   await pressButton(page, 'Save Guardian');
   await expect(page.getByRole('button', { name: /^Guardian: Great/ })).toBeVisible();
   await phone.advanceClock(43 * 3600);
