@@ -33,6 +33,8 @@ export function Banner({
   const colors = useColors();
   const { fill, content } = (isSolid ? SOLID_TONE_COLORS : TONE_COLORS)[tone];
   const textColor = isSolid || tone === 'primary' ? content : 'text';
+  // A muted label would look disabled.
+  const actionColor = tone === 'neutral' ? 'accent' : content;
   const hasRoomForIcon = !useIsLargeText() || !action;
   const isUrgent = tone === 'warning' || tone === 'danger';
   return (
@@ -56,7 +58,7 @@ export function Banner({
       {action && (
         <Touchable onPress={action.onPress} style={styles.action}>
           <View style={[styles.separator, { backgroundColor: colors[content] }]} />
-          <Text variant="secondaryStrong" color={content} align="center" style={styles.label}>
+          <Text variant="secondaryStrong" color={actionColor} align="center" style={styles.label}>
             {action.label}
           </Text>
         </Touchable>
@@ -84,5 +86,5 @@ const styles = StyleSheet.create({
     maxWidth: '34%',
   },
   separator: { width: 1, height: 32, opacity: 0.3 },
-  label: { flexShrink: 1 },
+  label: { flexGrow: 1, flexShrink: 1 },
 });

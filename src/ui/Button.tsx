@@ -82,7 +82,7 @@ export function Button({
           isPressed={pressed}
           style={[
             styles.shape,
-            { minHeight, paddingHorizontal: padding },
+            { minHeight, paddingHorizontal: padding, paddingVertical: padding / 2 },
             fill && { backgroundColor: colors[fill] },
             border && { borderWidth: 1.5, borderColor: colors[border] },
           ]}
@@ -106,7 +106,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.sm,
-    paddingVertical: spacing.xs,
     borderRadius: radii.xl,
   },
   label: { flexShrink: 1 },

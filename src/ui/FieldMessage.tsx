@@ -33,6 +33,6 @@ export function FieldMessage({ error, hint }: FieldMessageProps): ReactElement |
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: 6, marginTop: 6, paddingHorizontal: spacing.md },
+  row: { flexDirection: 'row', gap: 6, marginTop: 6, paddingHorizontal: spacing.xs },
   text: { flex: 1 },
 });

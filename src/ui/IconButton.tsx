@@ -55,7 +55,7 @@ export function IconButton({
       <Icon name={icon} color={color} />
       {badgeCount > 0 && (
         <View style={[styles.badge, { backgroundColor: colors.accent }]}>
-          <Text variant="captionStrong" color="onAccent" align="center">
+          <Text variant="captionStrong" color="onAccent" align="center" allowFontScaling={false}>
             {badgeCount > 99 ? '99+' : badgeCount}
           </Text>
         </View>

@@ -5,7 +5,10 @@ import { IconButton } from './IconButton';
 import { Stat, type StatPart } from './Stat';
 import { useColors } from './theme';
 import { radii } from './tokens';
+import { useFontScale } from './useFontScale';
 import { useHaptics } from './useHaptics';
+
+const MIN_VALUE_WIDTH = 60;
 
 interface StepperProps {
   /** Read by screen readers after "Increase" and "Decrease". */
@@ -27,6 +30,7 @@ export function Stepper({
   const previousValue = steps.filter((step) => step < value).pop();
   const nextValue = steps.find((step) => step > value);
   const playHaptic = useHaptics();
+  const fontScale = useFontScale();
 
   function selectStep(step: number): void {
     playHaptic('selection');
@@ -41,7 +45,7 @@ export function Stepper({
         isDisabled={previousValue === undefined}
         onPress={() => selectStep(previousValue ?? value)}
       />
-      <View aria-live="polite" style={styles.value}>
+      <View aria-live="polite" style={{ minWidth: MIN_VALUE_WIDTH * fontScale }}>
         <Stat parts={formatValue(value)} size="small" align="center" />
       </View>
       <IconButton
@@ -56,5 +60,4 @@ export function Stepper({
 
 const styles = StyleSheet.create({
   stepper: { flexDirection: 'row', alignItems: 'center', borderRadius: radii.pill },
-  value: { minWidth: 60 },
 });

@@ -4,6 +4,7 @@ import { IconButton } from '@ui/IconButton';
 import { Text } from '@ui/Text';
 import { SOLID_TONE_COLORS, useColors } from '@ui/theme';
 import { radii, spacing } from '@ui/tokens';
+import { useIsLargeText } from '@ui/useFontScale';
 import { useIsShortScreen } from '@ui/useIsShortScreen';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
@@ -28,6 +29,7 @@ export function AlertHeader({
   const colors = useColors();
   const { top } = useSafeAreaInsets();
   const isCompact = useIsShortScreen();
+  const compactVariant = useIsLargeText() ? 'title' : 'headline';
   const { fill, content } = SOLID_TONE_COLORS[tone];
   return (
     <View style={[styles.header, { backgroundColor: colors[fill], paddingTop: top + spacing.md }]}>
@@ -41,7 +43,8 @@ export function AlertHeader({
       <View accessible role="alert" aria-live="assertive" style={styles.lines}>
         <Text
           role="heading"
-          variant={isCompact ? 'headline' : 'display'}
+          variant={isCompact ? compactVariant : 'display'}
+          weight={800}
           color={content}
           align="center"
           style={isCompact && styles.compactTitle}

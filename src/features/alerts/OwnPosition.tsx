@@ -18,7 +18,7 @@ export function OwnPosition(): ReactElement {
   const canLocate = useStore(permissions.store, (state) => state.canRecord);
   const runAction = useRunAction();
   return (
-    <Section label="Read this out to rescuers">
+    <Section label={position ? 'Read this out to rescuers' : 'Your position'}>
       {position && <PositionCard position={position} batteryPercent={batteryPercent} />}
       {!canLocate && (
         <Banner

@@ -61,7 +61,8 @@ export function PromptScreen({ alert }: { alert: Alert }): ReactElement {
           </Text>
           {delayMin !== null && (
             <Text variant={isCompact ? 'body' : 'lead'} color="textMuted" align="center">
-              We haven’t seen you move for {formatCountWithNoun(delayMin, 'minute')}.
+              We haven’t seen you move for{' '}
+              {formatCountWithNoun(delayMin, 'minute').replace(' ', '\u00A0')}.
             </Text>
           )}
         </View>

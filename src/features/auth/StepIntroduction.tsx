@@ -1,5 +1,7 @@
 import { Text } from '@ui/Text';
 import { spacing } from '@ui/tokens';
+import { useIsLargeText } from '@ui/useFontScale';
+import { useIsShortScreen } from '@ui/useIsShortScreen';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -8,12 +10,15 @@ interface StepIntroductionProps extends PropsWithChildren {
 }
 
 export function StepIntroduction({ title, children }: StepIntroductionProps): ReactElement {
+  const isLargeText = useIsLargeText();
+  // The step's field must fit between this text and the keyboard.
+  const isCompact = useIsShortScreen() || isLargeText;
   return (
     <View style={styles.introduction}>
-      <Text role="heading" variant="display">
+      <Text role="heading" variant={isCompact ? 'headline' : 'display'}>
         {title}
       </Text>
-      <Text variant="lead" color="textMuted">
+      <Text variant={isCompact ? 'body' : 'lead'} color="textMuted">
         {children}
       </Text>
     </View>

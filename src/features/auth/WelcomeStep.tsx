@@ -52,7 +52,7 @@ export function WelcomeStep({ onChooseEmail }: { onChooseEmail: () => void }): R
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1 },
-  illustration: { flexGrow: 1, minHeight: 220 },
+  illustration: { flexGrow: 1, minHeight: 160 },
   panel: {
     gap: spacing.lg,
     marginTop: -radii.xl,

@@ -76,7 +76,12 @@ function CheckIn({ trip, guardian, current }: CheckInProps): ReactElement {
       title="Check in"
       onBack={navigateBack}
       footer={
-        <Button label="Finish trip" icon="flag-checkered" onPress={() => runAction(finishTrip)} />
+        <Button
+          label="Finish trip"
+          variant="outline"
+          icon="flag-checkered"
+          onPress={() => runAction(finishTrip)}
+        />
       }
     >
       <GuardianStatus guardian={guardian} />
@@ -131,6 +136,6 @@ function CheckIn({ trip, guardian, current }: CheckInProps): ReactElement {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.xs },
-  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xs },
+  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
   extension: { flexGrow: 1 },
 });

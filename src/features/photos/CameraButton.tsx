@@ -20,7 +20,7 @@ export function CameraButton(): ReactElement {
     const isConfirmed = await confirm({
       title: 'Allow the camera',
       message: 'Daymark needs the camera to add photos to your map. You can allow it in Settings.',
-      confirmLabel: 'Open Settings',
+      confirmLabel: 'Open settings',
       cancelLabel: 'Not now',
     });
     if (isConfirmed) await adapters.system.openAppSettings();

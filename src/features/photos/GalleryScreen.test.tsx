@@ -107,7 +107,7 @@ test('a denied camera offers the system settings', async () => {
   await renderApp(phone, '/record');
 
   await pressButton('Camera');
-  await pressButton('Open Settings');
+  await pressButton('Open settings');
 
   expect(phone.adapters.system.openAppSettings).toHaveBeenCalled();
 });

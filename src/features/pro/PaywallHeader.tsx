@@ -25,38 +25,43 @@ export function PaywallHeader(): ReactElement {
           <Landscape />
           <Path d={TRAIL_PATH} fill="none" stroke={mapColors.track} strokeWidth={5} />
         </Svg>
-        <Svg width="100%" height="100%" style={StyleSheet.absoluteFill}>
-          <Defs>
-            <LinearGradient id={shadeId} x1={0} y1={0} x2={0} y2={1}>
-              <Stop offset={0.35} stopColor={mapColors.marker} stopOpacity={0} />
-              <Stop offset={0.62} stopColor={mapColors.marker} stopOpacity={0.66} />
-              <Stop offset={0.9} stopColor={mapColors.marker} stopOpacity={0.95} />
-            </LinearGradient>
-          </Defs>
-          <Rect width="100%" height="100%" fill={`url(#${shadeId})`} />
-        </Svg>
       </View>
-      <View style={styles.brand}>
-        <Mark size={26} />
-        <Text variant="label" style={styles.text}>
-          Daymark Pro
+      <View style={styles.caption}>
+        <View aria-hidden style={styles.shade}>
+          <Svg width="100%" height="100%">
+            <Defs>
+              <LinearGradient id={shadeId} x1={0} y1={0} x2={0} y2={1}>
+                <Stop offset={0} stopColor={mapColors.marker} stopOpacity={0} />
+                <Stop offset={0.3} stopColor={mapColors.marker} stopOpacity={0.7} />
+                <Stop offset={0.9} stopColor={mapColors.marker} stopOpacity={0.95} />
+              </LinearGradient>
+            </Defs>
+            <Rect width="100%" height="100%" fill={`url(#${shadeId})`} />
+          </Svg>
+        </View>
+        <View style={styles.brand}>
+          <Mark size={26} />
+          <Text variant="label" style={styles.text}>
+            Daymark Pro
+          </Text>
+        </View>
+        <Text role="heading" variant="headline" style={styles.text}>
+          Keep the whole journey
         </Text>
       </View>
-      <Text role="heading" variant="headline" style={styles.text}>
-        Keep the whole journey
-      </Text>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  header: {
-    flexGrow: 1,
-    justifyContent: 'flex-end',
+  header: { flexGrow: 1, justifyContent: 'flex-end' },
+  caption: {
     gap: spacing.sm,
     paddingHorizontal: spacing.lg + spacing.xs,
     paddingBottom: radii.xl + spacing.lg,
   },
+  // Sized by the caption, so that the text keeps its contrast at any text size.
+  shade: { position: 'absolute', top: -56, bottom: 0, left: 0, right: 0 },
   brand: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   text: { color: mediaColors.onScrim },
 });

@@ -1,6 +1,7 @@
 import { useAdapters } from '@adapters/AdaptersContext';
 import { useServices } from '@features/shell/ServicesContext';
 import { Badge } from '@ui/Badge';
+import { Icon } from '@ui/Icon';
 import { Mark } from '@ui/illustrations/Mark';
 import { ListGroup } from '@ui/ListGroup';
 import { ListRow } from '@ui/ListRow';
@@ -47,9 +48,11 @@ export function SubscriptionSection(): ReactElement {
         />
         {isPro || state.status === 'renewalDue' ? (
           <ListRow
-            icon="open-in-new"
+            icon="credit-card-outline"
             title="Manage subscription"
             subtitle="Change or cancel it in the store"
+            hasChevron={false}
+            trailing={<Icon name="open-in-new" size={20} color="textMuted" />}
             onPress={openSubscriptions}
           />
         ) : (

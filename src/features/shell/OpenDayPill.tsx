@@ -19,12 +19,15 @@ export function OpenDayPill({ day }: { day: Day }): ReactElement {
   const distance = useStore(useServices().recording.store, (state) =>
     formatDistance(state.totals.distanceM, units),
   );
+  const { primary, background } = useColors();
+  // The outline separates the pill from a primary button that scrolls under it.
+  const boxShadow = `0 0 0 2px ${background}, ${shadows.floating}`;
   const isPaused = day.state === 'paused';
   return (
     <Touchable
       aria-label={`Day ${day.dayNumber}, ${day.state}, ${distance}. Open Record`}
       onPress={() => router.navigate('/record')}
-      style={[styles.pill, { backgroundColor: useColors().primary }]}
+      style={[styles.pill, { backgroundColor: primary, boxShadow }]}
     >
       {isPaused ? (
         <Icon name="pause" size={18} color="onPrimary" />
@@ -48,6 +51,5 @@ const styles = StyleSheet.create({
     paddingLeft: spacing.lg,
     paddingRight: spacing.md,
     borderRadius: radii.pill,
-    boxShadow: shadows.floating,
   },
 });

@@ -16,12 +16,13 @@ import { Divider } from '@ui/Divider';
 import { Stat } from '@ui/Stat';
 import { Text } from '@ui/Text';
 import { spacing } from '@ui/tokens';
+import { useIsLargeText } from '@ui/useFontScale';
 import { memo, type ReactElement, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { listAverageFields, listRecordFields, type StatField } from './statFields';
 
-/** Up to this many days, the two bar charts share a row if the phone is wide enough. */
+/** Up to this many days, the two bar charts share a row if the phone is wide enough for their titles. */
 const MAX_PAIRED_DAY_COUNT = 4;
 
 function buildSeries(
@@ -48,7 +49,9 @@ export const StatsCard = memo(function StatsCard({ stats }: { stats: TripStats }
   const units = useUnits();
   const series = useMemo(() => buildSeries(stats, units), [stats, units]);
   const dayCount = stats.days.length;
-  const barStyle = dayCount <= MAX_PAIRED_DAY_COUNT ? styles.pairedBars : styles.wideBars;
+  const isLargeText = useIsLargeText();
+  const barStyle =
+    dayCount <= MAX_PAIRED_DAY_COUNT && !isLargeText ? styles.pairedBars : styles.wideBars;
   return (
     <Card style={styles.card}>
       <View style={styles.bars}>

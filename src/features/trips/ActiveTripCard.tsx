@@ -39,6 +39,7 @@ export function ActiveTripCard({ trip }: { trip: Trip }): ReactElement {
   const latestDay = days?.at(-1);
   const currentPlace = latestDay?.state === 'ended' ? latestDay.endPlace : null;
   const progress = formatProgress(trip, latestDay);
+  const isPaused = latestDay?.state === 'paused';
   return (
     <Card isRaised isPadded={false}>
       <Touchable
@@ -47,7 +48,13 @@ export function ActiveTripCard({ trip }: { trip: Trip }): ReactElement {
       >
         <View style={{ height: mapHeight }}>
           <TrackMap days={days ?? NO_DAYS} photos={photos} mode="preview" topInset={spacing.xs} />
-          <Badge label={progress} tone="primary" hasDot style={styles.badge} />
+          <Badge
+            label={progress}
+            tone="primary"
+            icon={isPaused ? 'pause' : undefined}
+            hasDot={!isPaused}
+            style={styles.badge}
+          />
         </View>
         <View style={styles.titleRow}>
           <View style={styles.titleLines}>
