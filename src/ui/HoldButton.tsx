@@ -14,6 +14,7 @@ import { useColors, useIsDark } from './theme';
 import { opacities, radii, spacing, touchTarget } from './tokens';
 import { useIsLargeText } from './useFontScale';
 import { useHaptics } from './useHaptics';
+import { useIsShortScreen } from './useIsShortScreen';
 
 export const HOLD_DURATION_MS = 1200;
 
@@ -36,6 +37,7 @@ export function HoldButton({
   const colors = useColors();
   const playHaptic = useHaptics();
   const isLargeText = useIsLargeText();
+  const hasIcon = !useIsShortScreen() && !isLargeText;
   // The label is light in dark mode, so the fill behind it must stay dark.
   const fillColor = useIsDark() ? colors.warningContainer : colors.highlight;
   const [restingHint, heldHint] = isLargeText
@@ -82,8 +84,8 @@ export function HoldButton({
     >
       <Animated.View style={[styles.fill, { backgroundColor: fillColor }, fillStyle]} />
       <View style={styles.content}>
-        {!isLargeText && <Icon name={icon} size={22} />}
-        <View style={[styles.lines, isLargeText && styles.centredLines]}>
+        {hasIcon && <Icon name={icon} size={22} />}
+        <View style={[styles.lines, !hasIcon && styles.centredLines]}>
           <Text variant="bodyStrong" numberOfLines={1} adjustsFontSizeToFit>
             {label}
           </Text>

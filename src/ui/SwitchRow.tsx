@@ -4,7 +4,7 @@ import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated'
 
 import { ListRow, type ListRowProps } from './ListRow';
 import { useColors } from './theme';
-import { radii } from './tokens';
+import { opacities, radii } from './tokens';
 import { Touchable } from './Touchable';
 import { useHaptics } from './useHaptics';
 
@@ -36,13 +36,14 @@ export function SwitchRow({
         playHaptic('selection');
         onChange(!value);
       }}
+      style={isDisabled && styles.disabledRow}
     >
-      <ListRow {...rowProps} trailing={<SwitchTrack isOn={value} />} />
+      <ListRow {...rowProps} trailing={<SwitchTrack isOn={value} isDisabled={isDisabled} />} />
     </Touchable>
   );
 }
 
-function SwitchTrack({ isOn }: { isOn: boolean }): ReactElement {
+function SwitchTrack({ isOn, isDisabled }: { isOn: boolean; isDisabled: boolean }): ReactElement {
   const colors = useColors();
   const thumbStyle = useAnimatedStyle(() => ({
     transform: [
@@ -54,6 +55,7 @@ function SwitchTrack({ isOn }: { isOn: boolean }): ReactElement {
     <View
       style={[
         styles.track,
+        isDisabled && styles.disabledTrack,
         isOn
           ? { backgroundColor: colors.accent, borderColor: colors.accent }
           : { backgroundColor: colors.surfaceVariant, borderColor: colors.outline },
@@ -71,6 +73,9 @@ function SwitchTrack({ isOn }: { isOn: boolean }): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  // Only the track is dimmed, because the title of a disabled row reports its state.
+  disabledRow: { opacity: 1 },
+  disabledTrack: { opacity: opacities.disabled },
   track: {
     width: 52,
     height: 32,

@@ -38,7 +38,7 @@ export function MapAppBar({ title, isCollapsed, actions, onBack }: MapAppBarProp
     );
   }
   return (
-    <View style={[styles.floating, { top: top + spacing.xs }]}>
+    <View style={[styles.floating, { top: top + spacing.sm }]}>
       <IconButton
         icon="arrow-left"
         label="Back"

@@ -9,7 +9,7 @@ export function VisibilityIntroduction(): ReactElement {
   return (
     <View style={styles.container}>
       <View style={styles.heading}>
-        <Text role="heading" variant="headline">
+        <Text role="heading" variant="title">
           See who’s out with you
         </Text>
         <Text color="textMuted">

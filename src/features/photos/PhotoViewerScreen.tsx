@@ -67,7 +67,7 @@ export function PhotoViewerScreen({ tripId, photoId }: PhotoViewerScreenProps): 
       actions={
         <>
           <IconButton
-            icon="share-variant-outline"
+            icon="export-variant"
             label="Share photo"
             onPress={() => runAction(() => sharePhoto(photo))}
           />

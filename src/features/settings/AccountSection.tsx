@@ -13,7 +13,7 @@ export function AccountSection(): ReactElement {
       <ListGroup>
         <ListRow icon="logout" title="Sign out" hasChevron={false} onPress={requestSignOut} />
         <ListRow
-          icon="delete-outline"
+          icon="trash-can-outline"
           title="Delete account"
           isDestructive
           onPress={() => router.push('/delete-account')}

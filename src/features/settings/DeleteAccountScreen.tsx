@@ -78,7 +78,7 @@ export function DeleteAccountScreen(): ReactElement {
       )}
       <Button
         label="Delete my account"
-        icon="delete-outline"
+        icon="trash-can-outline"
         variant="danger"
         isLoading={deletion.isPending}
         onPress={() => void confirmAndDelete()}
