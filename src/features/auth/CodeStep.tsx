@@ -70,11 +70,8 @@ export function CodeStep({ email, onBack }: CodeStepProps): ReactElement {
       footer={<Button label="Sign in" isLoading={formState.isSubmitting} onPress={submitForm} />}
     >
       <StepIntroduction title="Check your inbox">
-        Enter the code we sent to{' '}
-        <Text variant="lead" weight={700}>
-          {email}
-        </Text>
-        . It works for 10 minutes.
+        Enter the code we sent to <Text variant="bodyStrong">{email}</Text>. It works for 10
+        minutes.
       </StepIntroduction>
       <CodeInput code={field.value} error={fieldState.error?.message} onChange={changeCode} />
       {remainingS > 0 ? (

@@ -18,9 +18,7 @@ export function StepIntroduction({ title, children }: StepIntroductionProps): Re
       <Text role="heading" variant={isCompact ? 'headline' : 'display'}>
         {title}
       </Text>
-      <Text variant={isCompact ? 'body' : 'lead'} color="textMuted">
-        {children}
-      </Text>
+      <Text color="textMuted">{children}</Text>
     </View>
   );
 }
