@@ -16,6 +16,7 @@ export interface FakeRequest {
   query?: Record<string, unknown>;
   token?: string;
   body: any;
+  timeoutMs?: number;
 }
 
 export interface FakeResponse {

@@ -34,6 +34,7 @@ export function createFakeTransport(
       method: String(config.method).toUpperCase(),
       path: String(config.url),
       query: config.params,
+      timeoutMs: config.timeout,
       token: config.headers.get('Authorization')?.toString().replace('Bearer ', ''),
       body: typeof config.data === 'string' ? JSON.parse(config.data) : config.data,
     };

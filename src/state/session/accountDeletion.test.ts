@@ -1,3 +1,5 @@
+import { MINUTE_MS } from '@core/durations';
+
 import { flushPromises } from '../../../test/support/fakeClock';
 import { createGuardedPhone, sendSos } from '../../../test/support/guardedPhone';
 import {
@@ -75,4 +77,14 @@ test('a deletion whose response was lost can be repeated', async () => {
   await deleteAccount(phone);
 
   expect(listAccountPaths(phone)).toEqual([]);
+});
+
+test('the deletion request has a five-minute timeout, since a large account is slow', async () => {
+  const phone = await createPhoneWithData();
+
+  await deleteAccount(phone);
+
+  expect(phone.server.requests).toContainEqual(
+    expect.objectContaining({ method: 'DELETE', path: '/me', timeoutMs: 5 * MINUTE_MS }),
+  );
 });

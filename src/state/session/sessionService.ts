@@ -1,5 +1,6 @@
 import type { Schemas } from '@data/api/apiTypes';
 import { waitWithTimeout } from '@data/async/deadline';
+import { MINUTE_MS } from '@core/durations';
 import { createSerialExecutor } from '@core/serialExecutor';
 import { countPendingPoints } from '@data/recording/recording';
 import { shallow } from 'zustand/vanilla/shallow';
@@ -14,6 +15,8 @@ import type { SessionService, SessionState } from './types';
 import { applyProfileCommand, createProfileCommand, parseUser } from './userProfile';
 
 const SIGN_OUT_UPLOAD_TIMEOUT_MS = 5_000;
+/** The server deletes every point before it answers, and rolls back if the phone disconnects. */
+const DELETION_TIMEOUT_MS = 5 * MINUTE_MS;
 
 export function createSessionService(
   context: ServiceContext,
@@ -98,7 +101,10 @@ export function createSessionService(
   /** The session is removed last, so that after a kill the user can repeat the deletion. */
   async function deleteAccount(): Promise<void> {
     const { api, storage, userId } = requireAccount();
-    await api.send({ endpoint: 'DELETE /me', acknowledgement: { field: 'id', value: userId } });
+    await api.send(
+      { endpoint: 'DELETE /me', acknowledgement: { field: 'id', value: userId } },
+      { timeoutMs: DELETION_TIMEOUT_MS },
+    );
     await activateAccount(context, null);
     await adapters.notifications.cancelAllNotifications();
     await storage.clear();
