@@ -35,7 +35,7 @@ export function EmailStep({ initialEmail, onBack, onCodeSent }: EmailStepProps):
       onBack={onBack}
       footer={<Button label="Send code" isLoading={formState.isSubmitting} onPress={submitForm} />}
     >
-      <StepIntroduction title="What’s your e-mail?">
+      <StepIntroduction title="Your e-mail address">
         We’ll send you a six-digit code. There’s no password to remember.
       </StepIntroduction>
       <FormTextField

@@ -56,7 +56,17 @@ export function ReportSheet({ title, subject, onClose }: ReportSheetProps): Reac
   });
 
   return (
-    <SheetPanel title={title} onClose={closeSheet}>
+    <SheetPanel
+      title={title}
+      onClose={closeSheet}
+      footer={
+        <Button
+          label="Send report"
+          isLoading={formState.isSubmitting}
+          onPress={() => runAction(sendReport)}
+        />
+      }
+    >
       <Text variant="secondary" color="textMuted">
         They won’t be told. Reports aren’t read straight away: if you’re in danger, call the
         emergency services.
@@ -89,11 +99,6 @@ export function ReportSheet({ title, subject, onClose }: ReportSheetProps): Reac
         value={shouldBlock.value}
         onChange={shouldBlock.onChange}
         style={styles.switch}
-      />
-      <Button
-        label="Send report"
-        isLoading={formState.isSubmitting}
-        onPress={() => runAction(sendReport)}
       />
     </SheetPanel>
   );

@@ -54,14 +54,18 @@ export const StatsCard = memo(function StatsCard({ stats }: { stats: TripStats }
     dayCount <= MAX_PAIRED_DAY_COUNT && !isLargeText ? styles.pairedBars : styles.wideBars;
   return (
     <Card style={styles.card}>
-      <View style={styles.bars}>
-        {[series.distance, series.climb].map((item) => (
-          <View key={item.name} style={barStyle}>
-            <DayBarChart series={item} />
+      {dayCount > 1 && (
+        <>
+          <View style={styles.bars}>
+            {[series.distance, series.climb].map((item) => (
+              <View key={item.name} style={barStyle}>
+                <DayBarChart series={item} />
+              </View>
+            ))}
           </View>
-        ))}
-      </View>
-      {stats.dayProfiles.length > 0 && <Divider />}
+          {stats.dayProfiles.length > 0 && <Divider />}
+        </>
+      )}
       <TripProfileChart days={stats.dayProfiles} />
       {dayCount > 1 && (
         <>
