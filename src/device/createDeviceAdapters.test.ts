@@ -1,4 +1,5 @@
 import { defineTask } from 'expo-task-manager';
+import { Platform } from 'react-native';
 
 import { createDeviceAdapters } from './createDeviceAdapters';
 
@@ -18,6 +19,8 @@ jest.mock('expo-video', () => ({}));
 jest.mock('expo-widgets', () => ({ createLiveActivity: jest.fn() }));
 
 beforeEach(() => {
+  // Jest's iOS has no system version.
+  jest.spyOn(Platform, 'Version', 'get').mockReturnValue('18.0');
   process.env.EXPO_PUBLIC_API_URL = 'https://api.daymark.example';
   process.env.EXPO_PUBLIC_MAPBOX_TOKEN = 'pk.example';
 });

@@ -170,7 +170,7 @@ test('a finished trip ends with a later day that is added to it', async () => {
   const endedAtMs = startedAtMs + 1000;
   phone.clock.setNowMs(startedAtMs + DAY_MS);
 
-  const pastDay = { points: [], totals: EMPTY_TOTALS, startedAtMs, endedAtMs };
+  const pastDay = { points: [], totals: EMPTY_TOTALS, startedAtMs, endedAtMs, nearbyTimeZones: [] };
   await phone.services.gpx.addPastDay(tripId, pastDay);
 
   expect(phone.getTrips().trips[0]).toMatchObject({ state: 'finished', endedAtMs });
