@@ -19,10 +19,9 @@ use crate::theme::{FRAME_HEIGHT, FRAME_WIDTH};
 use crate::timeline::{FRAME_COUNT, FRAME_RATE};
 
 const INPUT_OPTIONS: &str = "-hide_banner -loglevel error -y -f rawvideo -pixel_format yuv420p";
-/// The rate limit keeps 12 seconds under 12 MB. The thread count and the length of the lookahead
-/// thread's queue bound the memory.
+/// The rate limit keeps 12 seconds under 12 MB, and the thread count bounds the memory.
 const OUTPUT_OPTIONS: &str = "-c:v libx264 -preset veryfast -crf 21 -maxrate 7M -bufsize 7M \
-    -threads 5 -x264-params sync-lookahead=1 -pix_fmt yuv420p -movflags +faststart -f mp4";
+    -threads 6 -pix_fmt yuv420p -movflags +faststart -f mp4";
 /// Given for both input and output, so that ffmpeg tags the frames and does not convert them.
 const COLOR_OPTIONS: &str =
     "-color_range tv -colorspace bt709 -color_primaries bt709 -color_trc bt709";
